@@ -1,0 +1,6 @@
+export * from './coordinates';
+export * from './errors';
+export * from './foldText';
+export * from './pagination';
+export * from './schemas';
+export * from './text';

@@ -1,0 +1,3 @@
+import type { ErrorDefinition } from '../common';
+
+export const EVENT_ERRORS = {} satisfies Record<string, ErrorDefinition>;

@@ -1,0 +1,3 @@
+import type { ErrorDefinition } from '../common';
+
+export const NOTIFICATION_ERRORS = {} satisfies Record<string, ErrorDefinition>;
