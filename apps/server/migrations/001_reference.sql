@@ -1,0 +1,50 @@
+CREATE EXTENSION IF NOT EXISTS cube;
+CREATE EXTENSION IF NOT EXISTS btree_gist;
+CREATE EXTENSION IF NOT EXISTS btree_gin;
+CREATE EXTENSION IF NOT EXISTS pg_trgm;
+
+-- A coordinate as a 3D unit vector. Chord length orders points like great-circle distance.
+CREATE FUNCTION to_unit_vector(lat double precision, lng double precision) RETURNS cube
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN cube(ARRAY[
+    cos(radians(lat)) * cos(radians(lng)),
+    cos(radians(lat)) * sin(radians(lng)),
+    sin(radians(lat))
+  ]);
+
+CREATE FUNCTION convert_chord_to_meters(chord double precision) RETURNS double precision
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN 2 * 6371008.8 * asin(least(chord / 2, 1));
+
+CREATE TABLE cities (
+  id integer PRIMARY KEY,
+  name text NOT NULL,
+  folded_name text NOT NULL,
+  region text,
+  country_code text NOT NULL,
+  country text NOT NULL,
+  time_zone text NOT NULL,
+  currency text NOT NULL,
+  population integer NOT NULL,
+  lat double precision NOT NULL,
+  lng double precision NOT NULL,
+  point cube GENERATED ALWAYS AS (to_unit_vector(lat, lng)) STORED
+);
+
+CREATE TABLE districts (
+  city_id integer NOT NULL REFERENCES cities,
+  name text NOT NULL,
+  folded_name text NOT NULL,
+  lat double precision NOT NULL,
+  lng double precision NOT NULL,
+  PRIMARY KEY (city_id, folded_name)
+);
+
+CREATE TABLE categories (
+  id integer PRIMARY KEY,
+  parent_id integer REFERENCES categories,
+  name text NOT NULL,
+  icon text NOT NULL,
+  synonyms text[] NOT NULL,
+  quote_hint text
+);

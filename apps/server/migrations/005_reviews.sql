@@ -1,0 +1,20 @@
+CREATE TABLE reviews (
+  id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+  business_id uuid NOT NULL REFERENCES businesses ON DELETE CASCADE,
+  author_id uuid NOT NULL,
+  stars smallint NOT NULL CHECK (stars BETWEEN 1 AND 5),
+  text text NOT NULL,
+  reply_text text,
+  replied_at timestamptz(3),
+  created_at timestamptz(3) NOT NULL,
+  updated_at timestamptz(3) NOT NULL,
+  deleted_at timestamptz(3),
+  hidden_reason text,
+  author_active boolean NOT NULL DEFAULT true,
+  is_visible boolean GENERATED ALWAYS AS (
+    deleted_at IS NULL AND hidden_reason IS NULL AND author_active
+  ) STORED,
+  FOREIGN KEY (author_id, author_active) REFERENCES users (id, is_active)
+    ON UPDATE CASCADE ON DELETE CASCADE,
+  UNIQUE (author_id, business_id)
+);
