@@ -1,0 +1,12 @@
+/** Payloads hold ids only: a handler reads the current rows, and a purge leaves no text behind. */
+export interface JobPayloads {
+  delete_media_files: { urls: string[] };
+  notify_quote_request_created: { requestId: string };
+  notify_offer_sent: { offerId: string };
+  /** For offers that became accepted or rejected. */
+  notify_offers_decided: { offerIds: string[] };
+  notify_review_created: { reviewId: string };
+  notify_review_replied: { reviewId: string };
+}
+
+export type JobName = keyof JobPayloads;

@@ -1,0 +1,11 @@
+import { uploadJobHandlers } from '../modules/uploads';
+import type { JobHandlers, PeriodicJob } from './types';
+
+// prettier-ignore
+export const JOB_HANDLERS: JobHandlers = {
+  ...uploadJobHandlers,
+};
+
+// prettier-ignore
+export const PERIODIC_JOBS: PeriodicJob[] = [
+];

@@ -1,0 +1,14 @@
+import type { Context } from '../context';
+import type { JobName, JobPayloads } from './jobPayloads';
+
+/** A handler that throws is retried with exponential backoff, so each must be idempotent. */
+export type JobHandlers = {
+  [Name in JobName]?: (context: Context, payload: JobPayloads[Name]) => Promise<void>;
+};
+
+export interface PeriodicJob {
+  name: string;
+  /** A crontab pattern in UTC. One instance runs each occurrence. */
+  schedule: string;
+  run: (context: Context) => Promise<void>;
+}

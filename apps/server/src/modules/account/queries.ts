@@ -1,0 +1,50 @@
+import { DEFAULT_DISPLAY_NAME, type UpdateUserInput, type User } from '@townlane/contract';
+
+import { queryRow, type Database } from '../../db/query';
+
+/** A SQL expression for the `PublicUser` of the `users` row that `alias` names. */
+export function buildPublicUserSql(alias: string): string {
+  return `json_build_object(
+    'id', ${alias}.id,
+    'displayName', coalesce(${alias}.display_name, '${DEFAULT_DISPLAY_NAME}'),
+    'avatarUrl', ${alias}.avatar_url
+  )`;
+}
+
+export function getUser(db: Database, userId: string): Promise<User> {
+  return queryRow(
+    db,
+    `SELECT id, coalesce(display_name, $2) AS "displayName",
+       display_name IS NOT NULL AS "hasDisplayName", avatar_url AS "avatarUrl", email, phone, role,
+       current_city_id AS "currentCityId", created_at AS "createdAt",
+       deletion_requested_at AS "deletionRequestedAt"
+     FROM users
+     WHERE id = $1`,
+    [userId, DEFAULT_DISPLAY_NAME],
+  );
+}
+
+/** An omitted field keeps its value, and null clears it. */
+export async function updateUser(
+  db: Database,
+  userId: string,
+  changes: UpdateUserInput,
+): Promise<void> {
+  await db.query(
+    `UPDATE users
+     SET display_name = coalesce($2, display_name),
+       current_city_id = coalesce($3, current_city_id),
+       avatar_url = CASE WHEN $4 THEN $5 ELSE avatar_url END,
+       phone = CASE WHEN $6 THEN $7 ELSE phone END
+     WHERE id = $1`,
+    [
+      userId,
+      changes.displayName,
+      changes.currentCityId,
+      changes.avatarUrl !== undefined,
+      changes.avatarUrl,
+      changes.phone !== undefined,
+      changes.phone,
+    ],
+  );
+}

@@ -1,0 +1,9 @@
+export { authRoutes } from './routes';
+export {
+  authenticateSessionToken,
+  createSession,
+  generateToken,
+  hashToken,
+  revokeUserSessions,
+} from './sessions';
+export { consumeSignInCode, sendSignInCode } from './signInCodes';

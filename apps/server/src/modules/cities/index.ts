@@ -1,0 +1,1 @@
+export { assertNearCity, getCity } from './service';

@@ -1,0 +1,58 @@
+import type { Database } from '../../db/query';
+import type { SessionUser } from '../../http/route';
+
+// $1 is the upload's URL, $2 the viewer's id, $3 whether they are a moderator, $4 the current time.
+const READABLE_UPLOAD_SQL = `
+  SELECT FROM uploads
+  WHERE url = $1 AND (uploader_id = $2 OR EXISTS (
+    SELECT FROM upload_attachments
+    WHERE url = $1 AND CASE target_type
+      WHEN 'user' THEN (SELECT is_active FROM users WHERE id = target_id)
+      WHEN 'business' THEN (SELECT is_visible OR owner_id = $2 FROM businesses WHERE id = target_id)
+      WHEN 'listing' THEN (SELECT is_visible AND expires_at > $4 FROM listings WHERE id = target_id)
+      WHEN 'campaign' THEN (
+        SELECT is_visible AND starts_at <= $4 AND ends_at > $4 FROM campaigns WHERE id = target_id
+      )
+      WHEN 'story' THEN (SELECT is_visible AND expires_at > $4 FROM stories WHERE id = target_id)
+      WHEN 'event' THEN (SELECT is_visible FROM events WHERE id = target_id)
+      WHEN 'quote_request' THEN (
+        SELECT CASE
+          WHEN request.status = 'open' THEN request.expires_at > $4 AND EXISTS (
+            SELECT FROM quote_request_matches WHERE request_id = request.id AND owner_id = $2
+          )
+          ELSE request.is_visible AND winner.owner_id = $2
+        END
+        FROM quote_requests request
+        LEFT JOIN offers accepted_offer ON accepted_offer.id = request.accepted_offer_id
+        LEFT JOIN businesses winner ON winner.id = accepted_offer.business_id
+        WHERE request.id = target_id
+      )
+      WHEN 'message' THEN (
+        SELECT message.hidden_reason IS NULL AND sender.is_active
+        FROM messages message
+        JOIN users sender ON sender.id = message.sender_id
+        JOIN conversation_members member
+          ON member.conversation_id = message.conversation_id AND member.user_id = $2
+        WHERE message.id = target_id
+      )
+      WHEN 'report' THEN $3
+      WHEN 'claim' THEN $3
+    END
+  ))`;
+
+/** An upload is readable by its uploader and by whoever may see a record that shows it. */
+export async function canReadUpload(
+  db: Database,
+  url: string,
+  viewer: SessionUser | null,
+  now: Date,
+): Promise<boolean> {
+  const activeViewer = viewer?.isActive ? viewer : null;
+  // Named, because planning this statement costs more than running it.
+  const result = await db.query({
+    name: 'can_read_upload',
+    text: READABLE_UPLOAD_SQL,
+    values: [url, activeViewer?.id, activeViewer?.role === 'moderator', now],
+  });
+  return result.rowCount === 1;
+}

@@ -1,0 +1,1 @@
+export { publishEvent, publishFrame } from './publish';
