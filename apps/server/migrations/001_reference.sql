@@ -16,10 +16,22 @@ CREATE FUNCTION convert_chord_to_meters(chord double precision) RETURNS double p
   LANGUAGE sql IMMUTABLE PARALLEL SAFE
   RETURN 2 * 6371008.8 * asin(least(chord / 2, 1));
 
+-- The checksum of each file in data/ when it was last loaded.
+CREATE TABLE bundled_files (
+  file_name text PRIMARY KEY,
+  checksum text NOT NULL
+);
+
 CREATE TABLE cities (
   id integer PRIMARY KEY,
   name text NOT NULL,
   folded_name text NOT NULL,
+  -- Folded names in other languages, such as "munchen" for Munich.
+  alternate_names text[] NOT NULL,
+  -- The words of folded_name and alternate_names.
+  name_words tsvector NOT NULL,
+  -- The folded words and codes of the region and country.
+  qualifier_words tsvector NOT NULL,
   region text,
   country_code text NOT NULL,
   country text NOT NULL,
@@ -30,6 +42,8 @@ CREATE TABLE cities (
   lng double precision NOT NULL,
   point cube GENERATED ALWAYS AS (to_unit_vector(lat, lng)) STORED
 );
+CREATE INDEX cities_name_words_idx ON cities USING gin (name_words);
+CREATE INDEX cities_lat_idx ON cities (lat);
 
 CREATE TABLE districts (
   city_id integer NOT NULL REFERENCES cities,

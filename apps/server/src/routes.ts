@@ -1,6 +1,8 @@
 import type { Route } from './http/route';
 import { accountRoutes } from './modules/account';
 import { authRoutes } from './modules/auth';
+import { categoryRoutes } from './modules/categories';
+import { cityRoutes } from './modules/cities';
 import { healthRoutes } from './modules/health';
 import { mediaRoutes } from './modules/media';
 import { uploadRoutes } from './modules/uploads';
@@ -8,6 +10,8 @@ import { uploadRoutes } from './modules/uploads';
 export const ROUTES: Route[] = [
   ...accountRoutes,
   ...authRoutes,
+  ...categoryRoutes,
+  ...cityRoutes,
   ...healthRoutes,
   ...mediaRoutes,
   ...uploadRoutes,

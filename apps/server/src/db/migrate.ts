@@ -5,8 +5,9 @@ import pg from 'pg';
 import type { Dependencies } from '../dependencies';
 import { createWorkerLogger } from '../jobs/workerLogger';
 import { MIGRATIONS_DIRECTORY } from '../paths';
+import { loadBundledData } from './loadBundledData';
 
-/** Applies pending migrations. Instances that start together take turns. */
+/** Applies pending migrations and loads the bundled tables. Concurrent calls serialize. */
 export async function migrateDatabase({ config, logger }: Dependencies): Promise<void> {
   // A connection outside the pool has no statement_timeout, and closing it releases the lock.
   const client = new pg.Client({ connectionString: config.databaseUrl });
@@ -28,6 +29,7 @@ export async function migrateDatabase({ config, logger }: Dependencies): Promise
       noLock: true,
       log: (message) => logger.debug(message),
     });
+    await loadBundledData(client);
   } finally {
     await client.end();
   }

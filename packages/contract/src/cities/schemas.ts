@@ -1,6 +1,14 @@
 import { z } from 'zod';
 
-import { cityIdSchema, coordinatesSchema } from '../common';
+import {
+  cityIdParamSchema,
+  cityIdSchema,
+  coordinatesSchema,
+  latitudeParamSchema,
+  longitudeParamSchema,
+  pageQuerySchema,
+  searchTextSchema,
+} from '../common';
 
 export const citySchema = z
   .object({
@@ -25,3 +33,24 @@ export const cityListItemSchema = z
   })
   .meta({ id: 'CityListItem' });
 export type CityListItem = z.infer<typeof cityListItemSchema>;
+
+export const nearbyCitySchema = z
+  .object({ ...cityListItemSchema.shape, distanceMeters: z.number() })
+  .meta({ id: 'NearbyCity' });
+export type NearbyCity = z.infer<typeof nearbyCitySchema>;
+
+export const districtSchema = z
+  .object({ name: z.string(), ...coordinatesSchema.shape })
+  .meta({ id: 'District' });
+export type District = z.infer<typeof districtSchema>;
+
+export const cityParamsSchema = z.object({ id: cityIdParamSchema });
+
+/** The query of the city list and of a city's district list. */
+export const placeSearchQuerySchema = pageQuerySchema.extend({ q: searchTextSchema.optional() });
+export type PlaceSearchQuery = z.infer<typeof placeSearchQuerySchema>;
+
+export const nearestCityQuerySchema = z.object({
+  lat: latitudeParamSchema,
+  lng: longitudeParamSchema,
+});

@@ -1,1 +1,5 @@
-export { assertNearCity, getCity } from './service';
+export { findDistrictByName, findNearestDistrict } from './districtQueries';
+export { foldName, splitFoldedWords } from './foldName';
+export { listNearbyCities } from './queries';
+export { cityRoutes } from './routes';
+export { assertNearCity, getCity, getCityOrNotFound, searchCities } from './service';

@@ -1,13 +1,25 @@
 import {
   getDistanceMeters,
+  isStorableText,
   MAX_DISTANCE_FROM_CITY_METERS,
   type City,
+  type CityListItem,
   type Coordinates,
+  type District,
+  type Page,
+  type PlaceSearchQuery,
 } from '@townlane/contract';
+import { z } from 'zod';
 
-import { createFieldError } from '../../ApiError';
+import { ApiError, createFieldError } from '../../ApiError';
+import { createPage, parseCursor } from '../../db/pagination';
 import type { Database } from '../../db/query';
-import { findCityById } from './queries';
+import { listDistricts } from './districtQueries';
+import { splitFoldedWords } from './foldName';
+import { findCityById, findSurroundingCity, getClosestCity, listCities } from './queries';
+
+const cityKeysetSchema = z.tuple([z.int32(), z.boolean(), z.int32(), z.int32()]);
+const districtKeysetSchema = z.tuple([z.boolean(), z.string().refine(isStorableText)]);
 
 /** Returns the city that an input names, or throws an error for `fieldName`. */
 export async function getCity(db: Database, cityId: number, fieldName = 'cityId'): Promise<City> {
@@ -16,8 +28,41 @@ export async function getCity(db: Database, cityId: number, fieldName = 'cityId'
   return city;
 }
 
+/** Returns the city that a path names, or throws `not_found`. */
+export async function getCityOrNotFound(db: Database, cityId: number): Promise<City> {
+  const city = await findCityById(db, cityId);
+  if (!city) throw new ApiError('not_found');
+  return city;
+}
+
 export function assertNearCity(city: City, point: Coordinates): void {
   if (getDistanceMeters(city, point) > MAX_DISTANCE_FROM_CITY_METERS) {
     throw createFieldError('lat', `That pin is too far from ${city.name}. Move it closer.`);
   }
+}
+
+export async function getCityForLocation(db: Database, point: Coordinates): Promise<City> {
+  return (await findSurroundingCity(db, point)) ?? getClosestCity(db, point);
+}
+
+export async function searchCities(
+  db: Database,
+  { q = '', cursor, limit }: PlaceSearchQuery,
+): Promise<Page<CityListItem>> {
+  const after = parseCursor(cursor, cityKeysetSchema);
+  const rows = await listCities(db, splitFoldedWords(q), after, limit + 1);
+  const page = createPage(rows, limit, (row) => row.keyset);
+  return { ...page, items: page.items.map(({ keyset, ...city }) => city) };
+}
+
+export async function searchDistricts(
+  db: Database,
+  cityId: number,
+  { q = '', cursor, limit }: PlaceSearchQuery,
+): Promise<Page<District>> {
+  const after = parseCursor(cursor, districtKeysetSchema);
+  await getCityOrNotFound(db, cityId);
+  const rows = await listDistricts(db, cityId, q, after, limit + 1);
+  const page = createPage(rows, limit, (row) => row.keyset);
+  return { ...page, items: page.items.map(({ keyset, ...district }) => district) };
 }
