@@ -3,6 +3,7 @@ import { accountRoutes } from './modules/account';
 import { authRoutes } from './modules/auth';
 import { categoryRoutes } from './modules/categories';
 import { cityRoutes } from './modules/cities';
+import { geocodingRoutes } from './modules/geocoding';
 import { healthRoutes } from './modules/health';
 import { mediaRoutes } from './modules/media';
 import { uploadRoutes } from './modules/uploads';
@@ -12,6 +13,7 @@ export const ROUTES: Route[] = [
   ...authRoutes,
   ...categoryRoutes,
   ...cityRoutes,
+  ...geocodingRoutes,
   ...healthRoutes,
   ...mediaRoutes,
   ...uploadRoutes,

@@ -4,6 +4,7 @@ import countryToCurrency from 'country-to-currency';
 
 import type { CityDistrict } from './classifyPlaces';
 import type { Place } from './places';
+import { toPosition } from './tiles';
 
 // Smaller cities rarely have a different English name, and their aliases would triple the file.
 const MIN_POPULATION_FOR_ALTERNATE_NAMES = 100_000;
@@ -62,7 +63,8 @@ export function createCityRow(city: Place): object {
 /** Keeps the first of the districts that share a city and a folded name. */
 export function createDistrictRows(districts: CityDistrict[]): object[] {
   const rowsByKey = new Map<string, object>();
-  for (const { cityId, name, lat, lng } of districts) {
+  for (const { cityId, name, ...point } of districts) {
+    const [lat, lng] = toPosition(point);
     const foldedName = foldName(name);
     const key = `${cityId} ${foldedName}`;
     if (!rowsByKey.has(key)) {

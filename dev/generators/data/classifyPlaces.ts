@@ -8,6 +8,7 @@ import { findParentCityId } from './boroughs';
 import type { Place } from './places';
 
 const MIN_CITY_POPULATION = 5_000;
+const MIN_SEARCHABLE_BOROUGH_POPULATION = 50_000;
 const MAX_SECTION_DISTANCE_METERS = 30_000;
 
 export interface CityDistrict extends District {
@@ -41,6 +42,10 @@ export function classifyPlaces(places: Place[]): { cities: Place[]; districts: C
     // Tokyo's administrative area includes islands that are hundreds of kilometers away.
     if (parentCity && getDistanceMeters(parentCity, place) <= MAX_DISTANCE_FROM_CITY_METERS) {
       districts.push({ ...place, cityId: parentCity.id });
+      // A search for "Brooklyn" then finds New York City.
+      if (place.population >= MIN_SEARCHABLE_BOROUGH_POPULATION) {
+        parentCity.alternateNames.push(place.name);
+      }
     } else if (place.isSection) {
       sections.push(place);
     } else if (place.population >= MIN_CITY_POPULATION) {

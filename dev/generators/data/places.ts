@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import type { Coordinates } from '@townlane/contract';
 
 // Historical, abandoned and destroyed places.
-const DEFUNCT_FEATURE_CODES = new Set(['PPLH', 'PPLCH', 'PPLQ', 'PPLW']);
+const DEFUNCT_FEATURE_CODES = new Set(['PPLH', 'PPLQ', 'PPLW']);
 
 const COLUMN_INDEXES = {
   id: 0,

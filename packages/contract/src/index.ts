@@ -10,6 +10,7 @@ export * from './dashboard';
 export * from './errorCatalogue';
 export * from './events';
 export * from './favourites';
+export * from './geocoding';
 export * from './home';
 export * from './hours';
 export * from './listings';

@@ -53,4 +53,35 @@ export const BUNDLED_TABLES: BundledTable[] = [
       FROM json_populate_recordset(NULL::districts, $1)`,
     finalizeSql: 'ANALYZE districts (city_id)',
   },
+  {
+    fileName: 'streets.jsonl.gz',
+    insertSql: `
+      INSERT INTO streets (city_id, street_key, name, core_name, lookup_keys, search_words,
+        centerline)
+      SELECT city_id, street_key, name, core_name, lookup_keys, search_words, centerline
+      FROM json_populate_recordset(NULL::streets, $1)
+      ON CONFLICT (city_id, street_key) DO UPDATE
+      SET name = excluded.name, core_name = excluded.core_name, lookup_keys = excluded.lookup_keys,
+        search_words = excluded.search_words, centerline = excluded.centerline`,
+    finalizeSql: 'ANALYZE streets',
+  },
+  {
+    fileName: 'address_blocks.jsonl.gz',
+    resetSql: 'DELETE FROM address_blocks WHERE is_bundled',
+    insertSql: `
+      INSERT INTO address_blocks (city_id, street_key, block_index, postcode, is_bundled, houses,
+        lat, lng)
+      SELECT city_id, street_key, block_index, '', true, houses, lat, lng
+      FROM json_populate_recordset(NULL::address_blocks, $1)`,
+    finalizeSql: 'ANALYZE address_blocks (city_id, street_key)',
+  },
+  {
+    fileName: 'postcodes.jsonl.gz',
+    insertSql: `
+      INSERT INTO postcodes (country_code, postcode, lat, lng)
+      SELECT country_code, postcode, lat, lng
+      FROM json_populate_recordset(NULL::postcodes, $1)
+      ON CONFLICT (country_code, postcode) DO UPDATE SET lat = excluded.lat, lng = excluded.lng`,
+    finalizeSql: 'ANALYZE postcodes (country_code, postcode)',
+  },
 ];

@@ -1,5 +1,5 @@
 export { findDistrictByName, findNearestDistrict } from './districtQueries';
 export { foldName, splitFoldedWords } from './foldName';
-export { listNearbyCities } from './queries';
+export { findCityById, listCityNames, listNearbyCities } from './queries';
 export { cityRoutes } from './routes';
 export { assertNearCity, getCity, getCityOrNotFound, searchCities } from './service';

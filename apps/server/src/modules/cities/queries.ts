@@ -101,6 +101,19 @@ export function listNearbyCities(db: Database, city: City): Promise<NearbyCity[]
   );
 }
 
+/** The folded names of `city` and its districts, except those that a nearby city also has. */
+export async function listCityNames(db: Database, city: City): Promise<string[]> {
+  const rows = await queryRows<{ name: string }>(
+    db,
+    `SELECT unnest(alternate_names) AS name FROM cities WHERE id = $3
+     UNION SELECT folded_name FROM districts WHERE city_id = $3
+     EXCEPT SELECT city.folded_name FROM cities city WHERE ${IS_NEARBY_SQL}
+     UNION SELECT folded_name FROM cities WHERE id = $3`,
+    [city.lat, city.lng, city.id],
+  );
+  return rows.map((row) => row.name);
+}
+
 /**
  * The first word must start a word of a name; later words may also name the region or country.
  * The tiers are: the whole name; its start or a name in another language; a later word; the rest.

@@ -1,0 +1,7 @@
+export { findNearestPoint, getCentroid, interpolatePoint } from './geometry';
+export { getBlockIndex, parseHouseNumber, type HouseNumber } from './houseNumber';
+export { listStreetCenterlines } from './queries';
+export { geocodingRoutes } from './routes';
+export { geocodeAddress } from './service';
+export { createStreetRow, type StreetRow } from './streetName';
+export { normalizePostcode } from './tokenize';
