@@ -1,0 +1,2 @@
+export { importAddresses } from './importAddresses';
+export { ImportReport } from './ImportReport';
