@@ -11,12 +11,18 @@ import { BUNDLED_TABLES, type BundledTable } from './bundledTables';
 
 const BATCH_ROW_COUNT = 2_000;
 
-/** Returns the JSON text of each row. */
-function decodeRows(fileName: string, content: Buffer): string[] {
+/** Yields the JSON text of each row. Decoding line by line keeps the file off the heap. */
+function* decodeRows(fileName: string, content: Buffer): Generator<string> {
   if (fileName.endsWith('.csv')) {
-    return parseCsv(content, { columns: true }).map((row) => JSON.stringify(row));
+    yield* parseCsv(content, { columns: true }).map((row) => JSON.stringify(row));
+    return;
   }
-  return gunzipSync(content).toString().trimEnd().split('\n');
+  const lines = gunzipSync(content);
+  let start = 0;
+  for (let end = lines.indexOf('\n'); end !== -1; end = lines.indexOf('\n', start)) {
+    yield lines.toString('utf8', start, end);
+    start = end + 1;
+  }
 }
 
 async function loadTable(client: pg.Client, table: BundledTable): Promise<void> {
@@ -31,11 +37,14 @@ async function loadTable(client: pg.Client, table: BundledTable): Promise<void> 
   if (changedFileCount === 0) return;
 
   if (table.resetSql) await client.query(table.resetSql);
-  const rows = decodeRows(table.fileName, content);
-  for (let offset = 0; offset < rows.length; offset += BATCH_ROW_COUNT) {
-    const batch = rows.slice(offset, offset + BATCH_ROW_COUNT);
-    await client.query(table.insertSql, [`[${batch.join(',')}]`]);
+  const insertRows = (rows: string[]): Promise<unknown> =>
+    client.query(table.insertSql, [`[${rows.join(',')}]`]);
+  const batch: string[] = [];
+  for (const row of decodeRows(table.fileName, content)) {
+    batch.push(row);
+    if (batch.length === BATCH_ROW_COUNT) await insertRows(batch.splice(0));
   }
+  await insertRows(batch);
   await client.query(table.finalizeSql);
 }
 

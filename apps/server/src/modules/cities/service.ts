@@ -16,7 +16,8 @@ import { createPage, parseCursor } from '../../db/pagination';
 import type { Database } from '../../db/query';
 import { listDistricts } from './districtQueries';
 import { splitFoldedWords } from './foldName';
-import { findCityById, findSurroundingCity, getClosestCity, listCities } from './queries';
+import { findCityById, findSurroundingCity, getClosestCity } from './queries';
+import { listCities } from './searchQueries';
 
 const cityKeysetSchema = z.tuple([z.int32(), z.boolean(), z.int32(), z.int32()]);
 const districtKeysetSchema = z.tuple([z.boolean(), z.string().refine(isStorableText)]);

@@ -6,11 +6,12 @@ import {
 } from '@townlane/contract';
 
 import { findMinimum, findNearestPoint, getCentroid, interpolatePoint } from './geometry';
+import type { House, StreetGeometry, StreetPoint } from './geometryQueries';
 import { isInRange, type HouseNumber } from './houseNumber';
-import type { Area, House, StreetGeometry, StreetPoint } from './queries';
+import type { Area } from './queries';
 
 // Points with one address that are further apart than this are different places.
-const MAX_SITE_RADIUS_METERS = 150;
+const MAX_SITE_RADIUS_METERS = 100;
 // Neighbouring numbers that are further apart than this are on different streets of one name.
 const MAX_INTERPOLATION_METERS = 3_000;
 const MAX_POSTCODE_RADIUS_METERS = 4_000;

@@ -35,7 +35,9 @@ function listStreetPrefixes(tokens: string[], city: City): string[][] {
       /^\d/.test(nextToken) ||
       localityWords.includes(nextToken) ||
       standardizeWords([token]).some(isStreetType);
-    const isLeadingWord = index === 0 && (isStreetType(token) || isDirection(token));
+    const isLeadingWord =
+      index === 0 &&
+      (isStreetType(token) || isDirection(token) || HOUSE_NUMBER_PATTERN.test(token));
     return canEnd && !(isLeadingWord && nextToken) ? [tokens.slice(0, index + 1)] : [];
   });
 }
@@ -71,6 +73,13 @@ function countUsedTokens({ streetTokens, houseNumber }: Interpretation): number 
   return streetTokens.length + (houseNumber ? 1 : 0);
 }
 
+/** "Chicago, IL 60614" must not match W Chicago Ave, but "35 Rhode Island" names a street. */
+function isLocality({ streetTokens, houseNumber }: Interpretation, city: City): boolean {
+  const name = streetTokens.join(' ');
+  const hasHouseNumber = houseNumber && !NUMERIC_POSTCODE_PATTERN.test(houseNumber.label);
+  return name === foldName(city.name) || (name === foldName(city.region ?? '') && !hasHouseNumber);
+}
+
 function listInterpretations(segments: string[][], city: City): Interpretation[] {
   const interpretations: Interpretation[] = listStreetPrefixes(segments[0] ?? [], city).map(
     (streetTokens) => ({ streetTokens, houseNumber: null, isNumberFirst: false }),
@@ -87,10 +96,8 @@ function listInterpretations(segments: string[][], city: City): Interpretation[]
     }
   }
 
-  // "Chicago, IL 60614" must not match W Chicago Ave.
-  const localityNames = [city.name, city.region ?? ''].map(foldName);
   return interpretations
-    .filter(({ streetTokens }) => !localityNames.includes(streetTokens.join(' ')))
+    .filter((interpretation) => !isLocality(interpretation, city))
     .slice(0, MAX_INTERPRETATION_COUNT)
     .sort((first, second) => countUsedTokens(second) - countUsedTokens(first));
 }

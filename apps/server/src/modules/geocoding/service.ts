@@ -1,15 +1,18 @@
 import { getDistanceMeters, type City, type GeocodeResult } from '@townlane/contract';
 
 import type { Database } from '../../db/query';
+import { attachGeometries, type StreetGeometry } from './geometryQueries';
 import type { HouseNumber } from './houseNumber';
 import { createResult, interpolateHouse, locateHouse, locateOnStreet } from './locate';
 import { MATCH_TIERS, matchStreets, type StreetMatch } from './matchStreets';
 import { parseAddress } from './parseAddress';
-import { attachGeometries, findArea, type Area, type StreetGeometry } from './queries';
+import { findArea, type Area } from './queries';
 
 const MAX_VARIANT_DISTANCE_METERS = 300;
 
-function mergeGeometries(matches: (StreetMatch & StreetGeometry)[], tier: number): StreetGeometry {
+type LocatedMatch = StreetMatch & StreetGeometry;
+
+function mergeGeometries(matches: LocatedMatch[], tier: number): StreetGeometry {
   const tierMatches = matches.filter((match) => match.tier === tier);
   return {
     houses: tierMatches.flatMap((match) => match.houses),
@@ -39,10 +42,8 @@ function locateVariantHouse(
   return estimate ? null : createResult(house, 'street');
 }
 
-function locateMatches(
-  matches: (StreetMatch & StreetGeometry)[],
-  area: Area | null,
-): GeocodeResult | null {
+/** Locates the matches of one interpretation, which are sorted by tier. */
+function locateInterpretation(matches: LocatedMatch[], area: Area | null): GeocodeResult | null {
   const [bestMatch] = matches;
   if (!bestMatch) return null;
 
@@ -54,11 +55,26 @@ function locateMatches(
   const street = mergeGeometries(matches, tier);
   const result = locateOnStreet(street, houseNumber, area);
   if (tier === MATCH_TIERS.uncertain) return result && createResult(result, 'street');
-  if (tier !== MATCH_TIERS.identical || result?.precision === 'address') return result;
+  const isFullName = tier === MATCH_TIERS.identical || tier === MATCH_TIERS.typo;
+  if (!isFullName || result?.precision === 'address') return result;
 
-  const variants = mergeGeometries(matches, MATCH_TIERS.abbreviated);
+  // The next tier holds the abbreviated forms of the same name.
+  const variants = mergeGeometries(matches, tier + 1);
   const variantHouse = houseNumber && locateVariantHouse(street, variants, houseNumber, area);
   return variantHouse ?? result ?? locateOnStreet(variants, houseNumber, area);
+}
+
+/** Of equally close interpretations, such as "20 Oak Ave" and "20 Oak Ave 2", a known house wins. */
+function locateMatches(matches: LocatedMatch[], area: Area | null): GeocodeResult | null {
+  const bestMatches = matches.filter((match) => match.tier === matches[0]?.tier);
+  const interpretations = new Set(bestMatches.map((match) => match.interpretation));
+  const results = [...interpretations].map((interpretation) =>
+    locateInterpretation(
+      matches.filter((match) => match.interpretation === interpretation),
+      area,
+    ),
+  );
+  return results.find((result) => result?.precision === 'address') ?? results[0] ?? null;
 }
 
 /** Returns the most precise location known for `addressText`, down to the centre of `city`. */

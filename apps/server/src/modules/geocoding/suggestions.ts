@@ -1,10 +1,11 @@
 import type { AddressSuggestion, City } from '@townlane/contract';
 
 import type { Database } from '../../db/query';
+import { attachGeometries } from './geometryQueries';
 import { locateOnStreet } from './locate';
 import { matchStreets } from './matchStreets';
 import { parseAddress, type Interpretation } from './parseAddress';
-import { attachGeometries, findArea, listStreetsByWords, type Street } from './queries';
+import { findArea, listStreetsByWords, type Street } from './queries';
 import { parseStreetName, standardizeWords } from './streetName';
 import { STANDARD_FORMS } from './streetVocabulary';
 
@@ -47,6 +48,18 @@ async function listCompletions(
   return candidateLists.find((candidates) => candidates.length > 0) ?? [];
 }
 
+/** Matches a complete name that has a typo. Each street appears once, with its closest match. */
+async function listSimilarStreets(
+  db: Database,
+  cityId: number,
+  interpretations: Interpretation[],
+): Promise<Candidate[]> {
+  const matches = await matchStreets(db, cityId, interpretations);
+  return matches
+    .filter((match) => match === matches.find(({ street }) => street === match.street))
+    .slice(0, MAX_SUGGESTION_COUNT);
+}
+
 function formatAddress({ street, interpretation }: Candidate): string {
   const number = interpretation.houseNumber?.label.toUpperCase().replace('BIS', ' bis');
   if (!number) return street.name;
@@ -62,8 +75,10 @@ export async function suggestAddresses(
   const address = parseAddress(text, city);
   const area = await findArea(db, city, address.possiblePostcodes, address.possibleDistrictNames);
   const completions = await listCompletions(db, city.id, address.interpretations);
-  const candidates: Candidate[] =
-    completions.length > 0 ? completions : await matchStreets(db, city.id, address.interpretations);
+  const candidates =
+    completions.length > 0
+      ? completions
+      : await listSimilarStreets(db, city.id, address.interpretations);
 
   const suggestions = (await attachGeometries(db, city.id, candidates)).flatMap((candidate) => {
     const result = locateOnStreet(candidate, candidate.interpretation.houseNumber, area);

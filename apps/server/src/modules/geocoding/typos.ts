@@ -6,9 +6,9 @@ function extractDigits(text: string): string {
 }
 
 /** True when one inserted, deleted, replaced or transposed letter turns `typed` into `expected`. */
-export function isTypoOf(typed: string, expected: string): boolean {
-  if (typed === expected || extractDigits(typed) !== extractDigits(expected)) return false;
-  if (Math.max(typed.length, expected.length) < MIN_TYPO_WORD_LENGTH) return false;
+export function isOneEditApart(typed: string, expected: string): boolean {
+  if (typed === expected || Math.abs(typed.length - expected.length) > 1) return false;
+  if (extractDigits(typed) !== extractDigits(expected)) return false;
 
   let index = 0;
   while (typed[index] === expected[index]) index += 1;
@@ -21,6 +21,11 @@ export function isTypoOf(typed: string, expected: string): boolean {
     typedRest.slice(1) === expectedRest.slice(1) ||
     transposedRest === expectedRest
   );
+}
+
+export function isTypoOf(typedName: string, expectedName: string): boolean {
+  const isLongEnough = Math.max(typedName.length, expectedName.length) >= MIN_TYPO_WORD_LENGTH;
+  return isLongEnough && isOneEditApart(typedName, expectedName);
 }
 
 /** Returns `word` and its forms with one letter deleted. A word and its typo share one of them. */
