@@ -3,7 +3,7 @@ import { listCorrections } from './corrections';
 import type { Interpretation } from './parseAddress';
 import { listStreetsByLookupKeys, type Street } from './queries';
 import { listLookupKeys, parseStreetName, type StreetName } from './streetName';
-import { isTypoOf } from './typos';
+import { createLookupKey, isTypoOf } from './typos';
 
 const MAX_MATCH_COUNT = 12;
 
@@ -79,7 +79,11 @@ export async function matchStreets(
   interpretations: Interpretation[],
 ): Promise<StreetMatch[]> {
   const typedNames = interpretations.flatMap(listTypedNames);
-  const lookupKeys = new Set(typedNames.flatMap(({ name }) => listLookupKeys(name)));
+  const lookupKeys = new Set(
+    typedNames.flatMap(({ name, isCorrected }) =>
+      isCorrected ? [createLookupKey(name.coreWords.join(''))] : listLookupKeys(name),
+    ),
+  );
   const streets = await listStreetsByLookupKeys(db, cityId, [...lookupKeys]);
 
   const matches = streets.flatMap((street) => {

@@ -9,6 +9,7 @@ import { normalizePostcode, tokenizeAddress } from './tokenize';
 const HOUSE_NUMBER_PATTERN = /^\d+([a-z]|bis|ter)?([-/]\w+)?$/;
 const NUMBER_SUFFIX_PATTERN = /^([a-z]|bis|\d\/\d)$/;
 const NUMERIC_POSTCODE_PATTERN = /^\d{5}/;
+const MAX_STREET_TOKEN_COUNT = 12;
 const MAX_INTERPRETATION_COUNT = 16;
 
 /** One way to divide an address. "18 de Julio 841" has several, and the street table decides. */
@@ -97,6 +98,7 @@ function listInterpretations(segments: string[][], city: City): Interpretation[]
   }
 
   return interpretations
+    .filter(({ streetTokens }) => streetTokens.length <= MAX_STREET_TOKEN_COUNT)
     .filter((interpretation) => !isLocality(interpretation, city))
     .slice(0, MAX_INTERPRETATION_COUNT)
     .sort((first, second) => countUsedTokens(second) - countUsedTokens(first));

@@ -2,6 +2,8 @@ import { MAX_DISTANCE_FROM_CITY_METERS, type City, type Coordinates } from '@tow
 
 import { queryOptionalRow, queryRows, type Database } from '../../db/query';
 
+const MAX_STREETS_PER_LOOKUP_KEY = 100;
+
 export interface Street {
   key: string;
   name: string;
@@ -50,8 +52,15 @@ export function listStreetsByLookupKeys(
   return queryRows(
     db,
     `SELECT street_key AS key, name
-     FROM streets
-     WHERE city_id = $1 AND lookup_keys && $2
+     FROM unnest($2::text[]) lookup_key,
+       LATERAL (
+         SELECT street_key, name
+         FROM streets
+         WHERE city_id = $1 AND lookup_keys @> ARRAY[lookup_key]
+         ORDER BY length(street_key)
+         LIMIT ${MAX_STREETS_PER_LOOKUP_KEY}
+       ) street
+     GROUP BY street_key, name
      ORDER BY length(street_key), street_key`,
     [cityId, lookupKeys],
   );

@@ -1,6 +1,6 @@
 import { isDirection, isOptionalWord, isStreetType, STANDARD_FORMS } from './streetVocabulary';
 import { tokenizeAddress } from './tokenize';
-import { listDeletionVariants } from './typos';
+import { createLookupKey, listTypoKeys } from './typos';
 
 export interface StreetName {
   /** Every word in its standard form: "n halsted st". */
@@ -47,7 +47,8 @@ export function parseStreetName(tokens: string[]): StreetName {
 
 /** A name shares a key with its typos, and with a longer name that ends in the same word. */
 export function listLookupKeys({ coreWords }: StreetName): string[] {
-  return [...new Set([...listDeletionVariants(coreWords.join('')), ...coreWords.slice(-1)])];
+  const lastWordKey = createLookupKey(coreWords.at(-1) ?? '');
+  return [...new Set([...listTypoKeys(coreWords.join('')), lastWordKey])];
 }
 
 /** Returns null when `name` has no words. */

@@ -10,6 +10,7 @@ import { parseStreetName, standardizeWords } from './streetName';
 import { STANDARD_FORMS } from './streetVocabulary';
 
 const MAX_SUGGESTION_COUNT = 8;
+const MAX_SEARCH_COUNT = 6;
 const MIN_EXPANDED_PREFIX_LENGTH = 3;
 
 interface Candidate {
@@ -35,7 +36,7 @@ async function listCompletions(
   cityId: number,
   interpretations: Interpretation[],
 ): Promise<Candidate[]> {
-  const searches = interpretations.map(({ streetTokens }) => ({
+  const searches = interpretations.slice(0, MAX_SEARCH_COUNT).map(({ streetTokens }) => ({
     tsquery: buildTsquery(streetTokens),
     coreName: parseStreetName(streetTokens).coreWords.join(' '),
   }));

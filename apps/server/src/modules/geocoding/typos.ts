@@ -1,5 +1,7 @@
 // In a shorter word, one edit too often makes another real name.
 const MIN_TYPO_WORD_LENGTH = 4;
+// Bounds the number of keys that a long name has.
+const MAX_KEY_LETTER_COUNT = 10;
 
 function extractDigits(text: string): string {
   return text.replace(/\D/g, '');
@@ -28,12 +30,18 @@ export function isTypoOf(typedName: string, expectedName: string): boolean {
   return isLongEnough && isOneEditApart(typedName, expectedName);
 }
 
-/** Returns `word` and its forms with one letter deleted. A word and its typo share one of them. */
-export function listDeletionVariants(word: string): string[] {
-  const characters = Array.from(word);
-  if (characters.length < MIN_TYPO_WORD_LENGTH) return [word];
-  const variants = characters.flatMap((character, index) =>
-    /\d/.test(character) ? [] : [characters.toSpliced(index, 1).join('')],
-  );
-  return [word, ...variants];
+function extractKeyLetters(name: string): string[] {
+  return Array.from(name.replace(/\d/g, '')).slice(0, MAX_KEY_LETTER_COUNT);
+}
+
+export function createLookupKey(name: string): string {
+  return extractKeyLetters(name).join('') + extractDigits(name);
+}
+
+/** Lists the key of `name` and its forms with one letter deleted. A name and its typo share one. */
+export function listTypoKeys(name: string): string[] {
+  const letters = name.length < MIN_TYPO_WORD_LENGTH ? [] : extractKeyLetters(name);
+  const digits = extractDigits(name);
+  const deletions = letters.map((_, index) => letters.toSpliced(index, 1).join('') + digits);
+  return [createLookupKey(name), ...deletions];
 }

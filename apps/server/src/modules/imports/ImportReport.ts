@@ -1,4 +1,5 @@
-const MIN_PROGRESS_INTERVAL = 1_000;
+// Progress is reported less often as the row count grows.
+const PROGRESS_INTERVALS = [1_000, 10_000, 100_000];
 const MAX_VALUE_LENGTH = 60;
 
 /** Why a row is not imported. */
@@ -31,9 +32,8 @@ export class ImportReport {
   /** Call once for each data row, whether it is imported or skipped. */
   countRow(): void {
     this.rowCount += 1;
-    // The interval grows with the count: 1,000, 2,000, …, 10,000, 20,000, …
-    const interval = Math.max(MIN_PROGRESS_INTERVAL, 10 ** Math.floor(Math.log10(this.rowCount)));
-    if (this.rowCount % interval === 0) {
+    const interval = PROGRESS_INTERVALS.findLast((rowCount) => rowCount <= this.rowCount);
+    if (interval && this.rowCount % interval === 0) {
       this.reportProgress(`Read ${formatCount(this.rowCount)} rows`);
     }
   }
