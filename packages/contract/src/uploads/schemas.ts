@@ -5,7 +5,7 @@ export const MAX_IMAGE_PIXELS = 50_000_000;
 
 export const mediaUrlSchema = z
   .string('Add a photo.')
-  .regex(/^\/media\/[0-9a-f]{32}\.(jpg|png)$/, 'Add this photo again.');
+  .regex(/^\/media\/[0-9a-f]{32}\.(jpg|png)$/, 'Let each photo finish uploading, or remove it.');
 
 export const uploadSchema = z.object({ url: mediaUrlSchema });
 export type Upload = z.infer<typeof uploadSchema>;

@@ -1,6 +1,7 @@
 import { createHmac, randomInt, timingSafeEqual } from 'node:crypto';
 
 import {
+  ERROR_CATALOGUE,
   SIGN_IN_CODE_LENGTH,
   SIGN_IN_CODE_TTL_MINUTES,
   type VerifyCodeInput,
@@ -111,5 +112,6 @@ export async function consumeSignInCode(context: Context, input: VerifyCodeInput
   const isCorrect = await runInTransaction(context, (transaction) =>
     recordAttempt(transaction, input),
   );
-  if (!isCorrect) throw new ApiError('invalid_code');
+  if (isCorrect) return;
+  throw new ApiError('invalid_code', { fields: { code: ERROR_CATALOGUE.invalid_code.message } });
 }

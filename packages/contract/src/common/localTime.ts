@@ -1,0 +1,26 @@
+import { TZDate } from '@date-fns/tz';
+import { lightFormat } from 'date-fns/lightFormat';
+
+/** The `YYYY-MM-DD` date of `instant` in `timeZone`. */
+export function getLocalDate(instant: Date | string, timeZone: string): string {
+  return lightFormat(new TZDate(new Date(instant), timeZone), 'yyyy-MM-dd');
+}
+
+/** The `HH:mm` wall-clock time of `instant` in `timeZone`. */
+export function getLocalTime(instant: Date | string, timeZone: string): string {
+  return lightFormat(new TZDate(new Date(instant), timeZone), 'HH:mm');
+}
+
+/** The instant at which the clocks in `timeZone` show `date` and `time`. */
+export function parseLocalDateTime(date: string, time: string, timeZone: string): Date {
+  const wallClock = new Date(`${date}T${time}:00Z`);
+  const zonedDate = new TZDate(
+    wallClock.getUTCFullYear(),
+    wallClock.getUTCMonth(),
+    wallClock.getUTCDate(),
+    wallClock.getUTCHours(),
+    wallClock.getUTCMinutes(),
+    timeZone,
+  );
+  return new Date(zonedDate.getTime());
+}
