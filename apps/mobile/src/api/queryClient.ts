@@ -1,0 +1,29 @@
+import { MutationCache, QueryClient } from '@tanstack/react-query';
+
+import { isRetryableError } from './RequestError';
+
+const STALE_TIME_MS = 30_000;
+const MUTATION_GC_TIME_MS = 500;
+
+/** The `meta` of a mutation whose caller shows the error itself, as a form does. */
+export const INLINE_ERROR_META = { showsErrorInline: true };
+
+export function createQueryClient(onMutationError: (error: Error) => void): QueryClient {
+  return new QueryClient({
+    mutationCache: new MutationCache({
+      onError(error, _variables, _result, mutation) {
+        if (!mutation.meta?.showsErrorInline) onMutationError(error);
+      },
+    }),
+    defaultOptions: {
+      queries: {
+        staleTime: STALE_TIME_MS,
+        // Unobserved queries stay, because they are the offline cache. The persister bounds it.
+        gcTime: Infinity,
+        retry: (failureCount, error) => failureCount < 1 && isRetryableError(error),
+      },
+      // Offline writes fail at once instead of pausing.
+      mutations: { networkMode: 'always', gcTime: MUTATION_GC_TIME_MS },
+    },
+  });
+}

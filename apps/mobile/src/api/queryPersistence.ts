@@ -1,0 +1,70 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import type { InfiniteData, Query } from '@tanstack/react-query';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
+
+import type { KeyValueStore } from '@/device';
+
+import { isNotFoundError } from './RequestError';
+
+/** Increase it when a cached response changes shape. The cache then refills from the server. */
+const CACHE_VERSION = '1';
+const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+const MAX_PERSISTED_PAGES = 3;
+export const MAX_CACHE_LENGTH = 2_000_000;
+
+type PersistedQuery = PersistedClient['clientState']['queries'][number];
+
+function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
+  return typeof data === 'object' && data !== null && 'pages' in data;
+}
+
+function keepFirstPages(data: unknown): unknown {
+  if (!isInfiniteData(data)) return data;
+  return {
+    pages: data.pages.slice(0, MAX_PERSISTED_PAGES),
+    pageParams: data.pageParams.slice(0, MAX_PERSISTED_PAGES),
+  };
+}
+
+/** A query whose last refetch failed is stored with its earlier data, as a success. */
+function compactQuery(query: PersistedQuery): PersistedQuery {
+  const data = keepFirstPages(query.state.data);
+  return {
+    ...query,
+    state: { ...query.state, data, status: 'success', error: null, fetchFailureReason: null },
+  };
+}
+
+/** Keeps the most recently updated queries that fit in MAX_CACHE_LENGTH characters. */
+function serializeClient(client: PersistedClient): string {
+  const newestFirst = client.clientState.queries
+    .map(compactQuery)
+    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+
+  const queries: PersistedQuery[] = [];
+  let totalLength = 0;
+  for (const query of newestFirst) {
+    totalLength += JSON.stringify(query).length;
+    if (totalLength > MAX_CACHE_LENGTH) break;
+    queries.push(query);
+  }
+  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+}
+
+function shouldDehydrateQuery({ state }: Query): boolean {
+  return state.data !== undefined && !isNotFoundError(state.error);
+}
+
+export function createPersistOptions(
+  storage: KeyValueStore,
+): Omit<PersistQueryClientOptions, 'queryClient'> {
+  return {
+    persister: createAsyncStoragePersister({ storage, key: 'queries', serialize: serializeClient }),
+    buster: CACHE_VERSION,
+    maxAge: MAX_CACHE_AGE_MS,
+    dehydrateOptions: { shouldDehydrateQuery },
+  };
+}

@@ -1,0 +1,41 @@
+import {
+  keepPreviousData,
+  useInfiniteQuery,
+  type InfiniteData,
+  type UseInfiniteQueryResult,
+} from '@tanstack/react-query';
+import type { Page } from '@townlane/contract';
+
+import type { ScopedQueryKey } from './queryKeys';
+
+export type PagedQuery<Item, ItemPage = Page<Item>> = UseInfiniteQueryResult<
+  InfiniteData<ItemPage>
+>;
+
+interface PagedQueryOptions<ItemPage> {
+  queryKey: ScopedQueryKey;
+  fetchPage: (cursor: string | undefined) => Promise<ItemPage>;
+  enabled?: boolean;
+  /** Shows the last results while those of a new key load, as a search should. */
+  keepsPreviousData?: boolean;
+}
+
+export function usePagedQuery<ItemPage extends Page<unknown>>({
+  queryKey,
+  fetchPage,
+  enabled,
+  keepsPreviousData,
+}: PagedQueryOptions<ItemPage>): PagedQuery<unknown, ItemPage> {
+  return useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+    initialPageParam: null as string | null,
+    getNextPageParam: (lastPage) => lastPage.nextCursor,
+    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
+    enabled,
+  });
+}
+
+export function getPagedItems<Item>(data: InfiniteData<Page<Item>> | undefined): Item[] {
+  return data?.pages.flatMap((page) => page.items) ?? [];
+}

@@ -1,0 +1,3 @@
+export { DeviceServicesContext, useDeviceServices } from './DeviceServicesContext';
+export type * from './mapTypes';
+export type * from './types';

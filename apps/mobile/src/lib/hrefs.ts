@@ -1,0 +1,61 @@
+type QueryParams = Record<string, string | number | undefined>;
+
+function appendQuery(path: string, params: QueryParams = {}): string {
+  const pairs = Object.entries(params).flatMap(([name, value]) =>
+    value === undefined ? [] : `${name}=${encodeURIComponent(value)}`,
+  );
+  return pairs.length > 0 ? `${path}?${pairs.join('&')}` : path;
+}
+
+/** The path of each screen. Features link to each other through these, never by import. */
+export const hrefs = {
+  home: '/',
+  market: '/market',
+  quotes: '/quotes',
+  messages: '/messages',
+  profile: '/profile',
+
+  signIn: '/sign-in',
+  terms: '/terms',
+  privacy: '/privacy',
+  cityPicker: '/city',
+  editProfile: '/settings/profile',
+  favourites: '/favourites',
+
+  categories: '/categories',
+  search: (params?: { tab?: 'businesses' | 'listings'; categoryId?: number; sort?: string }) =>
+    appendQuery('/search', params),
+
+  business: (id: string) => `/businesses/${id}`,
+  newBusiness: '/businesses/new',
+  editBusiness: (id: string) => `/businesses/${id}/edit`,
+  reviews: (businessId: string) => `/businesses/${businessId}/reviews`,
+  reviewForm: (businessId: string) => `/businesses/${businessId}/review`,
+
+  listing: (id: string) => `/listings/${id}`,
+  newListing: (params?: { kind?: string; businessId?: string }) =>
+    appendQuery('/listings/new', params),
+  editListing: (id: string) => `/listings/${id}/edit`,
+  myListings: (params?: { businessId?: string }) => appendQuery('/my-listings', params),
+
+  quoteRequest: (id: string) => `/quote-requests/${id}`,
+  newQuoteRequest: (params?: {
+    categoryId?: number;
+    cityId?: number;
+    title?: string;
+    description?: string;
+  }) => appendQuery('/quote-requests/new', params),
+  inbox: (businessId: string) => `/businesses/${businessId}/quote-requests`,
+  inboxRequest: (businessId: string, requestId: string) =>
+    `/businesses/${businessId}/quote-requests/${requestId}`,
+
+  conversation: (id: string) => `/conversations/${id}`,
+  blockedUsers: '/settings/blocked',
+
+  dashboard: (params?: { businessId?: string }) => appendQuery('/dashboard', params),
+  campaigns: '/campaigns',
+  campaign: (id: string) => `/campaigns/${id}`,
+  events: '/events',
+  event: (id: string) => `/events/${id}`,
+  myEvents: '/my-events',
+};

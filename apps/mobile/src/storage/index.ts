@@ -1,0 +1,2 @@
+export { createPreferencesStore, type Preferences } from './preferencesStore';
+export { createSessionStore, type SessionState } from './sessionStore';

@@ -1,0 +1,18 @@
+export {
+  COVER_GRADIENTS,
+  LIGHT_COLORS,
+  SKYLINE_COLORS,
+  TONES,
+  type ColorName,
+  type Tone,
+} from './colors';
+export { GUTTER, RADII, SHADOWS } from './layout';
+export { LightThemeScope, ThemeProvider, useTheme, type Appearance } from './ThemeProvider';
+export {
+  FONT_ASSETS,
+  FONT_FAMILIES,
+  MAX_FONT_SCALE,
+  TEXT_VARIANTS,
+  type FontWeight,
+  type TextVariant,
+} from './typography';
