@@ -1,0 +1,88 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { navigateBack } from '@/lib';
+import { RADII, SHADOWS } from '@/theme';
+
+import { useRefreshControl } from '../list/useRefreshControl';
+import { PhotoCarousel, type PhotoCarouselProps } from '../media/PhotoCarousel';
+import { IconButton, type IconButtonVariant } from '../primitives/IconButton';
+import { Text } from '../primitives/Text';
+import { Footer } from './Footer';
+import { OfflineBanner } from './OfflineBanner';
+
+const HEADER_HEIGHT = 52;
+const HERO_ASPECT_RATIO = 4 / 3;
+const MAX_HERO_HEIGHT = 380;
+
+interface DetailScreenProps {
+  /** Appears in the header once the hero has scrolled away. */
+  title: string;
+  hero: PhotoCarouselProps;
+  renderActions?: (variant: IconButtonVariant) => ReactNode;
+  footer?: ReactNode;
+  onRefresh: () => Promise<unknown>;
+  /** Sections, which add their own horizontal padding. */
+  children: ReactNode;
+}
+
+export function DetailScreen({
+  title,
+  hero,
+  renderActions,
+  footer,
+  onRefresh,
+  children,
+}: DetailScreenProps): ReactNode {
+  const insets = useSafeAreaInsets();
+  const { width } = useWindowDimensions();
+  const refreshControl = useRefreshControl(onRefresh);
+  const [isHeaderSolid, setIsHeaderSolid] = useState(false);
+
+  const heroHeight = Math.min(width / HERO_ASPECT_RATIO, MAX_HERO_HEIGHT);
+  const solidHeaderOffset = heroHeight - RADII.xl - insets.top - HEADER_HEIGHT;
+  const buttonVariant = isHeaderSolid ? 'plain' : 'overlay';
+
+  return (
+    <View className="flex-1 bg-card">
+      <View className="absolute inset-x-0 top-0 z-10" style={{ paddingTop: insets.top }}>
+        {isHeaderSolid ? <View className="absolute inset-0 bg-card" style={SHADOWS.card} /> : null}
+        <View className="flex-row items-center px-3" style={{ height: HEADER_HEIGHT }}>
+          <IconButton
+            icon="chevron-back"
+            label="Back"
+            variant={buttonVariant}
+            onPress={navigateBack}
+          />
+          <View className="flex-1 px-1">
+            {isHeaderSolid ? (
+              <Text variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.3}>
+                {title}
+              </Text>
+            ) : null}
+          </View>
+          {renderActions?.(buttonVariant)}
+        </View>
+        <OfflineBanner />
+      </View>
+
+      <ScrollView
+        refreshControl={refreshControl}
+        scrollEventThrottle={32}
+        onScroll={(event) =>
+          setIsHeaderSolid(event.nativeEvent.contentOffset.y > solidHeaderOffset)
+        }
+      >
+        <PhotoCarousel key={hero.urls.join()} {...hero} height={heroHeight} />
+        <View
+          className="gap-5 rounded-t-xl bg-card pt-5"
+          style={{ marginTop: -RADII.xl, paddingBottom: 24 + (footer ? 0 : insets.bottom) }}
+        >
+          {children}
+        </View>
+      </ScrollView>
+      {footer ? <Footer>{footer}</Footer> : null}
+    </View>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+
+interface SectionHeaderProps {
+  title: string;
+  /** `title` on Home, `heading` inside a detail screen. */
+  variant?: 'title' | 'heading';
+  actionLabel?: string;
+  onAction?: () => void;
+  className?: string;
+}
+
+export function SectionHeader({
+  title,
+  variant = 'heading',
+  actionLabel = 'See all',
+  onAction,
+  className = '',
+}: SectionHeaderProps): ReactNode {
+  return (
+    <View className={`min-h-11 flex-row items-center gap-3 ${className}`}>
+      <Text role="heading" variant={variant} className="flex-1">
+        {title}
+      </Text>
+      {onAction ? (
+        <Touchable
+          aria-label={`${actionLabel}: ${title}`}
+          onPress={() => onAction()}
+          className="min-h-11 min-w-11 items-end justify-center"
+        >
+          <Text variant="detail" weight="semibold" color="primary">
+            {actionLabel}
+          </Text>
+        </Touchable>
+      ) : null}
+    </View>
+  );
+}

@@ -1,0 +1,143 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Footer } from '../layout/Footer';
+import { IconButton } from '../primitives/IconButton';
+import { Text } from '../primitives/Text';
+import { IsInsideSheetContext } from '../primitives/TextInput';
+import { useBackButton } from './useBackButton';
+
+const FULL_SNAP_POINTS = ['100%'];
+
+export interface SheetProps {
+  isOpen: boolean;
+  onClose: () => void;
+  title: string;
+  /** `content` fits its children; `full` fills the screen and fixes `header` and `footer`. */
+  size?: 'content' | 'full';
+  header?: ReactNode;
+  footer?: ReactNode;
+  /** Rendered at the root, outside the screen's navigation and form contexts. Unpadded. */
+  children: ReactNode;
+}
+
+function SheetBackdrop(props: BottomSheetBackdropProps): ReactNode {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} />;
+}
+
+// The library's own background and handle announce themselves as sliders.
+function SheetBackground(): ReactNode {
+  return <View className="absolute inset-0 rounded-t-xl bg-card" />;
+}
+
+function SheetHandle(): ReactNode {
+  return <View className="my-2.5 h-1 w-10 self-center rounded-full bg-outline" />;
+}
+
+function SheetBody({
+  isOpen,
+  onClose,
+  title,
+  size,
+  header,
+  footer,
+  children,
+}: SheetProps): ReactNode {
+  const paddingBottom = useSafeAreaInsets().bottom + 16;
+  const dialogProps = {
+    role: 'dialog',
+    'aria-label': title,
+    'aria-modal': isOpen,
+    'aria-hidden': !isOpen,
+  } as const;
+  const titleRow = (
+    <View className="flex-row items-center gap-2 pb-2 pl-4 pr-2">
+      <Text role="heading" variant="title" numberOfLines={3} className="flex-1">
+        {title}
+      </Text>
+      <IconButton icon="close" label="Close sheet" color="secondary" onPress={onClose} />
+    </View>
+  );
+
+  if (size === 'full') {
+    return (
+      <View {...dialogProps} className="flex-1">
+        {titleRow}
+        {header}
+        <BottomSheetScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={{ paddingBottom }}
+        >
+          {children}
+        </BottomSheetScrollView>
+        {footer ? <Footer>{footer}</Footer> : null}
+      </View>
+    );
+  }
+  return (
+    <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+      <View {...dialogProps} style={{ paddingBottom }}>
+        {titleRow}
+        {header}
+        {children}
+        {footer ? <View className="flex-row gap-3 px-4 pt-5">{footer}</View> : null}
+      </View>
+    </BottomSheetScrollView>
+  );
+}
+
+export function Sheet(props: SheetProps): ReactNode {
+  const { isOpen, onClose, size = 'content' } = props;
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  // BottomSheetModal does not open again after a dismiss() that had no present().
+  const isPresentedRef = useRef(false);
+
+  useBackButton(isOpen, onClose);
+  useEffect(() => {
+    if (isOpen) {
+      Keyboard.dismiss();
+      modalRef.current?.present();
+    } else if (isPresentedRef.current) {
+      modalRef.current?.dismiss();
+    }
+    isPresentedRef.current = isOpen;
+  }, [isOpen]);
+
+  /** Reports a swipe or a backdrop tap, but not the end of a close that `isOpen` caused. */
+  function handleDismiss(): void {
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // An accessible container would hide its children from VoiceOver.
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top + 12}
+      enableDynamicSizing={size === 'content'}
+      snapPoints={size === 'full' ? FULL_SNAP_POINTS : undefined}
+      keyboardBlurBehavior="restore"
+      backdropComponent={SheetBackdrop}
+      backgroundComponent={SheetBackground}
+      handleComponent={SheetHandle}
+      onDismiss={handleDismiss}
+    >
+      <IsInsideSheetContext value>
+        <SheetBody {...props} />
+      </IsInsideSheetContext>
+    </BottomSheetModal>
+  );
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Illustration } from '../media/Illustration';
+import type { IllustrationName } from '../media/illustrations';
+import { Button } from '../primitives/Button';
+import { Text } from '../primitives/Text';
+
+export interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+export function EmptyState({ illustration, title, message, action }: EmptyStateProps): ReactNode {
+  return (
+    <View className="items-center px-6 py-12">
+      <View className="size-32 items-center justify-center rounded-full bg-primaryTint">
+        <Illustration name={illustration} size={80} />
+      </View>
+      <Text role="heading" variant="heading" className="mt-5 text-center">
+        {title}
+      </Text>
+      <Text variant="label" color="secondary" className="mt-1.5 max-w-80 text-center">
+        {message}
+      </Text>
+      {action ? <Button {...action} className="mt-6 min-w-48" /> : null}
+    </View>
+  );
+}

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Header } from '../layout/Header';
+import { Screen } from '../layout/Screen';
+import { getDisplayData, QueryFallback, type QueryState } from './QueryBoundary';
+import { Skeleton, SkeletonBlock } from './Skeleton';
+import { useRefetchOnFocus } from './useRefetchOnFocus';
+
+function DetailSkeleton(): ReactNode {
+  return (
+    <Skeleton>
+      <View className="gap-3 px-4">
+        <SkeletonBlock className="h-40 rounded-lg" />
+        <SkeletonBlock className="mt-2 h-7 w-3/4 rounded-xs" />
+        <SkeletonBlock className="h-4 w-3/5 rounded-xs" />
+        <SkeletonBlock className="h-4 w-2/5 rounded-xs" />
+        <SkeletonBlock className="mt-2 h-16 rounded-md" />
+        <SkeletonBlock className="h-32 rounded-md" />
+      </View>
+    </Skeleton>
+  );
+}
+
+function FormSkeleton(): ReactNode {
+  return (
+    <Skeleton count={4} className="gap-5 p-4">
+      <SkeletonBlock className="h-4 w-1/3 rounded-xs" />
+      <SkeletonBlock className="mt-2 h-[52px] rounded-md" />
+    </Skeleton>
+  );
+}
+
+interface ScreenQueryBoundaryProps<Data> {
+  query: QueryState<Data>;
+  /** Whether `children` renders a DetailScreen or a FormScreen. */
+  layout: 'detail' | 'form';
+  children: (data: Data) => ReactNode;
+}
+
+/** A QueryBoundary around a whole screen, whose other states still need a way back. */
+export function ScreenQueryBoundary<Data>({
+  query,
+  layout,
+  children,
+}: ScreenQueryBoundaryProps<Data>): ReactNode {
+  useRefetchOnFocus(query);
+  const data = getDisplayData(query);
+  if (data !== undefined) return children(data);
+
+  const isForm = layout === 'form';
+  return (
+    <Screen background="card" header={<Header variant={isForm ? 'modal' : 'stack'} />}>
+      <QueryFallback query={query} skeleton={isForm ? <FormSkeleton /> : <DetailSkeleton />} />
+    </Screen>
+  );
+}
