@@ -1,0 +1,4 @@
+export { RootLayout as default } from '@/features/shell';
+
+// A deep link opens above the tabs, so that Back leads to Home.
+export const unstable_settings = { anchor: '(tabs)' };

@@ -1,0 +1,2 @@
+export { useUpdateAccount } from './hooks';
+export { useAccountSync } from './useAccountSync';

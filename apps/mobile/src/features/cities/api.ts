@@ -1,0 +1,15 @@
+import type { City, CityListItem, Coordinates, Page } from '@townlane/contract';
+
+import type { ApiClient } from '@/api';
+
+export function searchCities(api: ApiClient, text: string): Promise<Page<CityListItem>> {
+  return api.get('/cities', { q: text || undefined });
+}
+
+export function fetchCity(api: ApiClient, cityId: number): Promise<City> {
+  return api.get(`/cities/${cityId}`);
+}
+
+export function fetchNearestCity(api: ApiClient, position: Coordinates): Promise<City> {
+  return api.get('/cities/nearest', position);
+}

@@ -1,0 +1,63 @@
+import type { City, CityListItem } from '@townlane/contract';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatCappedCount, useDebouncedValue } from '@/lib';
+import { Badge, EmptyState, IconCircle, QueryBoundary, Row, Skeleton, SkeletonBlock } from '@/ui';
+
+import { useCitySearch } from '../hooks';
+
+interface CityResultsProps {
+  searchText: string;
+  selectedCityId: number | undefined;
+  onSelect: (city: City) => void;
+}
+
+function CityResultsSkeleton(): ReactNode {
+  return (
+    <Skeleton count={8} className="px-4">
+      <View className="h-[62px] flex-row items-center gap-3">
+        <SkeletonBlock className="size-10 rounded-full" />
+        <View className="flex-1 gap-2">
+          <SkeletonBlock className="h-4 w-2/5 rounded-xs" />
+          <SkeletonBlock className="h-3 w-3/5 rounded-xs" />
+        </View>
+      </View>
+    </Skeleton>
+  );
+}
+
+function BusinessCountBadge({ city }: { city: CityListItem }): ReactNode {
+  if (city.businessCount === 0) return null;
+  return (
+    <Badge tone="primary" label={formatCappedCount(city.businessCount, 'business', 'businesses')} />
+  );
+}
+
+export function CityResults({ searchText, selectedCityId, onSelect }: CityResultsProps): ReactNode {
+  const query = useCitySearch(useDebouncedValue(searchText.trim()));
+  return (
+    <QueryBoundary query={query} skeleton={<CityResultsSkeleton />}>
+      {({ items }) =>
+        items.length === 0 ? (
+          <EmptyState
+            illustration="worldMap"
+            title="No city by that name"
+            message="Check the spelling, or try the nearest larger town."
+          />
+        ) : (
+          items.map((city) => (
+            <Row
+              key={city.id}
+              label={city.name}
+              description={[city.region, city.country].filter(Boolean).join(', ')}
+              leading={<IconCircle icon={city.id === selectedCityId ? 'checkmark' : 'location'} />}
+              trailing={<BusinessCountBadge city={city} />}
+              onPress={() => onSelect(city)}
+            />
+          ))
+        )
+      }
+    </QueryBoundary>
+  );
+}

@@ -1,0 +1,28 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { hrefs } from '@/lib';
+import { Icon, Text, Touchable } from '@/ui';
+
+const PLACEHOLDER = 'Plumbers, pizza, apartments, jobs';
+
+export function SearchButton(): ReactNode {
+  return (
+    <Touchable
+      aria-label={`Search: ${PLACEHOLDER}`}
+      onPress={() => router.push(hrefs.search())}
+      className="h-12 flex-row items-center gap-2 rounded-full bg-card px-4"
+    >
+      <Icon name="search" size={19} color="secondary" />
+      <Text
+        variant="label"
+        color="subtle"
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.4}
+        className="flex-1"
+      >
+        {PLACEHOLDER}
+      </Text>
+    </Touchable>
+  );
+}

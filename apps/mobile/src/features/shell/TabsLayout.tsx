@@ -1,0 +1,33 @@
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+
+import { useDeviceServices } from '@/device';
+import { BottomOverlayContext, TAB_BAR_HEIGHT, TabBar, type TabBarItem } from '@/ui';
+
+function AppTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
+  const { haptics } = useDeviceServices();
+  const items: TabBarItem[] = [
+    { name: 'index', label: 'Home', icon: 'home-outline', selectedIcon: 'home' },
+    { name: 'market', label: 'Market', icon: 'pricetags-outline', selectedIcon: 'pricetags' },
+    { name: 'quotes', label: 'Quotes', icon: 'receipt-outline', selectedIcon: 'receipt' },
+    { name: 'messages', label: 'Messages', icon: 'chatbubble-outline', selectedIcon: 'chatbubble' },
+    { name: 'profile', label: 'Profile', icon: 'person-outline', selectedIcon: 'person' },
+  ];
+
+  function selectTab(name: string): void {
+    haptics.playSelection();
+    navigation.navigate(name);
+  }
+
+  return (
+    <TabBar items={items} selectedName={state.routes[state.index]?.name} onSelect={selectTab} />
+  );
+}
+
+export function TabsLayout(): ReactNode {
+  return (
+    <BottomOverlayContext value={TAB_BAR_HEIGHT}>
+      <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <AppTabBar {...props} />} />
+    </BottomOverlayContext>
+  );
+}

@@ -1,0 +1,2 @@
+export { usePendingSignInRestore } from './hooks';
+export { SignInScreen } from './screens/SignInScreen';
