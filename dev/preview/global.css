@@ -1,0 +1,18 @@
+@tailwind base;
+@tailwind components;
+@tailwind utilities;
+
+/* A phone draws no scrollbar track and no focus ring inside a field. */
+* {
+  scrollbar-width: none;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+/* react-native-web ignores thumbColor while a Switch is on. */
+div:has(+ input[role='switch']) {
+  background-color: white !important;
+}

@@ -1,0 +1,12 @@
+import type { ConnectivityService } from '@/device';
+
+export const browserConnectivity: ConnectivityService = {
+  addListener(listener) {
+    const reportState = (): void => listener(navigator.onLine);
+    const controller = new AbortController();
+    window.addEventListener('online', reportState, { signal: controller.signal });
+    window.addEventListener('offline', reportState, { signal: controller.signal });
+    reportState();
+    return () => controller.abort();
+  },
+};
