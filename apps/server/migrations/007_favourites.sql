@@ -5,3 +5,4 @@ CREATE TABLE favourites (
   created_at timestamptz(3) NOT NULL,
   PRIMARY KEY (user_id, target_type, target_id)
 );
+CREATE INDEX favourites_target_idx ON favourites (target_id);

@@ -4,6 +4,7 @@ import { CHAT_ERRORS } from './chat';
 import { CLAIM_ERRORS } from './claims';
 import { COMMON_ERRORS } from './common';
 import { EVENT_ERRORS } from './events';
+import { FAVOURITE_ERRORS } from './favourites';
 import { LISTING_ERRORS } from './listings';
 import { MODERATION_ERRORS } from './moderation';
 import { NOTIFICATION_ERRORS } from './notifications';
@@ -20,6 +21,7 @@ export const ERROR_CATALOGUE = {
   ...CLAIM_ERRORS,
   ...COMMON_ERRORS,
   ...EVENT_ERRORS,
+  ...FAVOURITE_ERRORS,
   ...LISTING_ERRORS,
   ...MODERATION_ERRORS,
   ...NOTIFICATION_ERRORS,
