@@ -29,7 +29,7 @@ export function runImport(file: string, cityOption: string, importFile: Importer
     const report = new ImportReport(console.error);
     report.reportProgress(`Importing ${file} into ${city.name}, ${city.country}`);
     await importFile(context, city, filePath, report).catch((cause: Error) => {
-      throw new Error(`${cause.message}\nNothing was imported.`, { cause });
+      throw new Error(`${cause.message} Nothing was imported.`, { cause });
     });
     await pipeline(report.formatLines(), process.stdout, { end: false });
   });

@@ -41,6 +41,7 @@ describe('reading an address file', () => {
     ['a blank city', `${HEADER}\n${ROW.replace('BOSTON', '')}`],
     ['a district as the city', `${HEADER}\n${ROW.replace('BOSTON', 'Jamaica Plain')}`],
     ['GeoJSON lines', `${FEATURE}\n`],
+    ['GeoJSON lines below a title', `# Addresses\n${FEATURE}`],
     ['GeoJSON lines with a BOM, CRLF and blank lines', `\uFEFF\r\n${FEATURE}\r\n\r\n`],
   ])('imports the address from %s', async (_, content) => {
     const report = await importText(content);

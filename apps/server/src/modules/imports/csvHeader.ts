@@ -2,7 +2,7 @@ import { foldName } from '../cities';
 import { readTextLines } from './textFile';
 
 const DELIMITERS = [',', ';', '\t', '|'];
-const MAX_HEADER_LINE_NUMBER = 50;
+export const MAX_HEADER_LINE_NUMBER = 50;
 
 export interface CsvSchema<Column extends string> {
   /** The header names of each column, best first. Case, spaces and punctuation are ignored. */
@@ -55,8 +55,10 @@ export async function findCsvHeader<Column extends string>(
   const expectedColumns = schema.requiredColumnSets.map((columns) => columns.join(', '));
   let errorMessage = `Found no header row. Expected the columns ${expectedColumns.join('; or ')}.`;
   let maxKnownCount = 0;
+  let isEmpty = true;
 
   for await (const { lineNumber, text } of readTextLines(filePath)) {
+    isEmpty = false;
     if (lineNumber > MAX_HEADER_LINE_NUMBER) break;
     for (const delimiter of DELIMITERS) {
       const fieldIndexes = mapFieldIndexes(text.split(delimiter), schema);
@@ -70,5 +72,5 @@ export async function findCsvHeader<Column extends string>(
       }
     }
   }
-  throw new Error(errorMessage);
+  throw new Error(isEmpty ? 'The file is empty.' : errorMessage);
 }

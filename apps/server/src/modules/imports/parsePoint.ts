@@ -16,7 +16,7 @@ export const COORDINATE_HEADER_NAMES = {
 
 /** A coordinate is below 1,000, so its comma is a decimal separator. Returns NaN when invalid. */
 function parseDegrees(text: string): number {
-  const decimalText = text.replace(',', '.').replace('−', '-');
+  const decimalText = text.normalize('NFKC').replace(',', '.').replace('−', '-');
   return DECIMAL_PATTERN.test(decimalText) ? Number(decimalText) : Number.NaN;
 }
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import type { CsvSchema } from './csvHeader';
+import { MAX_HEADER_LINE_NUMBER, type CsvSchema } from './csvHeader';
 import { COORDINATE_HEADER_NAMES } from './parsePoint';
 import { readCsvRows } from './readCsvRows';
 import { cleanValue, type SourceRow } from './sourceRow';
@@ -18,6 +18,9 @@ const CSV_SCHEMA: CsvSchema<AddressColumn> = {
   },
   requiredColumnSets: [['number', 'street', 'lat', 'lng']],
 };
+
+// The start of indented JSON, of an array, or of a FeatureCollection.
+const JSON_DOCUMENT_PATTERN = /^\s*([{[]\s*$|\[\s*\{)|"FeatureCollection"/;
 
 const valueSchema = z
   .union([z.string(), z.number()])
@@ -45,24 +48,28 @@ function parseFeature({ lineNumber, text }: TextLine): SourceRow<AddressColumn> 
   }
 }
 
-/** Tells the formats apart by the first line, because `.geojson` names both kinds of GeoJSON. */
-async function isGeoJsonLines(filePath: string): Promise<boolean> {
-  for await (const { text } of readTextLines(filePath)) {
-    if (/^\s*([{[]\s*$|\[\s*\{)|"FeatureCollection"/.test(text)) {
+/** Returns the line number of the first GeoJSON feature below any title, or null for a CSV file. */
+async function findFirstFeatureLine(filePath: string): Promise<number | null> {
+  for await (const { lineNumber, text } of readTextLines(filePath)) {
+    if (lineNumber > MAX_HEADER_LINE_NUMBER) break;
+    if (JSON_DOCUMENT_PATTERN.test(text)) {
       throw new Error(
         'The file is one JSON document. Expected GeoJSON lines, with one Feature on each line.',
       );
     }
-    return text.trimStart().startsWith('{');
+    if (/^\s*\{\s*"/.test(text)) return lineNumber;
   }
-  throw new Error('The file is empty.');
+  return null;
 }
 
 /** Streams the rows of an OpenAddresses file, as CSV or as GeoJSON lines. */
 export async function* readAddressRows(filePath: string): AsyncGenerator<SourceRow<AddressColumn>> {
-  if (await isGeoJsonLines(filePath)) {
-    for await (const line of readTextLines(filePath)) yield parseFeature(line);
-  } else {
+  const firstLineNumber = await findFirstFeatureLine(filePath);
+  if (firstLineNumber === null) {
     yield* readCsvRows(filePath, CSV_SCHEMA);
+    return;
+  }
+  for await (const line of readTextLines(filePath)) {
+    if (line.lineNumber >= firstLineNumber) yield parseFeature(line);
   }
 }
