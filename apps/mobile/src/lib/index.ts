@@ -1,5 +1,6 @@
 export * from './formatDates';
 export * from './formatNumbers';
+export * from './formatPrice';
 export * from './hrefs';
 export * from './locale';
 export * from './navigateBack';

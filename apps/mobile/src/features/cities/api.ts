@@ -1,4 +1,4 @@
-import type { City, CityListItem, Coordinates, Page } from '@townlane/contract';
+import type { City, CityListItem, Coordinates, District, Page } from '@townlane/contract';
 
 import type { ApiClient } from '@/api';
 
@@ -12,4 +12,12 @@ export function fetchCity(api: ApiClient, cityId: number): Promise<City> {
 
 export function fetchNearestCity(api: ApiClient, position: Coordinates): Promise<City> {
   return api.get('/cities/nearest', position);
+}
+
+export function searchDistricts(
+  api: ApiClient,
+  cityId: number,
+  text: string,
+): Promise<Page<District>> {
+  return api.get(`/cities/${cityId}/districts`, { q: text || undefined, limit: 6 });
 }

@@ -10,13 +10,14 @@ import {
   type City,
   type CityListItem,
   type Coordinates,
+  type District,
   type Page,
 } from '@townlane/contract';
 
 import type { ScopedQueryKey } from '@/api';
 import { useApi, usePreference, useRuntime } from '@/runtime';
 
-import { fetchCity, fetchNearestCity, searchCities } from './api';
+import { fetchCity, fetchNearestCity, searchCities, searchDistricts } from './api';
 
 /** The root layout shows the city picker, and no route, until a city is chosen. */
 export function useCurrentCity(): City {
@@ -61,4 +62,13 @@ export function useCitySearch(text: string): UseQueryResult<Page<CityListItem>> 
 export function useFindNearestCity(): UseMutationResult<City, Error, Coordinates> {
   const api = useApi();
   return useMutation({ mutationFn: (position) => fetchNearestCity(api, position) });
+}
+
+export function useDistrictSearch(cityId: number, text: string): UseQueryResult<Page<District>> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['cities', 'districts', cityId, text],
+    queryFn: () => searchDistricts(api, cityId, text),
+    placeholderData: keepPreviousData,
+  });
 }

@@ -1,4 +1,5 @@
 export { CityField } from './components/CityField';
+export { DistrictField } from './components/DistrictField';
 export { useCity, useCurrentCity, useSetCurrentCity } from './hooks';
 export { CityPickerScreen } from './screens/CityPickerScreen';
 export { WelcomeScreen } from './screens/WelcomeScreen';
