@@ -6,7 +6,8 @@ import { standardizeWords } from './streetName';
 import { isDirection, isStreetType } from './streetVocabulary';
 import { normalizePostcode, tokenizeAddress } from './tokenize';
 
-const HOUSE_NUMBER_PATTERN = /^\d+([a-z]|bis|ter)?([-/]\w+)?$/;
+// "12", "108r", "9bis" and "457-471", but not "31st".
+const HOUSE_NUMBER_PATTERN = /^\d+(?!st|nd|rd|th)[a-z]{0,3}([-/]\w+)?$/;
 const NUMBER_SUFFIX_PATTERN = /^([a-z]|bis|\d\/\d)$/;
 const NUMERIC_POSTCODE_PATTERN = /^\d{5}/;
 const MAX_STREET_TOKEN_COUNT = 12;
