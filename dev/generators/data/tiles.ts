@@ -4,15 +4,12 @@ import { VectorTile } from '@mapbox/vector-tile';
 import type { Coordinates } from '@townlane/contract';
 import Pbf from 'pbf';
 
+import { unprojectPoint } from '../../map/webMercator';
+
 export interface TileFeature {
   properties: Record<string, string | number | boolean>;
   /** The feature's lines or rings. A point is a line with one vertex. */
   lines: Coordinates[][];
-}
-
-/** Inverts the Web Mercator projection. `x` and `y` run from 0 to 1 across the world. */
-function unprojectPoint(x: number, y: number): Coordinates {
-  return { lat: (Math.atan(Math.sinh(Math.PI * (1 - 2 * y))) * 180) / Math.PI, lng: x * 360 - 180 };
 }
 
 /** Yields the features of one layer from every tile of an OpenStreetMap tile set. */

@@ -10,6 +10,9 @@ import { browserImagePicker } from './browserImagePicker';
 import { browserLocation } from './browserLocation';
 import { browserSharing } from './browserSharing';
 import { createBrowserStore } from './createBrowserStore';
+import { PreviewMapView } from './map/PreviewMapView';
+import { PreviewPinMap } from './map/PreviewPinMap';
+import { PreviewStaticMap } from './map/PreviewStaticMap';
 import { SimulatedInsets } from './SimulatedInsets';
 
 export function createPreviewServices(): DeviceServices {
@@ -40,7 +43,7 @@ export function createPreviewServices(): DeviceServices {
     push: new FakePushService({ platform: 'ios', token: crypto.randomUUID() }),
     generateUuid: () => crypto.randomUUID(),
     DateTimePicker: BrowserDateTimePicker,
-    maps: null,
+    maps: { MapView: PreviewMapView, StaticMap: PreviewStaticMap, PinMap: PreviewPinMap },
     RootWrapper: SimulatedInsets,
   };
 }

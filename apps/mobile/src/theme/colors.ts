@@ -4,6 +4,7 @@ const FIXED_COLORS = {
   black: '#000000',
   brand: '#FF8A5C',
   star: '#F2A41B',
+  userPosition: '#1F7AE0',
   scrim: '#12191CA6',
   translucentWhite: '#FFFFFF29',
 };

@@ -42,6 +42,7 @@ export {
   usePositionRequest,
 } from './map/useDevicePosition';
 export { useMaps } from './map/useMaps';
+export { usePinCamera } from './map/usePinCamera';
 
 export { Avatar } from './media/Avatar';
 export { Cover } from './media/Cover';

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { createDataUriFileService } from '@townlane/dev/device/createDataUriFileService';
 import { FakeConnectivityService } from '@townlane/dev/device/FakeConnectivityService';
 import { FakeLocationService } from '@townlane/dev/device/FakeLocationService';
+import { fakeMaps } from '@townlane/dev/device/fakeMaps';
 import { FakePushService } from '@townlane/dev/device/FakePushService';
 import { InMemoryKeyValueStore } from '@townlane/dev/device/InMemoryKeyValueStore';
 import { TEST_PNG } from '@townlane/dev/testing/factories/uploads';
@@ -43,7 +44,7 @@ export function createTestServices() {
     push: new FakePushService({ platform: Platform.OS, token: randomUUID() }),
     generateUuid: randomUUID,
     DateTimePicker: FakeDateTimePicker,
-    maps: null,
+    maps: fakeMaps,
     RootWrapper: Fragment,
   };
 }
