@@ -5,8 +5,11 @@ CREATE TABLE businesses (
   name text NOT NULL,
   category_id integer NOT NULL REFERENCES categories,
   description text NOT NULL,
+  -- E.164, and the same number in its local notation.
   phone text,
+  formatted_phone text,
   website text,
+  -- Private to the owner when travels_to_customers is set.
   address text NOT NULL,
   district text,
   city_id integer NOT NULL REFERENCES cities,
@@ -44,6 +47,6 @@ CREATE TABLE businesses (
   -- Referenced with ON UPDATE CASCADE by the content that a business publishes.
   UNIQUE (id, is_visible)
 );
-CREATE INDEX businesses_owner_idx ON businesses (owner_id);
+CREATE INDEX businesses_owner_idx ON businesses (owner_id, created_at, id);
 CREATE UNIQUE INDEX businesses_import_key_idx ON businesses (city_id, import_key)
   WHERE import_key IS NOT NULL;

@@ -1,6 +1,7 @@
 import type { Route } from './http/route';
 import { accountRoutes } from './modules/account';
 import { authRoutes } from './modules/auth';
+import { businessRoutes } from './modules/businesses';
 import { categoryRoutes } from './modules/categories';
 import { cityRoutes } from './modules/cities';
 import { geocodingRoutes } from './modules/geocoding';
@@ -11,6 +12,7 @@ import { uploadRoutes } from './modules/uploads';
 export const ROUTES: Route[] = [
   ...accountRoutes,
   ...authRoutes,
+  ...businessRoutes,
   ...categoryRoutes,
   ...cityRoutes,
   ...geocodingRoutes,

@@ -1,1 +1,3 @@
-export {};
+export * from './openStatus';
+export * from './schemas';
+export * from './weekRanges';

@@ -1,0 +1,7 @@
+export { buildBusinessColumnsSql, BUSINESS_JOINS_SQL } from './businessColumns';
+export { parsePhone } from './phone';
+export { businessRoutes } from './routes';
+export { createBusiness } from './saveBusiness';
+export { createBusinessDocument } from './searchDocument';
+export { getBusiness, getOwnedBusiness, listBusinessesByIds } from './service';
+export { lockBusinesses } from './writeQueries';

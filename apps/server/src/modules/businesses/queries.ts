@@ -1,0 +1,70 @@
+import type { Business, Coordinates } from '@townlane/contract';
+
+import { queryRows, SqlParameters, type Database } from '../../db/query';
+import { buildBusinessColumnsSql, BUSINESS_JOINS_SQL } from './businessColumns';
+
+export type OwnerBusinessKeyset = [createdAt: string, id: string];
+
+const FIND_BUSINESS_SQL = `
+  SELECT ${buildBusinessColumnsSql({ nowSql: '$3', viewerIdSql: '$2' })}
+  FROM businesses business ${BUSINESS_JOINS_SQL}
+  WHERE business.id = $1
+    AND (business.is_visible OR (business.owner_id = $2 AND business.deleted_at IS NULL))`;
+
+/** A visible business, or a hidden one that `viewerId` owns. */
+export async function findBusinessById(
+  db: Database,
+  businessId: string,
+  viewerId: string | null,
+  now: Date,
+): Promise<Business | null> {
+  // Named, because planning this statement costs more than running it.
+  const result = await db.query<Business>({
+    name: 'find_business',
+    text: FIND_BUSINESS_SQL,
+    values: [businessId, viewerId, now],
+  });
+  return result.rows[0] ?? null;
+}
+
+export function listVisibleBusinesses(
+  db: Database,
+  businessIds: string[],
+  origin: Coordinates | null,
+  now: Date,
+): Promise<Business[]> {
+  const parameters = new SqlParameters();
+  const nowSql = parameters.addValue(now);
+  const originSql = origin
+    ? `to_unit_vector(${parameters.addValue(origin.lat)}, ${parameters.addValue(origin.lng)})`
+    : undefined;
+  return queryRows(
+    db,
+    `SELECT ${buildBusinessColumnsSql({ nowSql, originSql })}
+     FROM unnest(${parameters.addValue(businessIds)}::uuid[]) WITH ORDINALITY requested (id, index)
+     JOIN businesses business ON business.id = requested.id ${BUSINESS_JOINS_SQL}
+     WHERE business.is_visible
+     ORDER BY requested.index`,
+    parameters.values,
+  );
+}
+
+/** The businesses of `ownerId`, hidden ones included, oldest first. */
+export function listBusinessesByOwner(
+  db: Database,
+  ownerId: string,
+  after: OwnerBusinessKeyset | null,
+  rowCount: number,
+  now: Date,
+): Promise<Business[]> {
+  return queryRows(
+    db,
+    `SELECT ${buildBusinessColumnsSql({ nowSql: '$2', viewerIdSql: '$1' })}
+     FROM businesses business ${BUSINESS_JOINS_SQL}
+     WHERE business.owner_id = $1 AND business.deleted_at IS NULL
+       ${after ? 'AND (business.created_at, business.id) > ($4, $5)' : ''}
+     ORDER BY business.created_at, business.id
+     LIMIT $3`,
+    [ownerId, now, rowCount, ...(after ?? [])],
+  );
+}

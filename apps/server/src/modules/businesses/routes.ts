@@ -1,0 +1,61 @@
+import {
+  businessSchema,
+  createBusinessSchema,
+  createPageSchema,
+  idParamsSchema,
+  pageQuerySchema,
+  updateBusinessSchema,
+} from '@townlane/contract';
+
+import { defineRoute, type Route } from '../../http/route';
+import { createBusiness, deleteBusiness, updateBusiness } from './saveBusiness';
+import { getBusiness, listOwnedBusinesses } from './service';
+
+export const businessRoutes: Route[] = [
+  defineRoute({
+    method: 'post',
+    path: '/businesses',
+    summary: 'Register a business',
+    access: 'user',
+    body: createBusinessSchema,
+    response: businessSchema,
+    status: 201,
+    handle: ({ context, user, body }) => createBusiness(context, user.id, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/businesses/:id',
+    summary: 'Get a business',
+    access: 'public',
+    params: idParamsSchema,
+    response: businessSchema,
+    handle: ({ context, user, params }) => getBusiness(context, user?.id ?? null, params.id),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/businesses/:id',
+    summary: 'Update one of the caller’s businesses',
+    access: 'user',
+    params: idParamsSchema,
+    body: updateBusinessSchema,
+    response: businessSchema,
+    handle: ({ context, user, params, body }) => updateBusiness(context, user.id, params.id, body),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/businesses/:id',
+    summary: 'Delete one of the caller’s businesses',
+    access: 'user',
+    params: idParamsSchema,
+    handle: ({ context, user, params }) => deleteBusiness(context, user.id, params.id),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/me/businesses',
+    summary: 'List the caller’s businesses',
+    access: 'user',
+    query: pageQuerySchema,
+    response: createPageSchema(businessSchema),
+    handle: ({ context, user, query }) => listOwnedBusinesses(context, user.id, query),
+  }),
+];
