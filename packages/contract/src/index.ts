@@ -21,5 +21,6 @@ export * from './privacy';
 export * from './quotes';
 export * from './reviews';
 export * from './sharing';
+export * from './socket';
 export * from './stories';
 export * from './uploads';

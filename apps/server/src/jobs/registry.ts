@@ -1,3 +1,4 @@
+import { replyTimeJob } from '../modules/chat';
 import { uploadJobHandlers } from '../modules/uploads';
 import type { JobHandlers, PeriodicJob } from './types';
 
@@ -8,4 +9,5 @@ export const JOB_HANDLERS: JobHandlers = {
 
 // prettier-ignore
 export const PERIODIC_JOBS: PeriodicJob[] = [
+  replyTimeJob,
 ];

@@ -1,3 +1,13 @@
 import type { ErrorDefinition } from '../common';
 
-export const CHAT_ERRORS = {} satisfies Record<string, ErrorDefinition>;
+export const CHAT_ERRORS = {
+  blocked: { status: 403, message: 'You can’t contact this person.' },
+  own_business: { status: 403, message: 'This is your own business.' },
+  request_closed: { status: 409, message: 'This request is closed.' },
+  own_listing: { status: 403, message: 'This is your own listing.' },
+  business_unclaimed: {
+    status: 409,
+    message: 'This business isn’t taking messages on Townlane yet.',
+  },
+  recipient_unavailable: { status: 409, message: 'This person is no longer on Townlane.' },
+} satisfies Record<string, ErrorDefinition>;

@@ -1,1 +1,4 @@
+export * from './blocks';
+export * from './conversations';
 export * from './errors';
+export * from './messages';

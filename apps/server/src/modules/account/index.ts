@@ -1,3 +1,3 @@
-export { buildPublicUserSql, getUser } from './queries';
+export { buildFirstNameUserSql, buildPublicUserSql, getUser } from './queries';
 export { accountRoutes } from './routes';
 export { updateProfile } from './service';

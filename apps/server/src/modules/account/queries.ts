@@ -11,6 +11,16 @@ export function buildPublicUserSql(alias: string): string {
   )`;
 }
 
+/** Like `buildPublicUserSql`, with the first name alone and no avatar. */
+export function buildFirstNameUserSql(alias: string): string {
+  return `json_build_object(
+    'id', ${alias}.id,
+    'displayName',
+      coalesce(substring(${alias}.display_name FROM '^[^\\s\\u00a0\\u3000]+'), '${DEFAULT_DISPLAY_NAME}'),
+    'avatarUrl', NULL
+  )`;
+}
+
 export function getUser(db: Database, userId: string): Promise<User> {
   return queryRow(
     db,

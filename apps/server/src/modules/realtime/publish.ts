@@ -1,3 +1,5 @@
+import type { ServerFrame } from '@townlane/contract';
+
 import type { Database } from '../../db/query';
 
 export const REALTIME_CHANNEL = 'townlane_realtime';
@@ -6,7 +8,7 @@ export const REALTIME_CHANNEL = 'townlane_realtime';
 const MAX_IDS_PER_NOTIFICATION = 150;
 
 export type RealtimeEvent =
-  | { type: 'frame'; userIds: string[]; frame: { type: string } }
+  | { type: 'frame'; userIds: string[]; frame: ServerFrame }
   | { type: 'session_revoked'; userId: string; sessionId: string }
   | { type: 'user_revoked'; userId: string };
 
@@ -19,7 +21,7 @@ export async function publishEvent(db: Database, event: RealtimeEvent): Promise<
 export async function publishFrame(
   db: Database,
   userIds: string[],
-  frame: { type: string },
+  frame: ServerFrame,
 ): Promise<void> {
   for (let offset = 0; offset < userIds.length; offset += MAX_IDS_PER_NOTIFICATION) {
     const batchUserIds = userIds.slice(offset, offset + MAX_IDS_PER_NOTIFICATION);

@@ -1,0 +1,1 @@
+export { useOpenConversation } from './useOpenConversation';

@@ -1,0 +1,3 @@
+export { isBlockedPair } from './queries';
+export { blockRoutes } from './routes';
+export { blockUser } from './service';

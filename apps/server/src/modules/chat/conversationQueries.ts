@@ -1,0 +1,38 @@
+import type { Conversation } from '@townlane/contract';
+
+import { queryRows, type Database } from '../../db/query';
+import { buildConversationSql } from './conversationSql';
+
+export type ConversationRow = Omit<Conversation, 'lastMessage' | 'hasDepositAdvice'>;
+
+/** Returns no row when `userId` is not a member. */
+export function listConversationsById(
+  db: Database,
+  userId: string,
+  conversationId: string,
+  now: Date,
+): Promise<ConversationRow[]> {
+  const membersSql =
+    'SELECT * FROM conversation_members WHERE user_id = $1 AND conversation_id = $3';
+  return queryRows(db, buildConversationSql(membersSql), [userId, now, conversationId]);
+}
+
+export function listConversations(
+  db: Database,
+  userId: string,
+  page: { keyset: [lastActivityAt: string, id: string] | null; limit: number },
+  now: Date,
+): Promise<ConversationRow[]> {
+  const membersSql = `
+    SELECT * FROM conversation_members
+    WHERE user_id = $1
+      AND ${page.keyset ? '(last_activity_at, conversation_id) < ($4, $5)' : 'last_activity_at IS NOT NULL'}
+    ORDER BY last_activity_at DESC, conversation_id DESC
+    LIMIT $3`;
+  return queryRows(db, buildConversationSql(membersSql), [
+    userId,
+    now,
+    page.limit,
+    ...(page.keyset ?? []),
+  ]);
+}

@@ -1,0 +1,122 @@
+import {
+  timestampSchema,
+  uuidSchema,
+  type Conversation,
+  type ConversationSubject,
+  type Page,
+  type PageQuery,
+} from '@townlane/contract';
+import { z } from 'zod';
+
+import { ApiError } from '../../ApiError';
+import type { Context } from '../../context';
+import { createPage, parseCursor } from '../../db/pagination';
+import type { Database } from '../../db/query';
+import { consumeDailyCap } from '../../rateLimits';
+import { isBlockedPair } from '../blocks';
+import { publishFrame } from '../realtime';
+import {
+  listConversations,
+  listConversationsById,
+  type ConversationRow,
+} from './conversationQueries';
+import { initializeLastActivity, listMemberIds } from './memberQueries';
+import { listLastMessages } from './messageQueries';
+import {
+  findConversationId,
+  insertConversation,
+  resolveSubject,
+  type ResolvedSubject,
+} from './subjectQueries';
+
+const keysetSchema = z.tuple([timestampSchema, uuidSchema]);
+
+function hasDepositAdvice({ role, listing }: ConversationRow): boolean {
+  return role === 'customer' && (listing?.kind === 'realestate' || listing?.kind === 'car');
+}
+
+async function completeConversations(
+  db: Database,
+  userId: string,
+  rows: ConversationRow[],
+): Promise<Conversation[]> {
+  const conversationIds = rows.map((row) => row.id);
+  const lastMessages = await listLastMessages(db, userId, conversationIds);
+  return rows.map((row) => ({
+    ...row,
+    hasDepositAdvice: hasDepositAdvice(row),
+    lastMessage: lastMessages.find((message) => message.conversationId === row.id) ?? null,
+  }));
+}
+
+export async function getConversation(
+  { db, now }: Context,
+  userId: string,
+  conversationId: string,
+): Promise<Conversation> {
+  const rows = await listConversationsById(db, userId, conversationId, now);
+  const [conversation] = await completeConversations(db, userId, rows);
+  if (!conversation) throw new ApiError('not_found');
+  return conversation;
+}
+
+export async function getConversationPage(
+  { db, now }: Context,
+  userId: string,
+  { cursor, limit }: PageQuery,
+): Promise<Page<Conversation>> {
+  const keyset = parseCursor(cursor, keysetSchema);
+  const rows = await listConversations(db, userId, { keyset, limit: limit + 1 }, now);
+  const page = createPage(rows, limit, (row) => [row.lastActivityAt, row.id]);
+  return { ...page, items: await completeConversations(db, userId, page.items) };
+}
+
+async function createConversation(
+  context: Context,
+  userId: string,
+  subject: ResolvedSubject,
+): Promise<string> {
+  const { db, now } = context;
+  const { customerId, providerId } = subject;
+  if (!subject.isVisible) throw new ApiError('not_found');
+  if (providerId === null) throw new ApiError('business_unclaimed');
+  if (providerId === customerId) {
+    if (subject.subjectType === 'listing') throw new ApiError('own_listing');
+    throw new ApiError('own_business', { message: 'This is your own business.' });
+  }
+  if (subject.isClosed) throw new ApiError('request_closed');
+  if (await isBlockedPair(db, customerId, providerId)) throw new ApiError('blocked');
+
+  await consumeDailyCap(context, userId, 'conversations');
+  await insertConversation(db, subject, now);
+  const conversationId = await findConversationId(db, subject);
+  if (!conversationId) throw new ApiError('write_conflict');
+  return conversationId;
+}
+
+/** Returns the user's conversation about `input`, and creates it if there is none. */
+export async function openConversation(
+  context: Context,
+  userId: string,
+  input: ConversationSubject,
+): Promise<Conversation> {
+  const subject = await resolveSubject(context.db, userId, input, context.now);
+  if (!subject || ![subject.customerId, subject.providerId].includes(userId)) {
+    throw new ApiError('not_found');
+  }
+
+  const conversationId =
+    (await findConversationId(context.db, subject)) ??
+    (await createConversation(context, userId, subject));
+  await initializeLastActivity(context.db, conversationId, userId, context.now);
+  return getConversation(context, userId, conversationId);
+}
+
+/** Makes the members' apps fetch the conversation and its history again, as after a hide. */
+export async function publishConversationChange(
+  db: Database,
+  conversationId: string,
+): Promise<void> {
+  const memberIds = await listMemberIds(db, conversationId);
+  await publishFrame(db, memberIds, { type: 'conversation.changed', conversationId });
+}

@@ -1,0 +1,94 @@
+import type { UnreadMessageCount } from '@townlane/contract';
+
+import { queryOptionalRow, queryRow, queryRows, type Database } from '../../db/query';
+
+export interface Membership {
+  /** Null once the other member is purged. */
+  peerId: string | null;
+  lastSequenceNumber: number;
+  /** Why the member cannot write to the conversation. */
+  refusalCode: 'recipient_unavailable' | 'blocked' | null;
+}
+
+/** Selects the `Membership` of user $2 in conversation $1, or no row for a non-member. */
+export const MEMBERSHIP_SQL = `
+  SELECT peer.id AS "peerId", conversation.last_sequence_number AS "lastSequenceNumber",
+    CASE
+      WHEN peer.is_active IS NOT TRUE THEN 'recipient_unavailable'
+      WHEN EXISTS (SELECT FROM blocked_pairs WHERE user_id = $2 AND other_user_id = peer.id)
+        THEN 'blocked'
+    END AS "refusalCode"
+  FROM conversations conversation
+  LEFT JOIN users peer ON peer.id = CASE
+    WHEN conversation.customer_id = $2 THEN conversation.provider_id
+    ELSE conversation.customer_id
+  END
+  WHERE conversation.id = $1 AND $2 IN (conversation.customer_id, conversation.provider_id)`;
+
+export function findMembership(
+  db: Database,
+  conversationId: string,
+  userId: string,
+): Promise<Membership | null> {
+  return queryOptionalRow(db, MEMBERSHIP_SQL, [conversationId, userId]);
+}
+
+export async function listMemberIds(db: Database, conversationId: string): Promise<string[]> {
+  const rows = await queryRows<{ userId: string }>(
+    db,
+    'SELECT user_id AS "userId" FROM conversation_members WHERE conversation_id = $1',
+    [conversationId],
+  );
+  return rows.map((row) => row.userId);
+}
+
+/** Adds a conversation without messages to the member's list. */
+export async function initializeLastActivity(
+  db: Database,
+  conversationId: string,
+  userId: string,
+  now: Date,
+): Promise<void> {
+  await db.query(
+    `UPDATE conversation_members SET last_activity_at = $3
+     WHERE conversation_id = $1 AND user_id = $2 AND last_activity_at IS NULL`,
+    [conversationId, userId, now],
+  );
+}
+
+/** Never moves the position back. `db` must be a transaction. */
+export async function advanceReadPosition(
+  db: Database,
+  conversationId: string,
+  userId: string,
+  sequenceNumber: number,
+): Promise<{ sequenceNumber: number; unreadCount: number }> {
+  // The first statement locks the row, so the second counts every message that has incremented it.
+  await db.query(
+    `UPDATE conversation_members
+     SET last_read_sequence_number = greatest(last_read_sequence_number, $3)
+     WHERE conversation_id = $1 AND user_id = $2`,
+    [conversationId, userId, sequenceNumber],
+  );
+  return queryRow(
+    db,
+    `UPDATE conversation_members
+     SET unread_count = (
+       SELECT count(*) FROM messages
+       WHERE conversation_id = $1 AND sender_id <> $2 AND sequence_number > last_read_sequence_number
+     )
+     WHERE conversation_id = $1 AND user_id = $2
+     RETURNING last_read_sequence_number AS "sequenceNumber", unread_count AS "unreadCount"`,
+    [conversationId, userId],
+  );
+}
+
+export function countUnreadMessages(db: Database, userId: string): Promise<UnreadMessageCount> {
+  return queryRow(
+    db,
+    `SELECT coalesce(sum(unread_count), 0) AS "unreadCount"
+     FROM conversation_members
+     WHERE user_id = $1`,
+    [userId],
+  );
+}

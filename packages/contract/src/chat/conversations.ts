@@ -1,0 +1,85 @@
+import { z } from 'zod';
+
+import { publicUserSchema } from '../accounts';
+import { timestampSchema, uuidSchema } from '../common';
+import { messageSchema, sequenceNumberSchema } from './messages';
+
+export const conversationSubjectSchema = z.union(
+  [
+    z.strictObject({ businessId: uuidSchema }),
+    z.strictObject({ listingId: uuidSchema }),
+    z.strictObject({ requestId: uuidSchema, businessId: uuidSchema }),
+  ],
+  'Send businessId, listingId, or requestId with businessId.',
+);
+export type ConversationSubject = z.infer<typeof conversationSubjectSchema>;
+
+const conversationBusinessSchema = z.object({
+  id: uuidSchema,
+  name: z.string(),
+  categoryIcon: z.string(),
+  logoUrl: z.string().nullable(),
+  phone: z.string().nullable(),
+  medianReplySeconds: z.int().nullable(),
+  isAvailable: z.boolean(),
+});
+export type ConversationBusiness = z.infer<typeof conversationBusinessSchema>;
+
+const conversationListingSchema = z.object({
+  id: uuidSchema,
+  title: z.string(),
+  kind: z.enum(['realestate', 'car', 'product', 'service', 'job']),
+  photoUrl: z.string().nullable(),
+  price: z.int().nullable(),
+  pricePeriod: z.string().nullable(),
+  currency: z.string(),
+  status: z.enum(['draft', 'active', 'closed', 'expired', 'hidden']),
+});
+export type ConversationListing = z.infer<typeof conversationListingSchema>;
+
+const conversationQuoteRequestSchema = z.object({
+  id: uuidSchema,
+  title: z.string(),
+  categoryName: z.string(),
+  categoryIcon: z.string(),
+  currency: z.string(),
+  status: z.enum(['open', 'awarded', 'cancelled', 'expired']),
+  /** The latest offer of the conversation's business. */
+  offer: z
+    .object({
+      price: z.int(),
+      durationDays: z.int(),
+      status: z.enum(['sent', 'lapsed', 'withdrawn', 'accepted', 'rejected']),
+    })
+    .nullable(),
+});
+export type ConversationQuoteRequest = z.infer<typeof conversationQuoteRequestSchema>;
+
+/** A conversation as one member sees it. The peer is the other member. */
+export const conversationSchema = z
+  .object({
+    id: uuidSchema,
+    memberIds: z.array(uuidSchema),
+    subjectType: z.enum(['business', 'listing', 'quote_request']),
+    businessId: uuidSchema.nullable(),
+    listingId: uuidSchema.nullable(),
+    requestId: uuidSchema.nullable(),
+    /** Each summary is null when it does not apply, or when the member may no longer see it. */
+    business: conversationBusinessSchema.nullable(),
+    listing: conversationListingSchema.nullable(),
+    quoteRequest: conversationQuoteRequestSchema.nullable(),
+    hasDepositAdvice: z.boolean(),
+    role: z.enum(['customer', 'provider']),
+    /** Null when the account is suspended, awaiting deletion or purged. */
+    peer: publicUserSchema.nullable(),
+    /** True when the member has blocked the peer. A block by the peer is not disclosed. */
+    isPeerBlocked: z.boolean(),
+    lastMessage: messageSchema.nullable(),
+    lastMessageAt: timestampSchema.nullable(),
+    lastActivityAt: timestampSchema,
+    lastReadSequenceNumber: sequenceNumberSchema,
+    peerReadSequenceNumber: sequenceNumberSchema,
+    unreadCount: z.int(),
+  })
+  .meta({ id: 'Conversation' });
+export type Conversation = z.infer<typeof conversationSchema>;
