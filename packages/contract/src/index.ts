@@ -18,6 +18,7 @@ export * from './moderation';
 export * from './money';
 export * from './notifications';
 export * from './privacy';
+export * from './promotions';
 export * from './quotes';
 export * from './reviews';
 export * from './sharing';

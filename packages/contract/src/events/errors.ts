@@ -1,3 +1,6 @@
 import type { ErrorDefinition } from '../common';
 
-export const EVENT_ERRORS = {} satisfies Record<string, ErrorDefinition>;
+export const EVENT_ERRORS = {
+  event_cancelled: { status: 409, message: 'This event was cancelled.' },
+  event_ended: { status: 409, message: 'This event has ended.' },
+} satisfies Record<string, ErrorDefinition>;
