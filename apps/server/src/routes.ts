@@ -3,12 +3,16 @@ import { accountRoutes } from './modules/account';
 import { authRoutes } from './modules/auth';
 import { blockRoutes } from './modules/blocks';
 import { businessRoutes } from './modules/businesses';
+import { campaignRoutes } from './modules/campaigns';
 import { categoryRoutes } from './modules/categories';
 import { chatRoutes } from './modules/chat';
 import { cityRoutes } from './modules/cities';
+import { dashboardRoutes } from './modules/dashboard';
+import { eventRoutes } from './modules/events';
 import { geocodingRoutes } from './modules/geocoding';
 import { healthRoutes } from './modules/health';
 import { mediaRoutes } from './modules/media';
+import { storyRoutes } from './modules/stories';
 import { uploadRoutes } from './modules/uploads';
 
 export const ROUTES: Route[] = [
@@ -16,11 +20,15 @@ export const ROUTES: Route[] = [
   ...authRoutes,
   ...blockRoutes,
   ...businessRoutes,
+  ...campaignRoutes,
   ...categoryRoutes,
   ...chatRoutes,
   ...cityRoutes,
+  ...dashboardRoutes,
+  ...eventRoutes,
   ...geocodingRoutes,
   ...healthRoutes,
   ...mediaRoutes,
+  ...storyRoutes,
   ...uploadRoutes,
 ];

@@ -1,4 +1,6 @@
 import { replyTimeJob } from '../modules/chat';
+import { dashboardPeriodicJobs } from '../modules/dashboard';
+import { storyPeriodicJobs } from '../modules/stories';
 import { uploadJobHandlers } from '../modules/uploads';
 import type { JobHandlers, PeriodicJob } from './types';
 
@@ -10,4 +12,6 @@ export const JOB_HANDLERS: JobHandlers = {
 // prettier-ignore
 export const PERIODIC_JOBS: PeriodicJob[] = [
   replyTimeJob,
+  ...dashboardPeriodicJobs,
+  ...storyPeriodicJobs,
 ];

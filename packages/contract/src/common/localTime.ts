@@ -24,3 +24,10 @@ export function parseLocalDateTime(date: string, time: string, timeZone: string)
   );
   return new Date(zonedDate.getTime());
 }
+
+/** The `YYYY-MM-DD` date that is `dayCount` days after `date`. */
+export function addDaysToDate(date: string, dayCount: number): string {
+  const midnight = new Date(`${date}T00:00:00Z`);
+  midnight.setUTCDate(midnight.getUTCDate() + dayCount);
+  return midnight.toISOString().slice(0, 10);
+}

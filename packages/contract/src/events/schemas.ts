@@ -61,7 +61,6 @@ export const eventFieldsSchema = z.object({
   address: createTextSchema({ min: 0, max: 200 }).optional(),
   lat: latitudeSchema.optional(),
   lng: longitudeSchema.optional(),
-  locationPrecision: locationPrecisionSchema.optional(),
   startsAt: timestampSchema,
   endsAt: timestampSchema,
 });

@@ -1,11 +1,6 @@
 import { z } from 'zod';
 
-import {
-  createTextSchema,
-  timestampSchema,
-  uuidSchema,
-  type TextLimits,
-} from '../common';
+import { createTextSchema, timestampSchema, uuidSchema, type TextLimits } from '../common';
 import { publisherSchema } from '../promotions';
 import { mediaUrlSchema } from '../uploads';
 

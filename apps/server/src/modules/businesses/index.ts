@@ -1,4 +1,5 @@
 export { buildBusinessColumnsSql, BUSINESS_JOINS_SQL } from './businessColumns';
+export { locateBusiness } from './location';
 export { parsePhone } from './phone';
 export { businessRoutes } from './routes';
 export { createBusiness } from './saveBusiness';

@@ -1,6 +1,8 @@
 import type { Database } from '../../db/query';
 import type { SessionUser } from '../../http/route';
 
+const OWNS_BUSINESS_SQL = '(SELECT owner_id = $2 FROM businesses WHERE id = business_id)';
+
 // $1 is the upload's URL, $2 the viewer's id, $3 whether they are a moderator, $4 the current time.
 const READABLE_UPLOAD_SQL = `
   SELECT FROM uploads
@@ -11,10 +13,14 @@ const READABLE_UPLOAD_SQL = `
       WHEN 'business' THEN (SELECT is_visible OR owner_id = $2 FROM businesses WHERE id = target_id)
       WHEN 'listing' THEN (SELECT is_visible AND expires_at > $4 FROM listings WHERE id = target_id)
       WHEN 'campaign' THEN (
-        SELECT is_visible AND starts_at <= $4 AND ends_at > $4 FROM campaigns WHERE id = target_id
+        SELECT (is_visible AND starts_at <= $4 AND ends_at > $4) OR ${OWNS_BUSINESS_SQL}
+        FROM campaigns WHERE id = target_id
       )
-      WHEN 'story' THEN (SELECT is_visible AND expires_at > $4 FROM stories WHERE id = target_id)
-      WHEN 'event' THEN (SELECT is_visible FROM events WHERE id = target_id)
+      WHEN 'story' THEN (
+        SELECT (is_visible AND expires_at > $4) OR ${OWNS_BUSINESS_SQL}
+        FROM stories WHERE id = target_id
+      )
+      WHEN 'event' THEN (SELECT is_visible OR ${OWNS_BUSINESS_SQL} FROM events WHERE id = target_id)
       WHEN 'quote_request' THEN (
         SELECT CASE
           WHEN request.status = 'open' THEN request.expires_at > $4 AND EXISTS (

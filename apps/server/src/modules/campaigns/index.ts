@@ -1,0 +1,2 @@
+export { campaignRoutes } from './routes';
+export { createCampaign, listFeaturedCampaigns } from './service';

@@ -1,0 +1,2 @@
+export { dashboardPeriodicJobs } from './jobs';
+export { dashboardRoutes } from './routes';

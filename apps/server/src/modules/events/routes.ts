@@ -1,0 +1,121 @@
+import {
+  businessPromotionsQuerySchema,
+  cityEventSchema,
+  createEventSchema,
+  createPageSchema,
+  eventDetailSchema,
+  eventListQuerySchema,
+  idParamsSchema,
+  pageQuerySchema,
+  updateEventSchema,
+} from '@townlane/contract';
+
+import { defineRoute, type Route } from '../../http/route';
+import { listBusinessEvents, listCityEvents, listInterestedEvents } from './listService';
+import {
+  addInterest,
+  cancelEvent,
+  createEvent,
+  deleteEvent,
+  getEvent,
+  removeInterest,
+  updateEvent,
+} from './service';
+
+const eventPageSchema = createPageSchema(cityEventSchema);
+
+export const eventRoutes: Route[] = [
+  defineRoute({
+    method: 'get',
+    path: '/events',
+    summary: 'List a city’s upcoming events, including those in progress',
+    access: 'public',
+    query: eventListQuerySchema,
+    response: eventPageSchema,
+    handle: ({ context, query }) => listCityEvents(context, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/businesses/:id/events',
+    summary: 'List a business’s upcoming events, or all of them for its owner',
+    access: 'public',
+    params: idParamsSchema,
+    query: businessPromotionsQuerySchema,
+    response: eventPageSchema,
+    handle: ({ context, user, params, query }) =>
+      listBusinessEvents(context, user?.id ?? null, params.id, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/me/events',
+    summary: 'List the upcoming events that the user is interested in',
+    access: 'user',
+    query: pageQuerySchema,
+    response: eventPageSchema,
+    handle: ({ context, user, query }) => listInterestedEvents(context, user.id, query),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/events',
+    summary: 'Create an event',
+    access: 'user',
+    status: 201,
+    body: createEventSchema,
+    response: eventDetailSchema,
+    handle: ({ context, user, body }) => createEvent(context, user, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/events/:id',
+    summary: 'Get an event',
+    access: 'public',
+    params: idParamsSchema,
+    response: eventDetailSchema,
+    handle: ({ context, user, params }) => getEvent(context, user, params.id),
+  }),
+  defineRoute({
+    method: 'patch',
+    path: '/events/:id',
+    summary: 'Update an upcoming event',
+    access: 'user',
+    params: idParamsSchema,
+    body: updateEventSchema,
+    response: eventDetailSchema,
+    handle: ({ context, user, params, body }) => updateEvent(context, user, params.id, body),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/events/:id/cancel',
+    summary: 'Cancel an event; interested users still see it, marked as cancelled',
+    access: 'user',
+    params: idParamsSchema,
+    response: eventDetailSchema,
+    handle: ({ context, user, params }) => cancelEvent(context, user, params.id),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/events/:id',
+    summary: 'Delete an event',
+    access: 'user',
+    params: idParamsSchema,
+    handle: ({ context, user, params }) => deleteEvent(context, user, params.id),
+  }),
+  defineRoute({
+    method: 'put',
+    path: '/events/:id/interest',
+    summary: 'Mark interest in an event',
+    access: 'user',
+    params: idParamsSchema,
+    response: eventDetailSchema,
+    handle: ({ context, user, params }) => addInterest(context, user, params.id),
+  }),
+  defineRoute({
+    method: 'delete',
+    path: '/events/:id/interest',
+    summary: 'Withdraw interest in an event',
+    access: 'user',
+    params: idParamsSchema,
+    response: eventDetailSchema,
+    handle: ({ context, user, params }) => removeInterest(context, user, params.id),
+  }),
+];

@@ -1,0 +1,30 @@
+import { timestampSchema, uuidSchema } from '@townlane/contract';
+import { z } from 'zod';
+
+import type { SqlParameters } from '../../db/query';
+
+export const timeKeysetSchema = z.tuple([timestampSchema, uuidSchema]);
+export type TimeKeyset = z.infer<typeof timeKeysetSchema>;
+
+interface KeysetOptions {
+  timeColumn: string;
+  idColumn: string;
+  direction: 'ASC' | 'DESC';
+  after: TimeKeyset | null;
+  rowCount: number;
+}
+
+/** The end of a paged statement: the last WHERE condition, ORDER BY and LIMIT. */
+export function buildKeysetSql(
+  parameters: SqlParameters,
+  { timeColumn, idColumn, direction, after, rowCount }: KeysetOptions,
+): string {
+  const orderSql = `ORDER BY ${timeColumn} ${direction}, ${idColumn} ${direction}
+    LIMIT ${parameters.addValue(rowCount)}`;
+  if (!after) return orderSql;
+
+  const [time, id] = after;
+  return `AND (${timeColumn}, ${idColumn}) ${direction === 'ASC' ? '>' : '<'}
+      (${parameters.addValue(new Date(time))}, ${parameters.addValue(id)})
+    ${orderSql}`;
+}

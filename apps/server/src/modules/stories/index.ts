@@ -1,0 +1,3 @@
+export { storyPeriodicJobs } from './jobs';
+export { storyRoutes } from './routes';
+export { createStory, getStoryGroup, listStoryGroups } from './service';
