@@ -10,3 +10,44 @@ CREATE TABLE search_words (
 CREATE INDEX search_words_prefix_idx ON search_words (city_id, source_table, word);
 CREATE INDEX search_words_suffix_idx ON search_words (city_id, source_table, reverse(word))
   INCLUDE (word);
+
+-- The open minutes of the week, counted from Monday 00:00, like the contract's listWeekRanges.
+CREATE FUNCTION convert_hours_to_minutes(hours jsonb) RETURNS int4multirange
+  LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+  RETURN (
+    -- The copy that is shifted back by a week wraps Sunday night into Monday.
+    SELECT range_agg(int4range(open_minute - shift, close_minute - shift))
+      * int4multirange(int4range(0, 7 * 1440))
+    FROM unnest(ARRAY['mon', 'tue', 'wed', 'thu', 'fri', 'sat', 'sun'])
+        WITH ORDINALITY AS weekday (name, number),
+      jsonb_to_recordset(hours -> weekday.name) AS opening (open time, close time),
+      LATERAL (
+        SELECT ((number - 1) * 1440 + extract(epoch FROM open) / 60)::integer AS open_minute,
+          ((number - (close > open)::integer) * 1440 + extract(epoch FROM close) / 60)::integer
+            AS close_minute
+      ) minutes,
+      unnest(ARRAY[0, 7 * 1440]) AS shift
+  );
+
+ALTER TABLE businesses
+  -- Orders by whether there are 3 reviews, then by the average, then by the review count.
+  ADD COLUMN rating_rank integer NOT NULL GENERATED ALWAYS AS (
+    (rating_count >= 3)::integer * 100000000
+      + coalesce(rating_avg, 0) * 10000000
+      + least(rating_count, 999999)
+  ) STORED,
+  ADD COLUMN open_minutes int4multirange
+    GENERATED ALWAYS AS (convert_hours_to_minutes(hours)) STORED;
+
+-- The trailing columns let a scan apply the filters without reading the table.
+CREATE INDEX businesses_rating_idx ON businesses (city_id, rating_rank, id, category_id, rating_avg)
+  INCLUDE (open_minutes) WHERE is_visible;
+CREATE INDEX businesses_newest_idx ON businesses (city_id, created_at, id, category_id, rating_avg)
+  INCLUDE (open_minutes) WHERE is_visible;
+CREATE INDEX businesses_map_idx ON businesses (city_id, lat, lng, category_id, rating_avg)
+  INCLUDE (open_minutes) WHERE is_visible;
+CREATE INDEX businesses_distance_idx ON businesses USING gist (city_id, point) WHERE is_visible;
+CREATE INDEX businesses_category_distance_idx ON businesses
+  USING gist (city_id, category_id, point) WHERE is_visible;
+CREATE INDEX businesses_text_idx ON businesses USING gin (city_id, search_vector)
+  WITH (fastupdate = off) WHERE is_visible;

@@ -3,6 +3,7 @@ import { accountRoutes } from './modules/account';
 import { authRoutes } from './modules/auth';
 import { blockRoutes } from './modules/blocks';
 import { businessRoutes } from './modules/businesses';
+import { businessSearchRoutes } from './modules/businessSearch';
 import { campaignRoutes } from './modules/campaigns';
 import { categoryRoutes } from './modules/categories';
 import { chatRoutes } from './modules/chat';
@@ -19,6 +20,8 @@ export const ROUTES: Route[] = [
   ...accountRoutes,
   ...authRoutes,
   ...blockRoutes,
+  // Before businessRoutes, whose /businesses/:id would match /businesses/map.
+  ...businessSearchRoutes,
   ...businessRoutes,
   ...campaignRoutes,
   ...categoryRoutes,

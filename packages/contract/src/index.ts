@@ -1,5 +1,6 @@
 export * from './accounts';
 export * from './businesses';
+export * from './businessSearch';
 export * from './campaigns';
 export * from './categories';
 export * from './chat';

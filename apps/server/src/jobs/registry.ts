@@ -1,6 +1,7 @@
 import { replyTimeJob } from '../modules/chat';
 import { dashboardPeriodicJobs } from '../modules/dashboard';
 import { storyPeriodicJobs } from '../modules/stories';
+import { pruneSearchWordsJob } from '../modules/textSearch';
 import { uploadJobHandlers } from '../modules/uploads';
 import type { JobHandlers, PeriodicJob } from './types';
 
@@ -14,4 +15,5 @@ export const PERIODIC_JOBS: PeriodicJob[] = [
   replyTimeJob,
   ...dashboardPeriodicJobs,
   ...storyPeriodicJobs,
+  pruneSearchWordsJob,
 ];

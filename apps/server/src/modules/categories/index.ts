@@ -1,3 +1,3 @@
 export { listCategories } from './queries';
 export { categoryRoutes } from './routes';
-export { getLeafCategory } from './service';
+export { getLeafCategory, getLeafCategoryIds } from './service';

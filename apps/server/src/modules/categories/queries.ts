@@ -16,3 +16,13 @@ export function listCategories(db: Database): Promise<Category[]> {
 export function findCategoryById(db: Database, categoryId: number): Promise<Category | null> {
   return queryOptionalRow(db, `${SELECT_CATEGORIES_SQL} WHERE category.id = $1`, [categoryId]);
 }
+
+/** The children of a parent, or a leaf itself. */
+export async function listLeafCategoryIds(db: Database, categoryId: number): Promise<number[]> {
+  const rows = await queryRows<{ id: number }>(
+    db,
+    'SELECT id FROM categories WHERE parent_id IS NOT NULL AND $1 IN (id, parent_id)',
+    [categoryId],
+  );
+  return rows.map((row) => row.id);
+}

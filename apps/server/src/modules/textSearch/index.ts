@@ -1,4 +1,5 @@
 export { pruneSearchWords, recordSearchWords } from './dictionary';
+export { pruneSearchWordsJob } from './jobs';
 export { buildSearchVector, type SearchDocument } from './searchDocument';
-export { searchWithCorrection } from './searchWithCorrection';
+export { searchWithCorrection, type TextSearchResult } from './searchWithCorrection';
 export { parseTextQuery, type TextQuery } from './textQuery';

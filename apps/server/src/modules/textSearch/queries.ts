@@ -15,8 +15,9 @@ export interface CandidateFilter {
   /** A candidate starts with `prefix` or ends with `suffix`. */
   prefix: string;
   suffix: string;
-  /** LIKE patterns, one of which matches a candidate or its start. */
-  patterns: string[];
+  /** A candidate matches one of these LIKE patterns, as a whole or at its start. */
+  wordPatterns: string[];
+  prefixPatterns: string[];
 }
 
 export async function insertMissingWords(
@@ -39,7 +40,7 @@ export async function insertMissingWords(
 export function listCandidateWords(
   db: Database,
   { table, cityId }: SearchScope,
-  { prefix, suffix, patterns }: CandidateFilter,
+  { prefix, suffix, wordPatterns, prefixPatterns }: CandidateFilter,
 ): Promise<{ word: string; isFullMatch: boolean }[]> {
   return queryRows(
     db,
@@ -51,7 +52,7 @@ export function listCandidateWords(
      GROUP BY word
      ORDER BY "isFullMatch" DESC, length(word), word
      LIMIT ${MAX_CANDIDATE_COUNT}`,
-    [table, cityId, prefix, suffix, patterns, patterns.map((pattern) => `${pattern}%`)],
+    [table, cityId, prefix, suffix, wordPatterns, [...wordPatterns, ...prefixPatterns]],
   );
 }
 

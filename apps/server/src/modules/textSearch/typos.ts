@@ -9,6 +9,8 @@ import { isUnspaced } from './tokenize';
 
 // One edit to a shorter word, or to a number, too often changes the meaning.
 const CORRECTABLE_WORD_PATTERN = /^\P{N}{4,}$/u;
+// An unfinished word needs more letters before a typo in it can be recognized.
+const MIN_EDITED_PREFIX_LENGTH = 6;
 
 export function isCorrectable(word: string): boolean {
   return CORRECTABLE_WORD_PATTERN.test(word) && !isUnspaced(word);
@@ -23,12 +25,15 @@ function buildCandidateFilter(word: string): CandidateFilter {
     letters.toSpliced(index, 1, '_'),
     letters.toSpliced(index, 1).toSpliced(index + 1, 0, letter),
   ]);
+  const wordPatterns = [`${word}_`, ...edits.map((edit) => edit.join(''))];
+  const prefixes = letters.length >= MIN_EDITED_PREFIX_LENGTH ? wordPatterns : [word];
   // No single edit changes the letters on both sides of the middle one.
   const middleIndex = Math.floor(letters.length / 2);
   return {
     prefix: letters.slice(0, middleIndex).join(''),
     suffix: letters.slice(middleIndex + 1).join(''),
-    patterns: [`${word}_`, ...edits.map((edit) => edit.join(''))],
+    wordPatterns,
+    prefixPatterns: prefixes.map((prefix) => `${prefix}%`),
   };
 }
 

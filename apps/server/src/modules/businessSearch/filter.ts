@@ -1,0 +1,40 @@
+import type { Bounds } from '@townlane/contract';
+
+import type { SqlParameters } from '../../db/query';
+
+export interface BusinessFilter {
+  cityId: number;
+  tsquery?: string;
+  leafCategoryIds?: number[];
+  /** Minutes since Monday 00:00 on the city's wall clock. */
+  openAtMinute?: number;
+  minRating?: number;
+  bounds?: Bounds;
+}
+
+function buildCategorySql(categoryIds: number[], parameters: SqlParameters): string {
+  // An index scan keeps its order under an equality, but not under ANY.
+  return categoryIds.length === 1
+    ? `category_id = ${parameters.addValue(categoryIds[0])}`
+    : `category_id = ANY (${parameters.addValue(categoryIds)})`;
+}
+
+function buildBoundsSql({ north, south, east, west }: Bounds, parameters: SqlParameters): string {
+  const operator = west > east ? 'OR' : 'AND';
+  return `lat BETWEEN ${parameters.addValue(south)} AND ${parameters.addValue(north)}
+    AND (lng >= ${parameters.addValue(west)} ${operator} lng <= ${parameters.addValue(east)})`;
+}
+
+/** The WHERE conditions on `businesses`. It has only those in use, so that indexes apply. */
+export function buildFilterSql(filter: BusinessFilter, parameters: SqlParameters): string {
+  const { cityId, tsquery, leafCategoryIds, openAtMinute, minRating, bounds } = filter;
+  const conditions = ['is_visible', `city_id = ${parameters.addValue(cityId)}`];
+  if (leafCategoryIds) conditions.push(buildCategorySql(leafCategoryIds, parameters));
+  if (bounds) conditions.push(buildBoundsSql(bounds, parameters));
+  if (minRating) conditions.push(`rating_avg >= ${parameters.addValue(minRating)}`);
+  if (openAtMinute !== undefined) {
+    conditions.push(`open_minutes @> ${parameters.addValue(openAtMinute)}::integer`);
+  }
+  if (tsquery) conditions.push(`search_vector @@ ${parameters.addValue(tsquery)}::tsquery`);
+  return conditions.join(' AND ');
+}

@@ -1,0 +1,2 @@
+export { businessSearchRoutes } from './routes';
+export { listTopRatedBusinesses } from './service';

@@ -1,0 +1,128 @@
+import {
+  uuidSchema,
+  type Business,
+  type BusinessCluster,
+  type BusinessCount,
+  type BusinessFilterQuery,
+  type BusinessMap,
+  type BusinessSearchPage,
+  type BusinessSearchQuery,
+  type BusinessSort,
+  type City,
+  type Coordinates,
+} from '@townlane/contract';
+import { z } from 'zod';
+
+import type { Context } from '../../context';
+import { createPage, parseCursor } from '../../db/pagination';
+import type { Database } from '../../db/query';
+import { listBusinessesByIds } from '../businesses';
+import { getCity } from '../cities';
+import { searchWithCorrection, type TextSearchResult } from '../textSearch';
+import { getCellSize, mergeBounds, mergeOverlappingClusters } from './clusters';
+import type { BusinessFilter } from './filter';
+import { countMatches, listSortPositions, type SortPosition } from './listQueries';
+import { findMatchBounds, listGridCells } from './mapQueries';
+import { resolveFilter } from './resolveFilter';
+
+const SORT_VALUE_SCHEMAS: Record<BusinessSort, z.ZodNumber> = {
+  relevance: z.int32().min(0),
+  rating: z.int32(),
+  distance: z.number(),
+  newest: z.int().min(0).max(Date.UTC(9999)),
+};
+
+function parseSortPosition({ cursor, sort }: BusinessSearchQuery): SortPosition | null {
+  const keysetSchema = z.object({
+    sort: z.literal(sort),
+    sortValue: SORT_VALUE_SCHEMAS[sort],
+    id: uuidSchema,
+  });
+  return parseCursor(cursor, keysetSchema);
+}
+
+/** Runs `listRows` with the filters of `query`, correcting its text if needed. */
+async function runSearch<Row>(
+  context: Context,
+  city: City,
+  query: BusinessFilterQuery,
+  listRows: (filter: BusinessFilter, tiers?: string[]) => Promise<Row[]>,
+): Promise<TextSearchResult<Row>> {
+  const filter = await resolveFilter(context, city, query);
+  const scope = { table: 'businesses', cityId: city.id } as const;
+  return searchWithCorrection(context.db, scope, query.q, (textQuery) =>
+    listRows({ ...filter, tsquery: textQuery?.inAnyField }, textQuery?.tiers),
+  );
+}
+
+export async function searchBusinesses(
+  context: Context,
+  query: BusinessSearchQuery,
+): Promise<BusinessSearchPage> {
+  const { sort, limit } = query;
+  const after = parseSortPosition(query);
+  const city = await getCity(context.db, query.cityId);
+  const origin = { lat: query.lat ?? city.lat, lng: query.lng ?? city.lng };
+
+  const { rows, correctedQuery } = await runSearch(context, city, query, (filter, tiers) =>
+    listSortPositions(context.db, { filter, sort, tiers, origin, after, rowCount: limit + 1 }),
+  );
+  const { items, nextCursor } = createPage(rows, limit, (position) => ({ sort, ...position }));
+  const businessIds = items.map((position) => position.id);
+  return {
+    items: await listBusinessesByIds(context, businessIds, origin),
+    nextCursor,
+    isDistanceFromCityCenter: query.lat === undefined,
+    correctedQuery,
+  };
+}
+
+/** The start of the rating order, where businesses with fewer than 3 reviews come last. */
+export async function listTopRatedBusinesses(
+  context: Context,
+  city: City,
+  origin: Coordinates | null,
+  limit: number,
+): Promise<Business[]> {
+  const positions = await listSortPositions(context.db, {
+    filter: { cityId: city.id },
+    sort: 'rating',
+    origin: city,
+    after: null,
+    rowCount: limit,
+  });
+  const businessIds = positions.map((position) => position.id);
+  return listBusinessesByIds(context, businessIds, origin);
+}
+
+export async function countBusinesses(
+  context: Context,
+  query: BusinessFilterQuery,
+): Promise<BusinessCount> {
+  const city = await getCity(context.db, query.cityId);
+  const { rows } = await runSearch(context, city, query, async (filter) => {
+    const count = await countMatches(context.db, filter);
+    return count > 0 ? [{ count }] : [];
+  });
+  return rows[0] ?? { count: 0 };
+}
+
+async function listClusters(db: Database, filter: BusinessFilter): Promise<BusinessCluster[]> {
+  const bounds = filter.bounds ?? (await findMatchBounds(db, filter));
+  if (!bounds) return [];
+
+  const cellSize = getCellSize(bounds);
+  return mergeOverlappingClusters(await listGridCells(db, filter, cellSize), cellSize);
+}
+
+export async function getBusinessMap(
+  context: Context,
+  query: BusinessFilterQuery,
+): Promise<BusinessMap> {
+  const city = await getCity(context.db, query.cityId);
+  const { rows, correctedQuery } = await runSearch(context, city, query, (filter) =>
+    listClusters(context.db, filter),
+  );
+  const bounds = rows.length > 0 ? rows.map((cluster) => cluster.bounds).reduce(mergeBounds) : null;
+  return { items: rows, bounds, correctedQuery };
+}
