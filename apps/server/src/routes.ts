@@ -14,6 +14,7 @@ import { geocodingRoutes } from './modules/geocoding';
 import { healthRoutes } from './modules/health';
 import { mediaRoutes } from './modules/media';
 import { storyRoutes } from './modules/stories';
+import { quoteRoutes } from './modules/quotes';
 import { uploadRoutes } from './modules/uploads';
 
 export const ROUTES: Route[] = [
@@ -33,5 +34,6 @@ export const ROUTES: Route[] = [
   ...healthRoutes,
   ...mediaRoutes,
   ...storyRoutes,
+  ...quoteRoutes,
   ...uploadRoutes,
 ];

@@ -1,7 +1,10 @@
-import type { Page } from '@townlane/contract';
-import type { z } from 'zod';
+import { timestampSchema, uuidSchema, type Page } from '@townlane/contract';
+import { z } from 'zod';
 
 import { ApiError } from '../ApiError';
+
+/** The keyset of a list ordered by a time and an id. PostgreSQL rejects some ISO 8601 offsets. */
+export const timeKeysetSchema = z.tuple([timestampSchema.endsWith('Z'), uuidSchema]);
 
 /** Decodes a cursor into its keyset. A cursor is client input, so `schema` must bound each value. */
 export function parseCursor<Keyset>(

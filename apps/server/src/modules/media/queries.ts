@@ -1,5 +1,6 @@
 import type { Database } from '../../db/query';
 import type { SessionUser } from '../../http/route';
+import { buildPhotoAccessSql } from '../quotes';
 
 const OWNS_BUSINESS_SQL = '(SELECT owner_id = $2 FROM businesses WHERE id = business_id)';
 
@@ -22,15 +23,8 @@ const READABLE_UPLOAD_SQL = `
       )
       WHEN 'event' THEN (SELECT is_visible OR ${OWNS_BUSINESS_SQL} FROM events WHERE id = target_id)
       WHEN 'quote_request' THEN (
-        SELECT CASE
-          WHEN request.status = 'open' THEN request.expires_at > $4 AND EXISTS (
-            SELECT FROM quote_request_matches WHERE request_id = request.id AND owner_id = $2
-          )
-          ELSE request.is_visible AND winner.owner_id = $2
-        END
+        SELECT ${buildPhotoAccessSql('$2', '$4')}
         FROM quote_requests request
-        LEFT JOIN offers accepted_offer ON accepted_offer.id = request.accepted_offer_id
-        LEFT JOIN businesses winner ON winner.id = accepted_offer.business_id
         WHERE request.id = target_id
       )
       WHEN 'message' THEN (

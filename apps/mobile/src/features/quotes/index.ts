@@ -1,0 +1,1 @@
+export { QuotePrompt } from './components/QuotePrompt';

@@ -1,0 +1,7 @@
+export { listHiredBusinessIds, recomputeHireCounts } from './hireQueries';
+export { getInboxSummary } from './inboxService';
+export { countOpenRequests } from './marketService';
+export { acceptOffer, sendOffer } from './offerService';
+export { cancelQuoteRequest, closeUserQuotes, createQuoteRequest } from './requestService';
+export { quoteRoutes } from './routes';
+export { buildOfferStatusSql, buildPhotoAccessSql, buildRequestStatusSql } from './sql';
