@@ -8,6 +8,7 @@ CREATE TABLE reviews (
   replied_at timestamptz(3),
   created_at timestamptz(3) NOT NULL,
   updated_at timestamptz(3) NOT NULL,
+  -- A deleted review keeps its row, without its text, so that a repost inherits hidden_reason.
   deleted_at timestamptz(3),
   hidden_reason text,
   author_active boolean NOT NULL DEFAULT true,
@@ -16,5 +17,8 @@ CREATE TABLE reviews (
   ) STORED,
   FOREIGN KEY (author_id, author_active) REFERENCES users (id, is_active)
     ON UPDATE CASCADE ON DELETE CASCADE,
-  UNIQUE (author_id, business_id)
+  UNIQUE (business_id, author_id)
 );
+CREATE INDEX reviews_author_idx ON reviews (author_id);
+CREATE INDEX reviews_newest_idx ON reviews (business_id, created_at, id) WHERE is_visible;
+CREATE INDEX reviews_stars_idx ON reviews (business_id, stars, created_at, id) WHERE is_visible;

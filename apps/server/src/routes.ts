@@ -13,8 +13,9 @@ import { eventRoutes } from './modules/events';
 import { geocodingRoutes } from './modules/geocoding';
 import { healthRoutes } from './modules/health';
 import { mediaRoutes } from './modules/media';
-import { storyRoutes } from './modules/stories';
 import { quoteRoutes } from './modules/quotes';
+import { reviewRoutes } from './modules/reviews';
+import { storyRoutes } from './modules/stories';
 import { uploadRoutes } from './modules/uploads';
 
 export const ROUTES: Route[] = [
@@ -33,7 +34,8 @@ export const ROUTES: Route[] = [
   ...geocodingRoutes,
   ...healthRoutes,
   ...mediaRoutes,
-  ...storyRoutes,
   ...quoteRoutes,
+  ...reviewRoutes,
+  ...storyRoutes,
   ...uploadRoutes,
 ];

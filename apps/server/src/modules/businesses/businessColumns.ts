@@ -1,3 +1,5 @@
+import { buildIsoTimestampSql } from '../../db/isoTimestamp';
+
 interface BusinessColumnOptions {
   /** The placeholder of the current time, such as `$2`. */
   nowSql: string;
@@ -38,7 +40,7 @@ export function buildBusinessColumnsSql({
       SELECT json_build_object(
         'id', campaign.id,
         'title', campaign.title,
-        'endsAt', to_char(campaign.ends_at AT TIME ZONE 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+        'endsAt', ${buildIsoTimestampSql('campaign.ends_at')}
       )
       FROM campaigns campaign
       WHERE campaign.business_id = business.id AND campaign.is_visible

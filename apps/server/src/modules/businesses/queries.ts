@@ -68,3 +68,40 @@ export function listBusinessesByOwner(
     [ownerId, now, rowCount, ...(after ?? [])],
   );
 }
+
+/** The names of the `rowCount` visible businesses nearest to `point`. */
+export function listNearestNames(
+  db: Database,
+  cityId: number,
+  point: Coordinates,
+  rowCount: number,
+): Promise<Pick<Business, 'id' | 'name' | 'distanceMeters'>[]> {
+  return queryRows(
+    db,
+    `SELECT id, name, convert_chord_to_meters(point <-> to_unit_vector($2, $3)) AS "distanceMeters"
+     FROM businesses
+     WHERE city_id = $1 AND is_visible
+     ORDER BY point <-> to_unit_vector($2, $3)
+     LIMIT $4`,
+    [cityId, point.lat, point.lng, rowCount],
+  );
+}
+
+/** The ids of the candidates whose name resembles `name`, or part of it, closest first. */
+export async function listIdsBySimilarity(
+  db: Database,
+  name: string,
+  candidates: { id: string; name: string }[],
+  minSimilarity: number,
+): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    db,
+    `SELECT id
+     FROM json_to_recordset($2) candidate (id uuid, name text),
+       greatest(strict_word_similarity($1, name), strict_word_similarity(name, $1)) similarity
+     WHERE similarity >= $3 OR name = $1
+     ORDER BY similarity DESC, id`,
+    [name, JSON.stringify(candidates), minSimilarity],
+  );
+  return rows.map((row) => row.id);
+}

@@ -4,12 +4,14 @@ import {
   createPageSchema,
   idParamsSchema,
   pageQuerySchema,
+  similarBusinessQuerySchema,
   updateBusinessSchema,
 } from '@townlane/contract';
 
 import { defineRoute, type Route } from '../../http/route';
 import { createBusiness, deleteBusiness, updateBusiness } from './saveBusiness';
 import { getBusiness, listOwnedBusinesses } from './service';
+import { listSimilarBusinesses } from './similarBusinesses';
 
 export const businessRoutes: Route[] = [
   defineRoute({
@@ -21,6 +23,18 @@ export const businessRoutes: Route[] = [
     response: businessSchema,
     status: 201,
     handle: ({ context, user, body }) => createBusiness(context, user.id, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/businesses/similar',
+    summary: 'List businesses with a similar name at about the same point',
+    access: 'public',
+    query: similarBusinessQuerySchema,
+    response: createPageSchema(businessSchema),
+    handle: async ({ context, query }) => ({
+      items: await listSimilarBusinesses(context, query),
+      nextCursor: null,
+    }),
   }),
   defineRoute({
     method: 'get',

@@ -1,19 +1,9 @@
-import {
-  timestampSchema,
-  uuidSchema,
-  type Business,
-  type Coordinates,
-  type Page,
-  type PageQuery,
-} from '@townlane/contract';
-import { z } from 'zod';
+import type { Business, Coordinates, Page, PageQuery } from '@townlane/contract';
 
 import { ApiError } from '../../ApiError';
 import type { Context } from '../../context';
-import { createPage, parseCursor } from '../../db/pagination';
+import { createPage, parseCursor, timeKeysetSchema } from '../../db/pagination';
 import { findBusinessById, listBusinessesByOwner, listVisibleBusinesses } from './queries';
-
-const ownerBusinessKeysetSchema = z.tuple([timestampSchema, uuidSchema]);
 
 /** Returns the business as `viewerId` may see it, or throws `not_found`. */
 export async function getBusiness(
@@ -52,7 +42,7 @@ export async function listOwnedBusinesses(
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Business>> {
-  const after = parseCursor(cursor, ownerBusinessKeysetSchema);
+  const after = parseCursor(cursor, timeKeysetSchema);
   const rows = await listBusinessesByOwner(context.db, userId, after, limit + 1, context.now);
   return createPage(rows, limit, (row) => [row.createdAt, row.id]);
 }

@@ -1,0 +1,3 @@
+export { reviewRoutes } from './routes';
+export { createReview } from './service';
+export { recomputeRatings } from './writeQueries';

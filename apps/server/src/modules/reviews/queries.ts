@@ -1,0 +1,93 @@
+import type { Review, ReviewSummary } from '@townlane/contract';
+
+import { buildIsoTimestampSql } from '../../db/isoTimestamp';
+import { queryOptionalRow, queryRows, SqlParameters, type Database } from '../../db/query';
+import { buildPublicUserSql } from '../account';
+
+export type ReviewKeyset = [createdAt: string, id: string];
+
+const SELECT_REVIEWS_SQL = `
+  SELECT review.id, review.business_id AS "businessId", review.author_id AS "authorId",
+    (SELECT ${buildPublicUserSql('users')} FROM users WHERE users.id = review.author_id) AS author,
+    review.stars, review.text,
+    EXISTS (
+      SELECT FROM quote_requests request
+      JOIN offers offer ON offer.id = request.accepted_offer_id
+      WHERE request.customer_id = review.author_id AND offer.business_id = review.business_id
+    ) AS "isVerifiedHire",
+    CASE WHEN review.reply_text IS NOT NULL THEN json_build_object(
+      'text', review.reply_text,
+      'repliedAt', ${buildIsoTimestampSql('review.replied_at')}
+    ) END AS reply,
+    CASE WHEN review.is_visible THEN 'visible' ELSE 'hidden' END AS status,
+    review.hidden_reason AS "hiddenReason", review.created_at AS "createdAt",
+    review.updated_at AS "updatedAt"
+  FROM reviews review`;
+
+/** A visible review, or a hidden one that `viewerId` wrote. */
+export function findReviewById(
+  db: Database,
+  reviewId: string,
+  viewerId: string,
+): Promise<Review | null> {
+  return queryOptionalRow(
+    db,
+    `${SELECT_REVIEWS_SQL}
+     WHERE review.id = $1
+       AND (review.is_visible OR (review.author_id = $2 AND review.deleted_at IS NULL))`,
+    [reviewId, viewerId],
+  );
+}
+
+export function findReviewByAuthor(
+  db: Database,
+  businessId: string,
+  authorId: string,
+): Promise<Review | null> {
+  return queryOptionalRow(
+    db,
+    `${SELECT_REVIEWS_SQL}
+     WHERE review.business_id = $1 AND review.author_id = $2 AND review.deleted_at IS NULL`,
+    [businessId, authorId],
+  );
+}
+
+/** Newest first. */
+export function listVisibleReviews(
+  db: Database,
+  filter: { businessId: string; stars?: number },
+  after: ReviewKeyset | null,
+  rowCount: number,
+): Promise<Review[]> {
+  const parameters = new SqlParameters();
+  const conditions = [`review.business_id = ${parameters.addValue(filter.businessId)}`];
+  if (filter.stars) conditions.push(`review.stars = ${parameters.addValue(filter.stars)}`);
+  if (after) {
+    const keysetSql = after.map((value) => parameters.addValue(value)).join(', ');
+    conditions.push(`(review.created_at, review.id) < (${keysetSql})`);
+  }
+  return queryRows(
+    db,
+    `${SELECT_REVIEWS_SQL}
+     WHERE review.is_visible AND ${conditions.join(' AND ')}
+     ORDER BY review.created_at DESC, review.id DESC
+     LIMIT ${parameters.addValue(rowCount)}`,
+    parameters.values,
+  );
+}
+
+export function getStarHistogram(
+  db: Database,
+  businessId: string,
+): Promise<ReviewSummary['histogram']> {
+  return queryRows(
+    db,
+    `SELECT stars, coalesce(counted.count, 0) AS count
+     FROM generate_series(1, 5) stars
+     LEFT JOIN (
+       SELECT stars, count(*) FROM reviews WHERE business_id = $1 AND is_visible GROUP BY stars
+     ) counted USING (stars)
+     ORDER BY stars DESC`,
+    [businessId],
+  );
+}
