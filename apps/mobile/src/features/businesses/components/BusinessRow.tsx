@@ -1,0 +1,73 @@
+import type { Business } from '@townlane/contract';
+import { memo, type ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+
+import { FavouriteButton } from '@/features/favourites';
+import { useCurrentTime } from '@/lib';
+import { Badge, RatingLine, RowsSkeleton, Text, TouchableCard } from '@/ui';
+
+import { formatBusinessDistance, getBusinessBadge } from '../formatBusiness';
+import { useOpenBusiness } from '../hooks';
+import { BusinessImage } from './BusinessImage';
+import { OpenStatusLine } from './OpenStatusLine';
+
+const NARROW_SCREEN_WIDTH = 360;
+
+function useImageClassName(): string {
+  const { width } = useWindowDimensions();
+  return width < NARROW_SCREEN_WIDTH ? 'size-[76px] rounded-md' : 'size-[100px] rounded-md';
+}
+
+interface BusinessRowProps {
+  business: Business;
+  /** False shows the district instead, for a list that does not say what it measures from. */
+  showsDistance?: boolean;
+  /** Called before the business opens. */
+  onOpen?: () => void;
+}
+
+export const BusinessRow = memo(function BusinessRow({
+  business,
+  showsDistance = true,
+  onOpen,
+}: BusinessRowProps): ReactNode {
+  const now = useCurrentTime();
+  const openBusiness = useOpenBusiness();
+  const imageClassName = useImageClassName();
+  const badge = getBusinessBadge(business, now);
+  const location = showsDistance ? formatBusinessDistance(business) : business.district;
+
+  function handlePress(): void {
+    onOpen?.();
+    openBusiness(business);
+  }
+
+  return (
+    <View>
+      <TouchableCard onPress={handlePress} className="flex-row gap-3 p-3">
+        <BusinessImage business={business} className={imageClassName} />
+        <View className="flex-1 gap-1">
+          <Text weight="semibold" numberOfLines={2} className="pr-8">
+            {business.name}
+          </Text>
+          <RatingLine
+            ratingAvg={business.ratingAvg}
+            ratingCount={business.ratingCount}
+            details={[business.categoryName, location]}
+          />
+          <OpenStatusLine business={business} now={now} />
+          {badge ? <Badge {...badge} className="mt-0.5" /> : null}
+        </View>
+      </TouchableCard>
+      <FavouriteButton
+        targetType="business"
+        targetId={business.id}
+        className="absolute right-0.5 top-0.5"
+      />
+    </View>
+  );
+});
+
+export function BusinessRowsSkeleton({ count }: { count?: number }): ReactNode {
+  return <RowsSkeleton imageClassName={useImageClassName()} count={count} />;
+}
