@@ -3,12 +3,14 @@ import { queryOptionalRow } from '@townlane/server/db/query';
 import type { Dependencies } from '@townlane/server/dependencies';
 
 import { DEMO_ACCOUNTS, upsertDemoUser } from './accounts';
+import { seedBusinesses } from './businesses';
 import { shiftContext } from './shiftContext';
 
 async function seedChicago(context: Context): Promise<void> {
   for (const account of Object.values(DEMO_ACCOUNTS)) {
     await upsertDemoUser(shiftContext(context, { years: -2 }), account);
   }
+  await seedBusinesses(context);
 }
 
 /** Fills an empty database with the demo city. A later run keeps all existing data. */

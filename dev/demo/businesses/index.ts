@@ -1,0 +1,2 @@
+export { findDemoBusiness, type DemoBusiness } from './findDemoBusiness';
+export { seedBusinesses } from './seedBusinesses';
