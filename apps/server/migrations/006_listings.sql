@@ -7,13 +7,34 @@ CREATE TABLE listings (
   title text NOT NULL,
   description text NOT NULL,
   price bigint CHECK (price >= 0),
-  price_period text,
+  price_period text CHECK (price_period IN ('hour', 'day', 'week', 'month', 'year')),
+  -- What filters and sorts compare: for a job, the monthly pay of a 40-hour week, capped at the
+  -- largest price.
+  comparable_price bigint GENERATED ALWAYS AS (
+    CASE
+      WHEN kind <> 'job' OR price IS NULL THEN price
+      ELSE least(999999999999999, price * CASE price_period
+        WHEN 'hour' THEN 2080 WHEN 'day' THEN 260 WHEN 'week' THEN 52 WHEN 'month' THEN 12 ELSE 1
+      END / 12)
+    END
+  ) STORED,
   currency text NOT NULL,
   city_id integer NOT NULL REFERENCES cities,
   district text,
   lat double precision NOT NULL,
   lng double precision NOT NULL,
+  location_source text NOT NULL CHECK (location_source IN ('pin', 'district', 'city')),
+  -- Listings without a pin share a centre, and a distance page would have to read every tied row.
+  -- An offset of about 10 cm, derived from id, gives them an order that the index knows.
+  point cube GENERATED ALWAYS AS (
+    to_unit_vector(lat + uuid_hash(id) % 1000 / 1e9, lng + uuid_hash(id) / 1000 % 1000 / 1e9)
+  ) STORED,
   attrs jsonb NOT NULL DEFAULT '{}',
+  rooms integer GENERATED ALWAYS AS ((attrs -> 'rooms')::integer) STORED,
+  year integer GENERATED ALWAYS AS ((attrs -> 'year')::integer) STORED,
+  mileage_km integer GENERATED ALWAYS AS ((attrs -> 'mileageKm')::integer) STORED,
+  job_type text GENERATED ALWAYS AS (attrs ->> 'jobType') STORED,
+  search_vector tsvector NOT NULL,
   photo_urls text[] NOT NULL DEFAULT '{}',
   status text NOT NULL CHECK (status IN ('draft', 'active', 'closed')),
   created_at timestamptz(3) NOT NULL,
@@ -26,8 +47,37 @@ CREATE TABLE listings (
   is_visible boolean GENERATED ALWAYS AS (
     status = 'active' AND hidden_reason IS NULL AND owner_active AND business_visible
   ) STORED,
+  CHECK (status = 'draft' OR num_nulls(price, published_at, expires_at) = 0),
   FOREIGN KEY (owner_id, owner_active) REFERENCES users (id, is_active)
     ON UPDATE CASCADE ON DELETE CASCADE,
   FOREIGN KEY (business_id, business_visible) REFERENCES businesses (id, is_visible)
     ON UPDATE CASCADE ON DELETE CASCADE
 );
+CREATE INDEX listings_owner_idx ON listings (owner_id, created_at, id);
+CREATE INDEX listings_business_idx ON listings (business_id, created_at, id)
+  WHERE business_id IS NOT NULL;
+
+-- Each sort has an index for one kind and one for all kinds. The filter columns follow the sort
+-- key, so a page of ids is found without reading the table.
+CREATE INDEX listings_kind_newest_idx ON listings (
+  city_id, kind, published_at, id,
+  deal_type, currency, comparable_price, rooms, year, mileage_km, job_type, expires_at
+) WHERE is_visible;
+CREATE INDEX listings_newest_idx ON listings (
+  city_id, published_at, id, deal_type, currency, comparable_price, expires_at
+) WHERE is_visible;
+
+CREATE INDEX listings_kind_price_idx ON listings (
+  city_id, kind, currency, comparable_price, id,
+  deal_type, rooms, year, mileage_km, job_type, expires_at
+) INCLUDE (published_at, point) WHERE is_visible;
+CREATE INDEX listings_price_idx ON listings (
+  city_id, currency, comparable_price, id, deal_type, expires_at
+) INCLUDE (published_at, point) WHERE is_visible;
+
+CREATE INDEX listings_kind_distance_idx ON listings USING gist (city_id, kind, point)
+  INCLUDE (id, deal_type, currency, comparable_price, rooms, year, mileage_km, job_type, expires_at)
+  WHERE is_visible;
+
+CREATE INDEX listings_search_idx ON listings USING gin (city_id, kind, search_vector)
+  WITH (fastupdate = off) WHERE is_visible;

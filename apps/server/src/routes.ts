@@ -12,6 +12,7 @@ import { dashboardRoutes } from './modules/dashboard';
 import { eventRoutes } from './modules/events';
 import { geocodingRoutes } from './modules/geocoding';
 import { healthRoutes } from './modules/health';
+import { listingRoutes } from './modules/listings';
 import { mediaRoutes } from './modules/media';
 import { quoteRoutes } from './modules/quotes';
 import { reviewRoutes } from './modules/reviews';
@@ -33,6 +34,7 @@ export const ROUTES: Route[] = [
   ...eventRoutes,
   ...geocodingRoutes,
   ...healthRoutes,
+  ...listingRoutes,
   ...mediaRoutes,
   ...quoteRoutes,
   ...reviewRoutes,

@@ -15,6 +15,8 @@ export type PagedQuery<Item, ItemPage = Page<Item>> = UseInfiniteQueryResult<
 interface PagedQueryOptions<ItemPage> {
   queryKey: ScopedQueryKey;
   fetchPage: (cursor: string | undefined) => Promise<ItemPage>;
+  /** Transforms each page for display, as by removing the items that expired in the cache. */
+  selectPage?: (page: ItemPage) => ItemPage;
   enabled?: boolean;
   /** Shows the last results while those of a new key load, as a search should. */
   keepsPreviousData?: boolean;
@@ -23,6 +25,7 @@ interface PagedQueryOptions<ItemPage> {
 export function usePagedQuery<ItemPage extends Page<unknown>>({
   queryKey,
   fetchPage,
+  selectPage,
   enabled,
   keepsPreviousData,
 }: PagedQueryOptions<ItemPage>): PagedQuery<unknown, ItemPage> {
@@ -31,6 +34,7 @@ export function usePagedQuery<ItemPage extends Page<unknown>>({
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
     initialPageParam: null as string | null,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
+    select: selectPage && ((data) => ({ ...data, pages: data.pages.map(selectPage) })),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     enabled,
   });

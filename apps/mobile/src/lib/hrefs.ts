@@ -36,6 +36,7 @@ export const hrefs = {
   newListing: (params?: { kind?: string; businessId?: string }) =>
     appendQuery('/listings/new', params),
   editListing: (id: string) => `/listings/${id}/edit`,
+  sellerListings: (type: 'user' | 'business', id: string) => `/sellers/${type}/${id}`,
   myListings: (params?: { businessId?: string }) => appendQuery('/my-listings', params),
 
   quoteRequest: (id: string) => `/quote-requests/${id}`,

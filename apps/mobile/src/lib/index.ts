@@ -1,4 +1,5 @@
 export * from './formatDates';
+export * from './formatListingPrice';
 export * from './formatNumbers';
 export * from './formatPrice';
 export * from './hrefs';

@@ -40,4 +40,9 @@ export class SqlParameters {
     this.values.push(value);
     return `$${this.values.length}`;
   }
+
+  /** Returns the placeholders of `values`, such as `$3, $4`. */
+  addValues(values: unknown[]): string {
+    return values.map((value) => this.addValue(value)).join(', ');
+  }
 }

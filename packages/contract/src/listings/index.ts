@@ -1,1 +1,6 @@
+export * from './attributes';
 export * from './errors';
+export * from './fields';
+export * from './filters';
+export * from './kinds';
+export * from './schemas';

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { Badge, Cover, Text } from '@/ui';
+
+import { listKeyFacts } from '../attributes';
+import { getCoverIllustration } from '../listingText';
+import { ListingPrice } from '../components/ListingPrice';
+import { CardCaption } from './CardCaption';
+import type { CardBodyProps } from './types';
+
+export function JobBody({ listing, caption, sellerName, logoUrl }: CardBodyProps): ReactNode {
+  return (
+    <View className="gap-3 p-4">
+      <View className="flex-row gap-3 pr-8">
+        <Cover
+          url={listing.photoUrls[0] ?? logoUrl}
+          illustration={getCoverIllustration(listing)}
+          gradientKey={listing.title}
+          className="size-14 rounded-md"
+        />
+        <View className="flex-1">
+          <Text weight="semibold" numberOfLines={2}>
+            {listing.title}
+          </Text>
+          <Text variant="meta" color="secondary" numberOfLines={1}>
+            {sellerName}
+          </Text>
+          <CardCaption caption={caption} />
+        </View>
+      </View>
+      <View className="flex-row flex-wrap items-center justify-between gap-2">
+        <ListingPrice listing={listing} variant="heading" />
+        <View className="shrink flex-row gap-1.5">
+          {listKeyFacts(listing.attrs).map((fact, index) => (
+            <Badge key={fact.label} label={fact.text} tone={index === 0 ? 'primary' : 'neutral'} />
+          ))}
+        </View>
+      </View>
+    </View>
+  );
+}

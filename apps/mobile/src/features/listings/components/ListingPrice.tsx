@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+
+import { formatListingAmount, formatListingPeriod, type PricedListing } from '@/lib';
+import type { TextVariant } from '@/theme';
+import { Text } from '@/ui';
+
+interface ListingPriceProps {
+  listing: PricedListing;
+  variant: TextVariant;
+}
+
+export function ListingPrice({ listing, variant }: ListingPriceProps): ReactNode {
+  return (
+    <Text variant={variant} weight="bold" color={listing.price === null ? 'subtle' : 'main'}>
+      {formatListingAmount(listing)}
+      <Text variant={variant === 'display' ? 'body' : 'meta'} weight="regular" color="subtle">
+        {formatListingPeriod(listing)}
+      </Text>
+    </Text>
+  );
+}

@@ -1,0 +1,5 @@
+export { buildListingConditions, type ListingCriteria } from './conditions';
+export { listListingsByIds, listNewestListings } from './lists';
+export { listingRoutes } from './routes';
+export { buildListingDocument } from './searchDocument';
+export { closeListing, createListing, getListing } from './service';

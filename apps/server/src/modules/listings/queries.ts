@@ -1,0 +1,70 @@
+import type { Coordinates, Listing } from '@townlane/contract';
+
+import type { Database } from '../../db/query';
+import { buildPublicUserSql } from '../account';
+import { buildPublicCondition } from './conditions';
+
+export function buildLifecycleSql(nowSql: string): string {
+  return `CASE
+    WHEN listing.status = 'active' AND listing.expires_at <= ${nowSql} THEN 'expired'
+    ELSE listing.status
+  END`;
+}
+
+// $1 is the ids, $2 the current time, $3 the viewer's id, $4 and $5 the origin of distances.
+const SELECT_LISTINGS_SQL = `
+  SELECT listing.id, listing.owner_id AS "ownerId", listing.business_id AS "businessId",
+    listing.kind, listing.deal_type AS "dealType", listing.title, listing.description,
+    listing.price, listing.price_period AS "pricePeriod", listing.currency,
+    listing.city_id AS "cityId", city.name AS "cityName", listing.district,
+    listing.lat, listing.lng, listing.location_source AS "locationSource",
+    round(convert_chord_to_meters(listing.point <-> CASE
+      WHEN $4::float8 IS NULL THEN city.point ELSE to_unit_vector($4, $5)
+    END)) AS "distanceMeters",
+    listing.attrs, to_json(listing.photo_urls) AS "photoUrls",
+    CASE
+      WHEN listing.hidden_reason IS NOT NULL OR NOT listing.business_visible
+        OR NOT listing.owner_active THEN 'hidden'
+      ELSE ${buildLifecycleSql('$2')}
+    END AS status,
+    ${buildLifecycleSql('$2')} AS lifecycle, listing.hidden_reason AS "hiddenReason",
+    ${buildPublicUserSql('seller')} AS seller, seller.created_at AS "sellerJoinedAt",
+    (
+      SELECT json_build_object(
+        'id', id, 'name', name, 'logoUrl', logo_url,
+        'ratingAvg', rating_avg, 'ratingCount', rating_count
+      )
+      FROM businesses
+      WHERE id = listing.business_id AND is_visible
+    ) AS business,
+    listing.created_at AS "createdAt", listing.published_at AS "publishedAt",
+    listing.expires_at AS "expiresAt"
+  FROM unnest($1::uuid[]) WITH ORDINALITY AS requested (id, index)
+  JOIN listings listing ON listing.id = requested.id
+  JOIN users seller ON seller.id = listing.owner_id
+  JOIN cities city ON city.id = listing.city_id
+  WHERE ${buildPublicCondition('$2')} OR listing.owner_id = $3
+  ORDER BY requested.index`;
+
+interface ListingView {
+  now: Date;
+  /** Also returns this user's listings that are not public. */
+  viewerId?: string;
+  origin?: Coordinates;
+}
+
+/** The listings among `ids` that the viewer may see, in the order of `ids`. */
+export async function selectListings(
+  db: Database,
+  ids: string[],
+  { now, viewerId, origin }: ListingView,
+): Promise<Listing[]> {
+  if (ids.length === 0) return [];
+  // Named, because planning this statement costs more than running it.
+  const result = await db.query<Listing>({
+    name: 'select_listings',
+    text: SELECT_LISTINGS_SQL,
+    values: [ids, now, viewerId, origin?.lat, origin?.lng],
+  });
+  return result.rows;
+}
