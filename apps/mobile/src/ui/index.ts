@@ -48,6 +48,7 @@ export { Avatar } from './media/Avatar';
 export { Cover } from './media/Cover';
 export { Illustration } from './media/Illustration';
 export { getIllustrationName, type IllustrationName } from './media/illustrations';
+export { LISTING_ILLUSTRATIONS } from './media/listingIllustrations';
 export { Photo } from './media/Photo';
 export { PhotoViewer } from './media/PhotoViewer';
 

@@ -29,3 +29,9 @@ export function normalizeDealTerms(kind: ListingKind, terms: DealTerms): DealTer
   if (terms.dealType === 'sale') return { dealType: 'sale', pricePeriod: null };
   return { dealType: 'rent', pricePeriod: kind === 'realestate' ? 'month' : 'day' };
 }
+
+/** The advice on the listing and in its first chat, for the kinds that attract deposit scams. */
+export function getDepositAdvice(kind: ListingKind): string | null {
+  if (kind !== 'realestate' && kind !== 'car') return null;
+  return `Never pay a deposit before you’ve seen the ${kind === 'car' ? 'car' : 'place'} in person.`;
+}

@@ -1,9 +1,6 @@
 import { hasDealType, type Listing } from '@townlane/contract';
 
 import { formatDistance, formatTimeAgo } from '@/lib';
-import type { IllustrationName } from '@/ui';
-
-import { KINDS } from './kinds';
 
 export const DEAL_LABELS = { sale: 'For sale', rent: 'For rent' };
 
@@ -14,12 +11,6 @@ export function getDealLabel(listing: Pick<Listing, 'kind' | 'dealType'>): strin
 
 export function getListingTitle(listing: Pick<Listing, 'title'>): string {
   return listing.title || 'Untitled draft';
-}
-
-/** A tab's sofa or broom would misdescribe most products and services that have no photo. */
-export function getCoverIllustration({ kind }: Pick<Listing, 'kind'>): IllustrationName {
-  if (kind === 'product') return 'parcel';
-  return kind === 'service' ? 'handshake' : KINDS[kind].illustration;
 }
 
 export function formatPlace({ district, cityName }: Listing): string {

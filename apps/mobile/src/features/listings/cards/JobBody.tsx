@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Badge, Cover, Text } from '@/ui';
+import { Badge, Cover, LISTING_ILLUSTRATIONS, Text } from '@/ui';
 
 import { listKeyFacts } from '../attributes';
-import { getCoverIllustration } from '../listingText';
 import { ListingPrice } from '../components/ListingPrice';
 import { CardCaption } from './CardCaption';
 import type { CardBodyProps } from './types';
@@ -15,7 +14,7 @@ export function JobBody({ listing, caption, sellerName, logoUrl }: CardBodyProps
       <View className="flex-row gap-3 pr-8">
         <Cover
           url={listing.photoUrls[0] ?? logoUrl}
-          illustration={getCoverIllustration(listing)}
+          illustration={LISTING_ILLUSTRATIONS[listing.kind]}
           gradientKey={listing.title}
           className="size-14 rounded-md"
         />

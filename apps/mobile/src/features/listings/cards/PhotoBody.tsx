@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Badge, Cover, Icon, Text } from '@/ui';
+import { Badge, Cover, Icon, LISTING_ILLUSTRATIONS, Text } from '@/ui';
 
 import { listKeyFacts } from '../attributes';
-import { DEAL_LABELS, getCoverIllustration } from '../listingText';
+import { DEAL_LABELS } from '../listingText';
 import { ListingPrice } from '../components/ListingPrice';
 import { CardCaption } from './CardCaption';
 import type { CardBodyProps } from './types';
@@ -15,7 +15,7 @@ export function PhotoBody({ listing, caption }: CardBodyProps): ReactNode {
     <>
       <Cover
         url={listing.photoUrls[0]}
-        illustration={getCoverIllustration(listing)}
+        illustration={LISTING_ILLUSTRATIONS[listing.kind]}
         gradientKey={listing.title}
         className="aspect-[3/2] rounded-t-lg"
       >

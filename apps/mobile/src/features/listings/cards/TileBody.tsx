@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Badge, Cover, Text } from '@/ui';
+import { Badge, Cover, LISTING_ILLUSTRATIONS, Text } from '@/ui';
 
-import { DEAL_LABELS, getCoverIllustration } from '../listingText';
+import { DEAL_LABELS } from '../listingText';
 import { ListingPrice } from '../components/ListingPrice';
 import { CardCaption } from './CardCaption';
 import type { CardBodyProps } from './types';
@@ -13,7 +13,7 @@ export function TileBody({ listing, caption }: CardBodyProps): ReactNode {
     <>
       <Cover
         url={listing.photoUrls[0]}
-        illustration={getCoverIllustration(listing)}
+        illustration={LISTING_ILLUSTRATIONS[listing.kind]}
         gradientKey={listing.title}
         className="aspect-[4/3] rounded-t-md"
       >
