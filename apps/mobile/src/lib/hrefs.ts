@@ -56,7 +56,19 @@ export const hrefs = {
   dashboard: (params?: { businessId?: string }) => appendQuery('/dashboard', params),
   campaigns: '/campaigns',
   campaign: (id: string) => `/campaigns/${id}`,
+  newCampaign: (businessId: string) => appendQuery('/campaigns/new', { businessId }),
+  editCampaign: (id: string) => `/campaigns/${id}/edit`,
+  ownerCampaigns: (businessId: string) => `/businesses/${businessId}/campaigns`,
+  /** `playlist` holds the ids of the businesses whose stories play in turn. */
+  storyViewer: (businessId: string, playlist?: string[]) =>
+    appendQuery(`/stories/${businessId}`, { playlist: playlist?.join() }),
+  newStory: (businessId: string, campaignId?: string) =>
+    appendQuery('/stories/new', { businessId, campaignId }),
+  ownerStories: (businessId: string) => `/businesses/${businessId}/stories`,
   events: '/events',
   event: (id: string) => `/events/${id}`,
+  newEvent: (businessId?: string) => appendQuery('/events/new', { businessId }),
+  editEvent: (id: string) => `/events/${id}/edit`,
+  ownerEvents: (businessId: string) => `/businesses/${businessId}/events`,
   myEvents: '/my-events',
 };

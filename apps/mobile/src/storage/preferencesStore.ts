@@ -14,6 +14,8 @@ export interface Preferences {
   dataOwnerId: string | null;
   /** Android may end the app while the user fetches the code, so this step is stored. */
   pendingSignIn: { email: string; requestedAtMs: number } | null;
+  /** The expiry of each story that has been watched, by the story's id. */
+  seenStoryExpiries: Record<string, string>;
 }
 
 export function createPreferencesStore(services: DeviceServices): StoreApi<Preferences> {
@@ -23,6 +25,7 @@ export function createPreferencesStore(services: DeviceServices): StoreApi<Prefe
     installId: services.generateUuid(),
     dataOwnerId: null,
     pendingSignIn: null,
+    seenStoryExpiries: {},
   };
   return createStore(
     persist(() => defaults, {

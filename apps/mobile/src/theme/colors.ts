@@ -85,6 +85,11 @@ export const COVER_GRADIENTS = [
   ['#FFDFE6', '#F2A0B8'],
 ] as const;
 
+export const STORY_RING_GRADIENT = ['#F2A41B', '#E8552B'] as const;
+
+/** Keeps white text readable over the top of a photo. */
+export const SCRIM_GRADIENT = ['#000000B3', '#00000080', '#00000000'] as const;
+
 export const SKYLINE_COLORS = {
   skyTop: '#06292F',
   skyBottom: '#12766A',

@@ -1,7 +1,9 @@
 export {
   COVER_GRADIENTS,
   LIGHT_COLORS,
+  SCRIM_GRADIENT,
   SKYLINE_COLORS,
+  STORY_RING_GRADIENT,
   TONES,
   type ColorName,
   type Tone,

@@ -60,6 +60,7 @@ export { OverlayProvider } from './overlay/OverlayProvider';
 export { PhotoSourceSheet } from './overlay/PhotoSourceSheet';
 export { Sheet, type SheetProps } from './overlay/Sheet';
 export { useBackButton } from './overlay/useBackButton';
+export { useIsSheetOpen } from './overlay/useIsSheetOpen';
 export { useSettingsPrompt } from './overlay/useSettingsPrompt';
 
 export { Badge, type BadgeProps } from './primitives/Badge';

@@ -10,17 +10,23 @@ import { Touchable } from '../primitives/Touchable';
 interface AddPhotoTileProps {
   label: string;
   maxCount: number;
+  sizeClassName?: string;
   onPick: (uris: string[]) => void;
 }
 
-export function AddPhotoTile({ label, maxCount, onPick }: AddPhotoTileProps): ReactNode {
+export function AddPhotoTile({
+  label,
+  maxCount,
+  sizeClassName = 'size-24',
+  onPick,
+}: AddPhotoTileProps): ReactNode {
   const sheet = useDisclosure();
   return (
     <>
       <Touchable
         aria-label={label}
         onPress={sheet.onOpen}
-        className="size-24 items-center justify-center gap-1 rounded-md border-[1.5px] border-dashed border-primary bg-primaryTint px-1"
+        className={`items-center justify-center gap-1 rounded-md border-[1.5px] border-dashed border-primary bg-primaryTint px-1 ${sizeClassName}`}
       >
         <Icon name="camera-outline" size={26} color="primary" />
         <Text

@@ -8,9 +8,10 @@ import { PhotoTile } from './PhotoTile';
 import { useField, type FieldProps } from './useField';
 
 /** One photo or null. As in PhotoListField, the value is a local URI until its upload ends. */
-export function PhotoField<Values extends FieldValues, Output>(
-  props: FieldProps<Values, Output>,
-): ReactNode {
+export function PhotoField<Values extends FieldValues, Output>({
+  sizeClassName,
+  ...props
+}: FieldProps<Values, Output> & { sizeClassName?: string }): ReactNode {
   const { value: url, errorMessage, onChange } = useField<string | null, Values, Output>(props);
   const photoLabel = props.label.toLowerCase();
 
@@ -27,6 +28,7 @@ export function PhotoField<Values extends FieldValues, Output>(
             key={url}
             url={url}
             label={photoLabel}
+            sizeClassName={sizeClassName}
             onUploaded={handleUploaded}
             onRemove={() => onChange(null)}
           />
@@ -34,6 +36,7 @@ export function PhotoField<Values extends FieldValues, Output>(
           <AddPhotoTile
             label={`Add ${photoLabel}`}
             maxCount={1}
+            sizeClassName={sizeClassName}
             onPick={([uri]) => onChange(uri ?? null)}
           />
         )}

@@ -55,12 +55,14 @@ function UploadOverlay({ url, label, onUploaded }: PhotoUploadProps): ReactNode 
 
 interface PhotoTileProps extends PhotoUploadProps {
   isCover?: boolean;
+  sizeClassName?: string;
   onMakeCover?: () => void;
   onRemove: () => void;
 }
 
 export function PhotoTile({
   isCover,
+  sizeClassName = 'size-24',
   onMakeCover,
   onRemove,
   ...uploadProps
@@ -68,7 +70,12 @@ export function PhotoTile({
   const { url, label } = uploadProps;
   const isUploaded = isMediaUrl(url);
   return (
-    <Cover url={url} illustration="camera" gradientKey={label} className="size-24 rounded-md">
+    <Cover
+      url={url}
+      illustration="camera"
+      gradientKey={label}
+      className={`rounded-md ${sizeClassName}`}
+    >
       {isUploaded ? null : <UploadOverlay {...uploadProps} />}
       {isUploaded && isCover ? (
         <Badge tone="primary" label="Cover" className="absolute bottom-1.5 left-1.5" />

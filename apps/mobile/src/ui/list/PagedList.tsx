@@ -17,6 +17,8 @@ const CELL_PADDING = 6;
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
   renderItem: (item: Item) => ReactNode;
+  /** Drops cached items that have expired since they were fetched. */
+  filterItem?: (item: Item) => boolean;
   skeleton: ReactElement;
   emptyState: ReactElement;
   header?: ReactNode;
@@ -37,6 +39,7 @@ function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
 export function PagedList<Item extends { id: string | number }>({
   query,
   renderItem,
+  filterItem,
   skeleton,
   emptyState,
   header,
@@ -44,7 +47,10 @@ export function PagedList<Item extends { id: string | number }>({
   extraBottomPadding = 0,
 }: PagedListProps<Item>): ReactNode {
   const data = getDisplayData(query);
-  const items = useMemo(() => getPagedItems(data), [data]);
+  const items = useMemo(() => {
+    const pagedItems = getPagedItems(data);
+    return filterItem ? pagedItems.filter(filterItem) : pagedItems;
+  }, [data, filterItem]);
   const paddingBottom = useBottomPadding() + extraBottomPadding;
   const refreshControl = useRefreshControl(query.refetch);
   useRefetchOnFocus(query);

@@ -13,6 +13,7 @@ import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
 import { IsInsideSheetContext } from '../primitives/TextInput';
 import { useBackButton } from './useBackButton';
+import { useCountOpenSheet } from './useIsSheetOpen';
 
 const FULL_SNAP_POINTS = ['100%'];
 
@@ -101,6 +102,7 @@ export function Sheet(props: SheetProps): ReactNode {
   const isPresentedRef = useRef(false);
 
   useBackButton(isOpen, onClose);
+  useCountOpenSheet(isOpen);
   useEffect(() => {
     if (isOpen) {
       Keyboard.dismiss();
