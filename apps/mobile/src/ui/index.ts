@@ -1,3 +1,4 @@
+export { ChoiceChips } from './form/ChoiceChips';
 export { ChoiceField } from './form/ChoiceField';
 export { DateTimeField } from './form/DateTimeField';
 export { DateTimeInput } from './form/DateTimeInput';
@@ -26,6 +27,7 @@ export { TAB_BAR_HEIGHT, TabBar, type TabBarItem } from './layout/TabBar';
 export { BottomOverlayContext, useBottomPadding } from './layout/useBottomPadding';
 
 export { ChipRow } from './list/ChipRow';
+export { CorrectedQueryNotice } from './list/CorrectedQueryNotice';
 export { HorizontalList } from './list/HorizontalList';
 export { PagedList } from './list/PagedList';
 export { Row } from './list/Row';
@@ -89,7 +91,7 @@ export { GuestState } from './state/GuestState';
 export { HiddenNotice } from './state/HiddenNotice';
 export { InvitationCard } from './state/InvitationCard';
 export { NotFoundState } from './state/NotFoundState';
-export { QueryBoundary } from './state/QueryBoundary';
+export { getDisplayData, QueryBoundary } from './state/QueryBoundary';
 export { ScreenQueryBoundary } from './state/ScreenQueryBoundary';
 export { SignInGate } from './state/SignInGate';
 export { RowsSkeleton, Skeleton, SkeletonBlock } from './state/Skeleton';

@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
 
-import { Chip } from '../primitives/Chip';
 import type { Option } from '../primitives/option';
-import { FieldFrame } from './FieldFrame';
+import { ChoiceChips } from './ChoiceChips';
 import { useField, type FieldProps } from './useField';
 
 interface ChoiceFieldProps<Values extends FieldValues, Output> extends FieldProps<Values, Output> {
@@ -18,21 +16,12 @@ export function ChoiceField<Values extends FieldValues, Output>({
 }: ChoiceFieldProps<Values, Output>): ReactNode {
   const { value, errorMessage, onChange } = useField(props);
   return (
-    <FieldFrame {...props} errorMessage={errorMessage}>
-      <View role="radiogroup" aria-label={props.label} className="flex-row flex-wrap gap-x-2">
-        {options.map((option) => {
-          const isSelected = option.value === value;
-          return (
-            <Chip
-              key={String(option.value)}
-              role="radio"
-              label={option.label}
-              isSelected={isSelected}
-              onPress={() => onChange(isSelected && props.isOptional ? null : option.value)}
-            />
-          );
-        })}
-      </View>
-    </FieldFrame>
+    <ChoiceChips
+      {...props}
+      options={options}
+      value={value}
+      errorMessage={errorMessage}
+      onChange={(choice) => onChange(choice === value && props.isOptional ? null : choice)}
+    />
   );
 }

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Text } from '../primitives/Text';
 import { InvalidFieldsContext } from './FormScrollView';
 
-interface FieldFrameProps {
+export interface FieldFrameProps {
   label: string;
   hint?: string;
   isOptional?: boolean;

@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
 import { getPagedItems, type PagedQuery } from '@/api';
@@ -25,6 +25,8 @@ interface PagedListProps<Item> {
   columnCount?: number;
   /** Room for a control that floats over the end of the list. */
   extraBottomPadding?: number;
+  /** The list scrolls to its start when this changes, as for a new search. */
+  scrollResetKey?: string;
 }
 
 function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
@@ -45,6 +47,7 @@ export function PagedList<Item extends { id: string | number }>({
   header,
   columnCount = 1,
   extraBottomPadding = 0,
+  scrollResetKey,
 }: PagedListProps<Item>): ReactNode {
   const data = getDisplayData(query);
   const items = useMemo(() => {
@@ -53,7 +56,11 @@ export function PagedList<Item extends { id: string | number }>({
   }, [data, filterItem]);
   const paddingBottom = useBottomPadding() + extraBottomPadding;
   const refreshControl = useRefreshControl(query.refetch);
+  const listRef = useRef<FlashListRef<Item>>(null);
   useRefetchOnFocus(query);
+  useEffect(() => {
+    listRef.current?.scrollToTop({ animated: false });
+  }, [scrollResetKey]);
 
   function handleEndReached(): void {
     // Android repeats this event.
@@ -63,6 +70,7 @@ export function PagedList<Item extends { id: string | number }>({
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       numColumns={columnCount}
       keyExtractor={(item) => String(item.id)}
