@@ -1,1 +1,2 @@
+export * from './mergeBounds';
 export * from './schemas';

@@ -1,4 +1,4 @@
-import type { Bounds, BusinessCluster } from '@townlane/contract';
+import { mergeBounds, type Bounds, type BusinessCluster } from '@townlane/contract';
 
 // On a phone in portrait, a cell of this grid is about as large as a marker.
 const COLUMN_COUNT = 7;
@@ -24,15 +24,6 @@ export function getCellSize({ north, south, east, west }: Bounds): CellSize {
     MIN_CELL_DEGREES,
   );
   return { latDegrees, lngDegrees: latDegrees / lngScale };
-}
-
-export function mergeBounds(first: Bounds, second: Bounds): Bounds {
-  return {
-    north: Math.max(first.north, second.north),
-    south: Math.min(first.south, second.south),
-    east: Math.max(first.east, second.east),
-    west: Math.min(first.west, second.west),
-  };
 }
 
 function mergeClusters(first: BusinessCluster, second: BusinessCluster): BusinessCluster {

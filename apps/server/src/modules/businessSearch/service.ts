@@ -1,4 +1,5 @@
 import {
+  mergeBounds,
   uuidSchema,
   type Business,
   type BusinessCluster,
@@ -19,7 +20,7 @@ import type { Database } from '../../db/query';
 import { listBusinessesByIds } from '../businesses';
 import { getCity } from '../cities';
 import { searchWithCorrection, type TextSearchResult } from '../textSearch';
-import { getCellSize, mergeBounds, mergeOverlappingClusters } from './clusters';
+import { getCellSize, mergeOverlappingClusters } from './clusters';
 import type { BusinessFilter } from './filter';
 import { countMatches, listSortPositions, type SortPosition } from './listQueries';
 import { findMatchBounds, listGridCells } from './mapQueries';
