@@ -46,9 +46,12 @@ export const hrefs = {
     title?: string;
     description?: string;
   }) => appendQuery('/quote-requests/new', params),
+  repostQuoteRequest: (id: string) => `/quote-requests/${id}/repost`,
   inbox: (businessId: string) => `/businesses/${businessId}/quote-requests`,
   inboxRequest: (businessId: string, requestId: string) =>
     `/businesses/${businessId}/quote-requests/${requestId}`,
+  offerForm: (businessId: string, requestId: string) =>
+    `/businesses/${businessId}/quote-requests/${requestId}/offer`,
 
   conversation: (id: string) => `/conversations/${id}`,
   blockedUsers: '/settings/blocked',

@@ -1,1 +1,2 @@
 export { QuotePrompt } from './components/QuotePrompt';
+export { useInboxSummary } from './hooks';

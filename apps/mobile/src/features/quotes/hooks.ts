@@ -1,0 +1,103 @@
+import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type {
+  ComparedOffer,
+  CustomerQuoteRequest,
+  InboxRequest,
+  InboxState,
+  InboxSummary,
+  QuoteMarket,
+  QuoteSummary,
+} from '@townlane/contract';
+
+import { usePagedQuery, type PagedQuery } from '@/api';
+import { useCurrentUser } from '@/auth';
+import { useApi } from '@/runtime';
+import { useRefetchOnFocus } from '@/ui';
+
+import {
+  fetchInbox,
+  fetchInboxRequest,
+  fetchMyRequests,
+  fetchOffers,
+  fetchQuoteMarket,
+  fetchQuoteRequest,
+  fetchQuoteSummary,
+} from './api';
+
+export function useMyRequests(): PagedQuery<CustomerQuoteRequest> {
+  const api = useApi();
+  return usePagedQuery({
+    queryKey: ['quotes', 'mine'],
+    fetchPage: (cursor) => fetchMyRequests(api, cursor),
+    enabled: useCurrentUser() !== null,
+  });
+}
+
+export function useQuoteRequest(
+  requestId: string,
+): UseQueryResult<CustomerQuoteRequest | InboxRequest> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['quotes', 'detail', requestId],
+    queryFn: () => fetchQuoteRequest(api, requestId),
+    enabled: useCurrentUser() !== null,
+    refetchOnMount: 'always',
+  });
+}
+
+export function useOffers(requestId: string): PagedQuery<ComparedOffer> {
+  const api = useApi();
+  return usePagedQuery({
+    queryKey: ['quotes', 'offers', requestId],
+    fetchPage: (cursor) => fetchOffers(api, requestId, cursor),
+    enabled: useCurrentUser() !== null,
+  });
+}
+
+/** Undefined until it has loaded; the screens that show it are complete without it. */
+export function useQuoteMarket(cityId: number, categoryId: number | null): QuoteMarket | undefined {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['quotes', 'market', cityId, categoryId],
+    queryFn: categoryId === null ? skipToken : () => fetchQuoteMarket(api, { cityId, categoryId }),
+    enabled: useCurrentUser() !== null,
+  }).data;
+}
+
+export function useQuoteSummary(): UseQueryResult<QuoteSummary> {
+  const api = useApi();
+  const query = useQuery({
+    queryKey: ['quotes', 'summary'],
+    queryFn: () => fetchQuoteSummary(api),
+    enabled: useCurrentUser() !== null,
+  });
+  useRefetchOnFocus(query);
+  return query;
+}
+
+/** The count and latest time of a business's new requests. */
+export function useInboxSummary(businessId: string): InboxSummary | undefined {
+  return useQuoteSummary().data?.inboxes.find((inbox) => inbox.businessId === businessId);
+}
+
+export function useInbox(businessId: string, state: InboxState): PagedQuery<InboxRequest> {
+  const api = useApi();
+  return usePagedQuery({
+    queryKey: ['quotes', 'inbox', businessId, state],
+    fetchPage: (cursor) => fetchInbox(api, businessId, { state, cursor }),
+    enabled: useCurrentUser() !== null,
+  });
+}
+
+export function useInboxRequest(
+  businessId: string,
+  requestId: string,
+): UseQueryResult<InboxRequest> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['quotes', 'inboxRequest', businessId, requestId],
+    queryFn: () => fetchInboxRequest(api, businessId, requestId),
+    enabled: useCurrentUser() !== null,
+    refetchOnMount: 'always',
+  });
+}
