@@ -31,6 +31,7 @@ export const hrefs = {
   editBusiness: (id: string) => `/businesses/${id}/edit`,
   reviews: (businessId: string) => `/businesses/${businessId}/reviews`,
   reviewForm: (businessId: string) => `/businesses/${businessId}/review`,
+  reviewReply: (reviewId: string) => `/reviews/${reviewId}/reply`,
 
   listing: (id: string) => `/listings/${id}`,
   newListing: (params?: { kind?: string; businessId?: string }) =>

@@ -45,7 +45,7 @@ const openingIntervalSchema = z
   })
   .refine(({ open, close }) => open !== close, 'Choose different opening and closing times.');
 
-const dayHoursSchema = z
+export const dayHoursSchema = z
   .array(openingIntervalSchema)
   .max(MAX_INTERVALS_PER_DAY, {
     error: `Add at most ${MAX_INTERVALS_PER_DAY} sets of hours a day.`,

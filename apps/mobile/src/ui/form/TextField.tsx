@@ -14,7 +14,7 @@ const COUNTER_THRESHOLD = 0.8;
 const MULTILINE_STYLE = { minHeight: 128, maxHeight: 240 };
 
 interface TextFieldProps<Values extends FieldValues, Output>
-  extends FieldProps<Values, Output>, Omit<TextInputProps, 'value' | 'onChangeText' | 'maxLength'> {
+  extends FieldProps<Values, Output>, Omit<TextInputProps, 'value' | 'maxLength'> {
   /** Shows a counter near this length. Longer text is kept and fails validation. */
   characterLimit?: number;
   /** A unit after the text. */
@@ -55,7 +55,10 @@ export function TextField<Values extends FieldValues, Output>({
           style={inputProps.multiline ? MULTILINE_STYLE : undefined}
           {...inputProps}
           value={text}
-          onChangeText={onChange}
+          onChangeText={(nextText) => {
+            onChange(nextText);
+            inputProps.onChangeText?.(nextText);
+          }}
           onFocus={(event) => {
             setIsFocused(true);
             inputProps.onFocus?.(event);

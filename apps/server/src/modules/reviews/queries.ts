@@ -28,7 +28,7 @@ const SELECT_REVIEWS_SQL = `
 export function findReviewById(
   db: Database,
   reviewId: string,
-  viewerId: string,
+  viewerId: string | null,
 ): Promise<Review | null> {
   return queryOptionalRow(
     db,

@@ -14,6 +14,7 @@ import {
   createReview,
   deleteReview,
   deleteReviewReply,
+  getReview,
   getReviewSummary,
   listReviews,
   saveReviewReply,
@@ -51,6 +52,15 @@ export const reviewRoutes: Route[] = [
     response: reviewSchema,
     status: 201,
     handle: ({ context, user, params, body }) => createReview(context, user.id, params.id, body),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/reviews/:id',
+    summary: 'Get a review',
+    access: 'public',
+    params: idParamsSchema,
+    response: reviewSchema,
+    handle: ({ context, user, params }) => getReview(context, user?.id ?? null, params.id),
   }),
   defineRoute({
     method: 'patch',

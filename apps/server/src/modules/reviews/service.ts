@@ -28,7 +28,11 @@ import {
   updateReviewReply,
 } from './writeQueries';
 
-async function getReview(context: Context, viewerId: string, reviewId: string): Promise<Review> {
+export async function getReview(
+  context: Context,
+  viewerId: string | null,
+  reviewId: string,
+): Promise<Review> {
   const review = await findReviewById(context.db, reviewId, viewerId);
   if (!review) throw new ApiError('not_found');
   return review;

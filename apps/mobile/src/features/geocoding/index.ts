@@ -1,0 +1,2 @@
+export { AddressPinFields } from './components/AddressPinFields';
+export { useGeocode } from './hooks';
