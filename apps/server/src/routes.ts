@@ -10,8 +10,10 @@ import { chatRoutes } from './modules/chat';
 import { cityRoutes } from './modules/cities';
 import { dashboardRoutes } from './modules/dashboard';
 import { eventRoutes } from './modules/events';
+import { favouriteRoutes } from './modules/favourites';
 import { geocodingRoutes } from './modules/geocoding';
 import { healthRoutes } from './modules/health';
+import { homeRoutes } from './modules/home';
 import { listingRoutes } from './modules/listings';
 import { mediaRoutes } from './modules/media';
 import { quoteRoutes } from './modules/quotes';
@@ -32,8 +34,10 @@ export const ROUTES: Route[] = [
   ...cityRoutes,
   ...dashboardRoutes,
   ...eventRoutes,
+  ...favouriteRoutes,
   ...geocodingRoutes,
   ...healthRoutes,
+  ...homeRoutes,
   ...listingRoutes,
   ...mediaRoutes,
   ...quoteRoutes,
