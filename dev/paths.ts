@@ -3,3 +3,5 @@ import { fileURLToPath } from 'node:url';
 
 export const ROOT_DIRECTORY = fileURLToPath(new URL('..', import.meta.url));
 export const DEV_TMP_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/tmp');
+export const MOBILE_DIRECTORY = path.join(ROOT_DIRECTORY, 'apps/mobile');
+export const PREVIEW_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/preview');

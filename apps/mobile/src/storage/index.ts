@@ -1,2 +1,2 @@
 export { createPreferencesStore, type Preferences } from './preferencesStore';
-export { createSessionStore, type SessionState } from './sessionStore';
+export { createSessionStore, SESSION_STORAGE_KEY, type SessionState } from './sessionStore';

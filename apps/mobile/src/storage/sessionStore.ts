@@ -4,6 +4,8 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 
 import type { SecureStore } from '@/device';
 
+export const SESSION_STORAGE_KEY = 'session';
+
 export interface SessionState {
   session: Session | null;
   /** Tokens that were signed out on this device and that the server has yet to revoke. */
@@ -14,7 +16,7 @@ export function createSessionStore(secureStore: SecureStore): StoreApi<SessionSt
   const defaults: SessionState = { session: null, unrevokedTokens: [] };
   return createStore(
     persist(() => defaults, {
-      name: 'session',
+      name: SESSION_STORAGE_KEY,
       version: 1,
       storage: createJSONStorage(() => secureStore),
     }),

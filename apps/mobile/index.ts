@@ -1,0 +1,11 @@
+import './global.css';
+
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+
+import { App } from '@/App';
+import { createNativeServices } from '@/native';
+
+const services = createNativeServices();
+
+registerRootComponent(() => createElement(App, { services }));

@@ -1,0 +1,1 @@
+export { createNativeServices } from './createNativeServices';
