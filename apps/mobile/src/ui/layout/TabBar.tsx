@@ -44,6 +44,7 @@ export function TabBar({ items, selectedName, onSelect }: TabBarProps): ReactNod
             aria-label={badgeCount > 0 ? `${label}, ${badgeCount} unread` : label}
             aria-selected={isSelected}
             onPress={() => onSelect(name)}
+            fillsHeight
             containerClassName="grow"
             className={`min-w-12 items-center justify-center rounded-full ${isSelected ? 'bg-primaryTint' : 'bg-card'}`}
           >

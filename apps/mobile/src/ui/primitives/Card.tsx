@@ -22,6 +22,7 @@ export function Card({
 export function TouchableCard({ className = '', ...touchableProps }: TouchableProps): ReactNode {
   return (
     <Touchable
+      fillsHeight
       {...touchableProps}
       className={`rounded-lg bg-card ${className}`}
       style={SHADOWS.card}

@@ -13,7 +13,8 @@ export function Switch({ label, value, onChange }: SwitchProps): ReactNode {
   const { colors } = useTheme();
   return (
     <NativeSwitch
-      aria-label={label}
+      // On a phone, Switch ignores aria-label.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       trackColor={{ false: colors.outline, true: colors.primary }}

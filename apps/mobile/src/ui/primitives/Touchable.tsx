@@ -11,6 +11,11 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
   className?: string;
   /** Classes that place the control in its parent, such as `flex-1` or `absolute`. */
   containerClassName?: string;
+  /**
+   * Grows the surface to the control's height. Only for a control that its parent sizes: on a
+   * phone, a content-sized one would take all of the parent's free height.
+   */
+  fillsHeight?: boolean;
   style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -19,12 +24,14 @@ export interface TouchableProps extends Omit<PressableProps, 'style' | 'children
 export function Touchable({
   className = '',
   containerClassName,
+  fillsHeight = false,
   style,
   children,
   ...pressableProps
 }: TouchableProps): ReactNode {
   const scale = useSharedValue(1);
   const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const growStyle = { flexGrow: fillsHeight ? 1 : 0 };
 
   return (
     <Pressable
@@ -34,8 +41,8 @@ export function Touchable({
       onPressIn={() => scale.set(withSpring(PRESSED_SCALE, PRESS_SPRING))}
       onPressOut={() => scale.set(withSpring(1, PRESS_SPRING))}
     >
-      <Animated.View style={[{ flexGrow: 1 }, animatedStyle]}>
-        <View className={`grow ${className}`} style={style}>
+      <Animated.View style={[growStyle, animatedStyle]}>
+        <View className={className} style={[growStyle, style]}>
           {children}
         </View>
       </Animated.View>
