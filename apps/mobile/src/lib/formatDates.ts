@@ -1,3 +1,4 @@
+import { getSupportedTimeZone } from '@townlane/contract';
 import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 
 import { LOCALE } from './locale';
@@ -33,7 +34,10 @@ export function formatTimestamp(
   const cacheKey = `${style}:${timeZone}`;
   let format = formatCache.get(cacheKey);
   if (!format) {
-    format = new Intl.DateTimeFormat(LOCALE, { ...DATE_STYLES[style], timeZone });
+    format = new Intl.DateTimeFormat(LOCALE, {
+      ...DATE_STYLES[style],
+      timeZone: timeZone && getSupportedTimeZone(timeZone),
+    });
     formatCache.set(cacheKey, format);
   }
   return format.format(new Date(timestamp));

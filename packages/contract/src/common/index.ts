@@ -5,3 +5,4 @@ export * from './localTime';
 export * from './pagination';
 export * from './schemas';
 export * from './text';
+export * from './timeZones';

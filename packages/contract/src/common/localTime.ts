@@ -1,14 +1,21 @@
 import { TZDate } from '@date-fns/tz';
 import { lightFormat } from 'date-fns/lightFormat';
 
+import { getSupportedTimeZone } from './timeZones';
+
+/** A date whose getters read the wall clock of `timeZone`. */
+export function createZonedDate(instant: Date | string, timeZone: string): Date {
+  return new TZDate(new Date(instant), getSupportedTimeZone(timeZone));
+}
+
 /** The `YYYY-MM-DD` date of `instant` in `timeZone`. */
 export function getLocalDate(instant: Date | string, timeZone: string): string {
-  return lightFormat(new TZDate(new Date(instant), timeZone), 'yyyy-MM-dd');
+  return lightFormat(createZonedDate(instant, timeZone), 'yyyy-MM-dd');
 }
 
 /** The `HH:mm` wall-clock time of `instant` in `timeZone`. */
 export function getLocalTime(instant: Date | string, timeZone: string): string {
-  return lightFormat(new TZDate(new Date(instant), timeZone), 'HH:mm');
+  return lightFormat(createZonedDate(instant, timeZone), 'HH:mm');
 }
 
 /** The instant at which the clocks in `timeZone` show `date` and `time`. */
@@ -20,7 +27,7 @@ export function parseLocalDateTime(date: string, time: string, timeZone: string)
     wallClock.getUTCDate(),
     wallClock.getUTCHours(),
     wallClock.getUTCMinutes(),
-    timeZone,
+    getSupportedTimeZone(timeZone),
   );
   return new Date(zonedDate.getTime());
 }

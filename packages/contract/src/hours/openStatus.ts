@@ -1,6 +1,6 @@
-import { TZDate } from '@date-fns/tz';
 import { getISODay } from 'date-fns/getISODay';
 
+import { createZonedDate } from '../common';
 import { MINUTES_PER_DAY, WEEKDAYS, type Weekday, type WeeklyHours } from './schemas';
 import { listWeekRanges, MINUTES_PER_WEEK } from './weekRanges';
 
@@ -19,7 +19,7 @@ export type OpenStatus =
 
 /** The wall-clock minutes since Monday 00:00 in `timeZone`. */
 export function getMinuteOfWeek(instant: Date, timeZone: string): number {
-  const localDate = new TZDate(instant, timeZone);
+  const localDate = createZonedDate(instant, timeZone);
   const dayIndex = getISODay(localDate) - 1;
   return dayIndex * MINUTES_PER_DAY + localDate.getHours() * 60 + localDate.getMinutes();
 }
