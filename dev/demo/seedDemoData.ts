@@ -6,6 +6,9 @@ import { DEMO_ACCOUNTS, upsertDemoUser } from './accounts';
 import { seedBusinesses } from './businesses';
 import { shiftContext } from './shiftContext';
 
+// The seed writes years of activity at once, which must neither hit nor use up the daily caps.
+const SEED_RATE_LIMIT_MULTIPLIER = 1000;
+
 async function seedChicago(context: Context): Promise<void> {
   for (const account of Object.values(DEMO_ACCOUNTS)) {
     await upsertDemoUser(shiftContext(context, { years: -2 }), account);
@@ -14,9 +17,11 @@ async function seedChicago(context: Context): Promise<void> {
 }
 
 /** Fills an empty database with the demo city. A later run keeps all existing data. */
-export function seedDemoData(dependencies: Dependencies): Promise<void> {
-  return runInTransaction(createContext(dependencies), async (context) => {
+export async function seedDemoData(dependencies: Dependencies): Promise<void> {
+  const config = { ...dependencies.config, rateLimitMultiplier: SEED_RATE_LIMIT_MULTIPLIER };
+  await runInTransaction(createContext({ ...dependencies, config }), async (context) => {
     const existingUser = await queryOptionalRow(context.db, 'SELECT id FROM users LIMIT 1');
     if (!existingUser) await seedChicago(context);
   });
+  await dependencies.pool.query(`DELETE FROM rate_limits WHERE starts_with(key, 'daily_')`);
 }
