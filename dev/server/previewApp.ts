@@ -2,9 +2,9 @@ import path from 'node:path';
 
 import express, { type Express } from 'express';
 
-import { ROOT_DIRECTORY } from '../paths';
+import { PREVIEW_DIRECTORY } from '../paths';
 
-const PREVIEW_EXPORT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/preview/dist');
+const PREVIEW_EXPORT_DIRECTORY = path.join(PREVIEW_DIRECTORY, 'dist');
 
 /** Serves the exported browser preview as a single-page app. */
 export function createPreviewApp(): Express {
