@@ -30,6 +30,10 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
     buildNumber: BUILD_NUMBER,
+    // Plain HTTP is for the development server on the local network only.
+    infoPlist: {
+      NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
+    },
   },
   android: {
     package: APP_IDENTIFIER,
@@ -53,7 +57,8 @@ const config: ExpoConfig = {
   },
   plugins: [
     'expo-router',
-    'expo-localization',
+    // The app's text is English, so its layout stays left to right.
+    ['expo-localization', { supportsRTL: false }],
     '@rnmapbox/maps',
     [
       '@react-native-community/datetimepicker',
