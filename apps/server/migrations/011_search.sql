@@ -8,8 +8,9 @@ CREATE TABLE search_words (
   source_id uuid NOT NULL
 );
 CREATE INDEX search_words_prefix_idx ON search_words (city_id, source_table, word);
+-- The predicate keeps an exact lookup from choosing this index in a city without statistics.
 CREATE INDEX search_words_suffix_idx ON search_words (city_id, source_table, reverse(word))
-  INCLUDE (word);
+  WHERE reverse(word) IS NOT NULL;
 
 -- The open minutes of the week, counted from Monday 00:00, like the contract's listWeekRanges.
 CREATE FUNCTION convert_hours_to_minutes(hours jsonb) RETURNS int4multirange

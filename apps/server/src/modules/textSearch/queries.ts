@@ -25,12 +25,14 @@ export async function insertMissingWords(
   { table, cityId }: SearchScope,
   sourceIdByWord: Map<string, string>,
 ): Promise<void> {
+  // The count probes the index once a word, where NOT EXISTS would read the whole dictionary.
   await db.query(
     `INSERT INTO search_words (source_table, city_id, word, source_id)
      SELECT $1, $2, entry.word, entry.source_id
      FROM unnest($3::text[], $4::uuid[]) AS entry (word, source_id)
-     WHERE NOT EXISTS (
-       SELECT FROM search_words WHERE source_table = $1 AND city_id = $2 AND word = entry.word
+     WHERE 0 = (
+       SELECT count(*) FROM search_words
+       WHERE source_table = $1 AND city_id = $2 AND word = entry.word
      )`,
     [table, cityId, [...sourceIdByWord.keys()], [...sourceIdByWord.values()]],
   );
