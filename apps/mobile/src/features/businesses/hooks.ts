@@ -39,3 +39,7 @@ export function useOpenBusiness(): (business: Business) => void {
     router.push(hrefs.business(business.id));
   };
 }
+
+export function useIsBusinessOwner(business: Pick<Business, 'ownerId'>): boolean {
+  return useCurrentUser()?.id === business.ownerId;
+}

@@ -9,4 +9,4 @@ export {
   hasExactLocation,
 } from './formatBusiness';
 export { formatDayHours, formatWeekday, isAllDay } from './formatHours';
-export { getBusinessQueryKey, useBusiness, useMyBusinesses } from './hooks';
+export { getBusinessQueryKey, useBusiness, useIsBusinessOwner, useMyBusinesses } from './hooks';

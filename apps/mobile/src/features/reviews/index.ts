@@ -1,0 +1,5 @@
+export { ReviewsSection } from './components/ReviewsSection';
+export { ReplyFormScreen } from './screens/ReplyFormScreen';
+export { ReviewFormScreen } from './screens/ReviewFormScreen';
+export { ReviewsScreen } from './screens/ReviewsScreen';
+export { useReviewAction } from './useReviewAction';

@@ -1,0 +1,93 @@
+import type { Business } from '@townlane/contract';
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useBusiness, useIsBusinessOwner } from '@/features/businesses';
+import {
+  Button,
+  Card,
+  EmptyState,
+  Footer,
+  Header,
+  PagedList,
+  QueryBoundary,
+  Screen,
+  Text,
+} from '@/ui';
+
+import { RatingSummary } from '../components/RatingSummary';
+import { ReviewItem } from '../components/ReviewItem';
+import { ReviewsSkeleton } from '../components/ReviewsSkeleton';
+import { StarFilter } from '../components/StarFilter';
+import { getNoReviewsMessage } from '../getNoReviewsMessage';
+import { useReviews } from '../hooks';
+import { useReviewAction } from '../useReviewAction';
+
+function ReviewList({ business }: { business: Business }): ReactNode {
+  const [stars, setStars] = useState<number>();
+  const query = useReviews(business.id, stars);
+  const isBusinessOwner = useIsBusinessOwner(business);
+  const reviewAction = useReviewAction(business);
+
+  const header = (
+    <View className="gap-1">
+      <Card className="gap-2 p-4">
+        <Text variant="heading" numberOfLines={2}>
+          {business.name}
+        </Text>
+        <RatingSummary business={business} />
+      </Card>
+      <StarFilter value={stars} onChange={setStars} />
+    </View>
+  );
+  const emptyState = stars ? (
+    <EmptyState
+      illustration="magnifier"
+      title={`No ${stars}-star reviews`}
+      message="Nobody has given this rating."
+      action={{ label: 'Show all reviews', onPress: () => setStars(undefined) }}
+    />
+  ) : (
+    <EmptyState
+      illustration="star"
+      title="No reviews yet"
+      message={getNoReviewsMessage(isBusinessOwner)}
+    />
+  );
+
+  return (
+    <>
+      <PagedList
+        query={query}
+        header={business.ratingCount > 0 ? header : null}
+        renderItem={(review) => (
+          <Card className="p-4">
+            <ReviewItem review={review} business={business} />
+          </Card>
+        )}
+        skeleton={<ReviewsSkeleton className="rounded-lg bg-card p-4" />}
+        emptyState={emptyState}
+      />
+      {reviewAction ? (
+        <Footer>
+          <Button {...reviewAction} className="flex-1" />
+        </Footer>
+      ) : null}
+    </>
+  );
+}
+
+export function ReviewsScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <Screen header={<Header title="Reviews" />}>
+      <QueryBoundary
+        query={useBusiness(id)}
+        skeleton={<ReviewsSkeleton className="mx-4 rounded-lg bg-card p-4" />}
+      >
+        {(business) => <ReviewList business={business} />}
+      </QueryBoundary>
+    </Screen>
+  );
+}
