@@ -3,13 +3,16 @@ import { createServer, type RequestListener } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
 import type { Dependencies } from './dependencies';
+import { authenticateSocketToken } from './modules/auth';
+import { handleChatFrame } from './modules/chat';
+import { startSocketServer } from './modules/realtime';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CONNECTION_POLL_MS = 50;
 
 export interface RunningServer {
   port: number;
-  /** Stops accepting connections and resolves when the requests in flight have finished. */
+  /** Stops accepting connections and resolves when the requests and frames in flight have finished. */
   stop(): Promise<void>;
 }
 
@@ -20,6 +23,10 @@ export async function startServer(
   const httpServer = createServer(app);
   httpServer.listen(dependencies.config.port, dependencies.config.host);
   await once(httpServer, 'listening');
+  const socketServer = await startSocketServer(dependencies, httpServer, {
+    authenticateToken: authenticateSocketToken,
+    handleFrame: handleChatFrame,
+  });
 
   async function stopServer(): Promise<void> {
     const closed = once(httpServer, 'close');
@@ -27,7 +34,7 @@ export async function startServer(
     // close() ends only the connections that are idle now; a busy one stays open for keep-alive.
     const idlePoll = setInterval(() => httpServer.closeIdleConnections(), IDLE_CONNECTION_POLL_MS);
     const deadline = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
-    await closed;
+    await Promise.all([closed, socketServer.stop()]);
     clearInterval(idlePoll);
     clearTimeout(deadline);
   }

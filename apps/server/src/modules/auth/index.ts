@@ -7,3 +7,4 @@ export {
   revokeUserSessions,
 } from './sessions';
 export { consumeSignInCode, sendSignInCode } from './signInCodes';
+export { authenticateSocketToken } from './socketTokens';

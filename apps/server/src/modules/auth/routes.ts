@@ -1,10 +1,16 @@
-import { requestCodeSchema, sessionSchema, verifyCodeSchema } from '@townlane/contract';
+import {
+  requestCodeSchema,
+  sessionSchema,
+  socketTokenSchema,
+  verifyCodeSchema,
+} from '@townlane/contract';
 
 import { runInTransaction } from '../../context';
 import { getClientKey } from '../../http/requestLimits';
 import { defineRoute, type Route } from '../../http/route';
 import { createSession, revokeSession } from './sessions';
 import { consumeSignInCode, sendSignInCode } from './signInCodes';
+import { createSocketToken } from './socketTokens';
 
 export const authRoutes: Route[] = [
   defineRoute({
@@ -36,5 +42,13 @@ export const authRoutes: Route[] = [
     summary: 'End the session',
     access: 'session',
     handle: ({ context, user }) => revokeSession(context, user),
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/socket-token',
+    summary: 'Create a token that opens /ws once, within 60 seconds',
+    access: 'user',
+    response: socketTokenSchema,
+    handle: ({ context, user }) => createSocketToken(context, user.sessionId),
   }),
 ];

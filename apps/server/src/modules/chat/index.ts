@@ -1,4 +1,5 @@
 export { openConversation, publishConversationChange } from './conversationService';
+export { handleChatFrame } from './frameHandlers';
 export { replyTimeJob } from './jobs';
 export { markConversationRead, storeMessage } from './messageService';
 export { recomputeReplyTime } from './replyTimeQueries';
