@@ -26,13 +26,13 @@ async function handleSend(
     return;
   }
 
-  const { message, recipientId, recipientUnreadCount: unreadCount, repliedBusinessId } = stored;
+  const { message, recipientId, recipientReadState, repliedBusinessId } = stored;
   sendReply(createAckFrame(message));
   broadcastFrame([recipientId, userId], { type: 'message.new', message });
   broadcastFrame([recipientId], {
     type: 'unread',
     conversationId: frame.conversationId,
-    unreadCount,
+    ...recipientReadState,
   });
   if (repliedBusinessId) await recomputeReplyTime(context.db, repliedBusinessId, context.now);
 }
@@ -50,10 +50,11 @@ async function handleRead(
   frame: ClientFrameOf<'read'>,
 ): Promise<void> {
   const { conversationId } = frame;
-  const { peerId, sequenceNumber, unreadCount } = await runInTransaction(context, (transaction) =>
+  const { peerId, readState } = await runInTransaction(context, (transaction) =>
     markConversationRead(transaction, userId, conversationId, frame.sequenceNumber),
   );
-  broadcastFrame([userId], { type: 'unread', conversationId, unreadCount });
+  broadcastFrame([userId], { type: 'unread', conversationId, ...readState });
+  const sequenceNumber = readState.lastReadSequenceNumber;
   if (peerId) broadcastFrame([peerId], { type: 'read', conversationId, userId, sequenceNumber });
 }
 

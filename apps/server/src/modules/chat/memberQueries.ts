@@ -1,6 +1,8 @@
-import type { UnreadMessageCount } from '@townlane/contract';
+import type { Conversation, UnreadMessageCount } from '@townlane/contract';
 
 import { queryOptionalRow, queryRow, queryRows, type Database } from '../../db/query';
+
+export type ReadState = Pick<Conversation, 'unreadCount' | 'lastReadSequenceNumber'>;
 
 export interface Membership {
   /** Null once the other member is purged. */
@@ -62,7 +64,7 @@ export async function advanceReadPosition(
   conversationId: string,
   userId: string,
   sequenceNumber: number,
-): Promise<{ sequenceNumber: number; unreadCount: number }> {
+): Promise<ReadState> {
   // The first statement locks the row, so the second counts every message that has incremented it.
   await db.query(
     `UPDATE conversation_members
@@ -78,7 +80,8 @@ export async function advanceReadPosition(
        WHERE conversation_id = $1 AND sender_id <> $2 AND sequence_number > last_read_sequence_number
      )
      WHERE conversation_id = $1 AND user_id = $2
-     RETURNING last_read_sequence_number AS "sequenceNumber", unread_count AS "unreadCount"`,
+     RETURNING last_read_sequence_number AS "lastReadSequenceNumber",
+       unread_count AS "unreadCount"`,
     [conversationId, userId],
   );
 }

@@ -2,7 +2,7 @@ import type { Message } from '@townlane/contract';
 import pg from 'pg';
 
 import { queryOptionalRow, queryRows, type Database } from '../../db/query';
-import { MEMBERSHIP_SQL } from './memberQueries';
+import { MEMBERSHIP_SQL, type ReadState } from './memberQueries';
 
 export interface MessageInput {
   conversationId: string;
@@ -13,7 +13,7 @@ export interface MessageInput {
 
 interface InsertedMessage extends Message {
   recipientId: string;
-  recipientUnreadCount: number;
+  recipientReadState: ReadState;
   /** Set when the message is a business's first reply to an inquiry. */
   repliedBusinessId: string | null;
 }
@@ -36,8 +36,10 @@ const INSERT_MESSAGE_SQL = `
     UPDATE conversations
     SET last_sequence_number = last_sequence_number + 1,
       last_message_at = greatest(last_message_at, $6),
-      inquired_at = CASE WHEN customer_id = $2 AND last_sequence_number = 0 THEN $6 ELSE inquired_at END,
-      replied_at = coalesce(replied_at, CASE WHEN provider_id = $2 AND inquired_at IS NOT NULL THEN $6 END)
+      inquired_at =
+        CASE WHEN customer_id = $2 AND last_sequence_number = 0 THEN $6 ELSE inquired_at END,
+      replied_at =
+        coalesce(replied_at, CASE WHEN provider_id = $2 AND inquired_at IS NOT NULL THEN $6 END)
     WHERE id = $1
       AND (SELECT "refusalCode" IS NULL FROM (${MEMBERSHIP_SQL}) membership)
       AND NOT EXISTS (SELECT FROM messages WHERE sender_id = $2 AND client_id = $3)
@@ -54,10 +56,13 @@ const INSERT_MESSAGE_SQL = `
       unread_count = unread_count + (user_id <> $2)::integer
     FROM conversation
     WHERE conversation_id = $1
-    RETURNING user_id, unread_count
+    RETURNING user_id, unread_count, last_read_sequence_number
   )
   SELECT ${MESSAGE_COLUMNS}, member.user_id AS "recipientId",
-    member.unread_count AS "recipientUnreadCount",
+    json_build_object(
+      'unreadCount', member.unread_count,
+      'lastReadSequenceNumber', member.last_read_sequence_number
+    ) AS "recipientReadState",
     conversation.replied_business_id AS "repliedBusinessId"
   FROM conversation, message, member
   WHERE member.user_id <> $2`;

@@ -10,7 +10,7 @@ import type { Context } from '../../context';
 import { createPage, parseCursor } from '../../db/pagination';
 import type { Database } from '../../db/query';
 import { replaceAttachments } from '../uploads';
-import { advanceReadPosition, findMembership, type Membership } from './memberQueries';
+import { advanceReadPosition, findMembership, type Membership, type ReadState } from './memberQueries';
 import {
   findMessageByClientId,
   insertMessage,
@@ -21,13 +21,12 @@ import {
 interface StoredMessage {
   message: Message;
   recipientId: string;
-  recipientUnreadCount: number;
+  recipientReadState: ReadState;
   repliedBusinessId: string | null;
 }
 
-interface ReadPosition {
-  sequenceNumber: number;
-  unreadCount: number;
+interface ReadResult {
+  readState: ReadState;
   /** Null when the other member must not be told. */
   peerId: string | null;
 }
@@ -54,10 +53,10 @@ export async function storeMessage(
   const row = await insertMessage(db, senderId, input, now);
   if (!row) return null;
 
-  const { recipientId, recipientUnreadCount, repliedBusinessId, ...message } = row;
+  const { recipientId, recipientReadState, repliedBusinessId, ...message } = row;
   const { id, imageUrl } = message;
   if (imageUrl) await replaceAttachments(db, senderId, { type: 'message', id }, { imageUrl });
-  return { message, recipientId, recipientUnreadCount, repliedBusinessId };
+  return { message, recipientId, recipientReadState, repliedBusinessId };
 }
 
 /** Returns the stored message that `input` repeats, or throws the reason that it was refused. */
@@ -79,15 +78,15 @@ export async function markConversationRead(
   userId: string,
   conversationId: string,
   sequenceNumber: number,
-): Promise<ReadPosition> {
+): Promise<ReadResult> {
   const { peerId, refusalCode, lastSequenceNumber } = await getMembership(
     db,
     conversationId,
     userId,
   );
   const boundedSequenceNumber = Math.min(sequenceNumber, lastSequenceNumber);
-  const position = await advanceReadPosition(db, conversationId, userId, boundedSequenceNumber);
-  return { ...position, peerId: refusalCode ? null : peerId };
+  const readState = await advanceReadPosition(db, conversationId, userId, boundedSequenceNumber);
+  return { readState, peerId: refusalCode ? null : peerId };
 }
 
 export async function getMessagePage(

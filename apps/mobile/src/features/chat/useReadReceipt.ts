@@ -1,0 +1,24 @@
+import { focusManager } from '@tanstack/react-query';
+import type { Conversation } from '@townlane/contract';
+import { useIsFocused } from 'expo-router';
+import { useEffect, useSyncExternalStore } from 'react';
+
+import { useRuntime } from '@/runtime';
+
+import { cacheReadPosition } from './cache/cacheUpdates';
+import { useMessageQueue } from './chatStores';
+
+/** Marks `conversation` read up to `sequenceNumber` while its screen is in the foreground. */
+export function useReadReceipt(conversation: Conversation, sequenceNumber: number): void {
+  const { queryClient } = useRuntime();
+  const queue = useMessageQueue();
+  const isScreenFocused = useIsFocused();
+  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+
+  useEffect(() => {
+    const hasUnread = conversation.unreadCount > 0 && sequenceNumber > conversation.lastReadSequenceNumber;
+    if (!hasUnread || !isScreenFocused || !isAppActive) return;
+    queue.enqueueReadPosition(conversation.id, sequenceNumber);
+    cacheReadPosition(queryClient, conversation, sequenceNumber);
+  }, [conversation, isAppActive, isScreenFocused, queryClient, queue, sequenceNumber]);
+}
