@@ -18,6 +18,8 @@ interface PagedQueryOptions<ItemPage> {
   /** Transforms each page for display, as by removing the items that expired in the cache. */
   selectPage?: (page: ItemPage) => ItemPage;
   enabled?: boolean;
+  staleTime?: number;
+  structuralSharing?: (previousData: unknown, fetchedData: unknown) => unknown;
   /** Shows the last results while those of a new key load, as a search should. */
   keepsPreviousData?: boolean;
 }

@@ -1,5 +1,12 @@
 import type { ServerFrame, ServerFrameOf } from '@townlane/contract';
-import { createContext, use, useCallback, useEffect, useEffectEvent, useSyncExternalStore } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useSyncExternalStore,
+} from 'react';
 
 import type { SocketClient } from './SocketClient';
 
@@ -13,7 +20,10 @@ export function useSocket(): SocketClient {
 
 export function useIsSocketConnected(): boolean {
   const socket = useSocket();
-  const addListener = useCallback((listener: () => void) => socket.addStatusListener(listener), [socket]);
+  const addListener = useCallback(
+    (listener: () => void) => socket.addStatusListener(listener),
+    [socket],
+  );
   return useSyncExternalStore(addListener, () => socket.isConnected);
 }
 

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { publicUserSchema } from '../accounts';
 import { timestampSchema, uuidSchema } from '../common';
+import { offerStatusSchema, quoteRequestStatusSchema } from '../quotes';
 import { messageSchema, sequenceNumberSchema } from './messages';
 
 export const conversationSubjectSchema = z.union(
@@ -43,13 +44,15 @@ const conversationQuoteRequestSchema = z.object({
   categoryName: z.string(),
   categoryIcon: z.string(),
   currency: z.string(),
-  status: z.enum(['open', 'awarded', 'cancelled', 'expired']),
+  status: quoteRequestStatusSchema,
+  expiresAt: timestampSchema,
   /** The latest offer of the conversation's business. */
   offer: z
     .object({
       price: z.int(),
       durationDays: z.int(),
-      status: z.enum(['sent', 'lapsed', 'withdrawn', 'accepted', 'rejected']),
+      status: offerStatusSchema,
+      expiresAt: timestampSchema,
     })
     .nullable(),
 });

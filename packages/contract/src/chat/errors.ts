@@ -3,7 +3,6 @@ import type { ErrorDefinition } from '../common';
 export const CHAT_ERRORS = {
   blocked: { status: 403, message: 'You can’t contact this person.' },
   own_business: { status: 403, message: 'This is your own business.' },
-  request_closed: { status: 409, message: 'This request is closed.' },
   own_listing: { status: 403, message: 'This is your own listing.' },
   business_unclaimed: {
     status: 409,

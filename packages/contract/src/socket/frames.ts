@@ -43,7 +43,12 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
     message: messageSchema,
   }),
   z.object({ type: z.literal('message.new'), message: messageSchema }),
-  z.object({ type: z.literal('unread'), conversationId: uuidSchema, unreadCount: z.int(), lastReadSequenceNumber: sequenceNumberSchema }),
+  z.object({
+    type: z.literal('unread'),
+    conversationId: uuidSchema,
+    unreadCount: z.int(),
+    lastReadSequenceNumber: sequenceNumberSchema,
+  }),
   z.object({ type: z.literal('typing'), conversationId: uuidSchema, userId: uuidSchema }),
   z.object({
     type: z.literal('read'),

@@ -11,7 +11,10 @@ import { createDraftStore } from './draftStore';
 import { MessageQueue } from './queue/MessageQueue';
 import { QueueSender } from './queue/QueueSender';
 
-async function uploadDurableImage({ api, services: { files } }: Runtime, imageKey: string): Promise<string> {
+async function uploadDurableImage(
+  { api, services: { files } }: Runtime,
+  imageKey: string,
+): Promise<string> {
   return uploadImage(api, await files.createUploadPart(files.getDurableImageUri(imageKey)));
 }
 

@@ -52,7 +52,8 @@ export function buildTimeline(input: TimelineInput): TimelineItem[] {
   const storedClientIds = new Set(storedMessages.map((message) => message.clientId));
   const unsentMessages = queuedMessages.filter(({ clientId }) => !storedClientIds.has(clientId));
   const firstUnreadMessage = storedMessages.findLast(
-    ({ senderId, sequenceNumber }) => senderId !== userId && sequenceNumber > (unreadAfterSequenceNumber ?? Infinity),
+    ({ senderId, sequenceNumber }) =>
+      senderId !== userId && sequenceNumber > (unreadAfterSequenceNumber ?? Infinity),
   );
 
   const messages = [

@@ -27,7 +27,9 @@ export function useMessageQueue(): MessageQueue {
 export function useQueuedMessages(conversationId: string): QueuedMessage[] {
   return useStore(
     useMessageQueue().store,
-    useShallow(({ messages }) => messages.filter((message) => message.conversationId === conversationId)),
+    useShallow(({ messages }) =>
+      messages.filter((message) => message.conversationId === conversationId),
+    ),
   );
 }
 
@@ -36,7 +38,9 @@ export function useUnsentMessageCount(): number {
   return useStore(useMessageQueue().store, ({ messages }) => messages.length);
 }
 
-export function useDraft(conversationId: string): [draft: string, setDraft: (text: string) => void] {
+export function useDraft(
+  conversationId: string,
+): [draft: string, setDraft: (text: string) => void] {
   const { draftStore } = useChatStores();
   const draft = useStore(draftStore, (drafts) => drafts[conversationId] ?? '');
   return [draft, (text) => draftStore.setState({ [conversationId]: text || undefined })];

@@ -67,7 +67,11 @@ export function useHistory(conversationId: string): PagedQuery<Message, MessageP
 export function useUnreadMessageCount(): number {
   const api = useApi();
   const options = useLiveQueryOptions();
-  const query = useQuery({ ...options, queryKey: chatKeys.unreadCount, queryFn: () => fetchUnreadCount(api) });
+  const query = useQuery({
+    ...options,
+    queryKey: chatKeys.unreadCount,
+    queryFn: () => fetchUnreadCount(api),
+  });
   return options.enabled ? (query.data ?? 0) : 0;
 }
 

@@ -16,7 +16,8 @@ export function useReadReceipt(conversation: Conversation, sequenceNumber: numbe
   const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 
   useEffect(() => {
-    const hasUnread = conversation.unreadCount > 0 && sequenceNumber > conversation.lastReadSequenceNumber;
+    const hasUnread =
+      conversation.unreadCount > 0 && sequenceNumber > conversation.lastReadSequenceNumber;
     if (!hasUnread || !isScreenFocused || !isAppActive) return;
     queue.enqueueReadPosition(conversation.id, sequenceNumber);
     cacheReadPosition(queryClient, conversation, sequenceNumber);

@@ -1,18 +1,9 @@
-import {
-  timestampSchema,
-  uuidSchema,
-  type BlockedUser,
-  type Page,
-  type PageQuery,
-} from '@townlane/contract';
-import { z } from 'zod';
+import type { BlockedUser, Page, PageQuery } from '@townlane/contract';
 
 import { ApiError, createFieldError } from '../../ApiError';
 import type { Context } from '../../context';
-import { createPage, parseCursor } from '../../db/pagination';
+import { createPage, parseCursor, timeKeysetSchema } from '../../db/pagination';
 import { listBlockedUsers, upsertBlock } from './queries';
-
-const keysetSchema = z.tuple([timestampSchema, uuidSchema]);
 
 export async function blockUser(
   context: Context,
@@ -30,7 +21,7 @@ export async function getBlockedUserPage(
   blockerId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<BlockedUser>> {
-  const keyset = parseCursor(cursor, keysetSchema);
+  const keyset = parseCursor(cursor, timeKeysetSchema);
   const users = await listBlockedUsers(context.db, blockerId, keyset, limit + 1);
   return createPage(users, limit, (user) => [user.blockedAt, user.id]);
 }

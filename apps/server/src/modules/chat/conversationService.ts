@@ -1,16 +1,8 @@
-import {
-  timestampSchema,
-  uuidSchema,
-  type Conversation,
-  type ConversationSubject,
-  type Page,
-  type PageQuery,
-} from '@townlane/contract';
-import { z } from 'zod';
+import type { Conversation, ConversationSubject, Page, PageQuery } from '@townlane/contract';
 
 import { ApiError } from '../../ApiError';
 import type { Context } from '../../context';
-import { createPage, parseCursor } from '../../db/pagination';
+import { createPage, parseCursor, timeKeysetSchema } from '../../db/pagination';
 import type { Database } from '../../db/query';
 import { consumeDailyCap } from '../../rateLimits';
 import { isBlockedPair } from '../blocks';
@@ -28,8 +20,6 @@ import {
   resolveSubject,
   type ResolvedSubject,
 } from './subjectQueries';
-
-const keysetSchema = z.tuple([timestampSchema, uuidSchema]);
 
 function hasDepositAdvice({ role, listing }: ConversationRow): boolean {
   return role === 'customer' && (listing?.kind === 'realestate' || listing?.kind === 'car');
@@ -65,7 +55,7 @@ export async function getConversationPage(
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Conversation>> {
-  const keyset = parseCursor(cursor, keysetSchema);
+  const keyset = parseCursor(cursor, timeKeysetSchema);
   const rows = await listConversations(db, userId, { keyset, limit: limit + 1 }, now);
   const page = createPage(rows, limit, (row) => [row.lastActivityAt, row.id]);
   return { ...page, items: await completeConversations(db, userId, page.items) };

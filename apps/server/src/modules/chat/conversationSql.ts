@@ -1,5 +1,6 @@
 // In these statements $1 is the member's id and $2 the current time.
 import { buildFirstNameUserSql, buildPublicUserSql } from '../account';
+import { buildOfferStatusSql, buildRequestStatusSql } from '../quotes';
 
 // A business that its owner deleted keeps its name, so that customers recognize the chat.
 const BUSINESS_SQL = `
@@ -39,18 +40,12 @@ const OFFER_SQL = `
   SELECT json_build_object(
     'price', offer.price,
     'durationDays', offer.duration_days,
-    'status', CASE
-      WHEN offer.status <> 'sent' THEN offer.status
-      WHEN request.expires_at <= $2 THEN 'rejected'
-      WHEN offer.valid_until < (
-        SELECT ($2 AT TIME ZONE time_zone)::date FROM cities WHERE id = request.city_id
-      ) THEN 'lapsed'
-      ELSE 'sent'
-    END
+    'status', ${buildOfferStatusSql('offer', 'request', '$2')},
+    'expiresAt', offer.expires_at
   )
   FROM offers offer
   WHERE offer.request_id = request.id AND offer.business_id = conversation.business_id
-  ORDER BY offer.created_at DESC
+  ORDER BY offer.status = 'withdrawn', offer.created_at DESC
   LIMIT 1`;
 
 const QUOTE_REQUEST_SQL = `
@@ -60,10 +55,8 @@ const QUOTE_REQUEST_SQL = `
     'categoryName', category.name,
     'categoryIcon', category.icon,
     'currency', request.currency,
-    'status', CASE
-      WHEN request.status = 'open' AND request.expires_at <= $2 THEN 'expired'
-      ELSE request.status
-    END,
+    'status', ${buildRequestStatusSql('request', '$2')},
+    'expiresAt', request.expires_at,
     'offer', (${OFFER_SQL})
   )
   FROM quote_requests request

@@ -10,7 +10,12 @@ import type { Context } from '../../context';
 import { createPage, parseCursor } from '../../db/pagination';
 import type { Database } from '../../db/query';
 import { replaceAttachments } from '../uploads';
-import { advanceReadPosition, findMembership, type Membership, type ReadState } from './memberQueries';
+import {
+  advanceReadPosition,
+  findMembership,
+  type Membership,
+  type ReadState,
+} from './memberQueries';
 import {
   findMessageByClientId,
   insertMessage,

@@ -15,7 +15,8 @@ const EMPTY_HISTORY: History = { pages: [EMPTY_PAGE], pageParams: [null] };
 export function addLiveMessages(history: History | undefined, messages: Message[]): History {
   const { pages, pageParams } = history ?? EMPTY_HISTORY;
   const [firstPage = EMPTY_PAGE, ...olderPages] = pages;
-  const isLive = (message: Message): boolean => message.sequenceNumber > firstPage.lastSequenceNumber;
+  const isLive = (message: Message): boolean =>
+    message.sequenceNumber > firstPage.lastSequenceNumber;
 
   const candidates = [...firstPage.items, ...messages].filter(isLive);
   const liveMessages = [...new Map(candidates.map((message) => [message.id, message])).values()]

@@ -2,7 +2,12 @@ import type { StoreApi } from 'zustand';
 
 import type { DeviceServices } from '@/device';
 
-import { createQueueStore, EMPTY_QUEUE_STATE, type QueuedMessage, type QueueState } from './queueStore';
+import {
+  createQueueStore,
+  EMPTY_QUEUE_STATE,
+  type QueuedMessage,
+  type QueueState,
+} from './queueStore';
 
 type QueueServices = Pick<DeviceServices, 'storage' | 'files' | 'crashReporter' | 'generateUuid'>;
 
@@ -36,7 +41,9 @@ export class MessageQueue {
 
   updateMessage(clientId: string, changes: Partial<QueuedMessage>): void {
     this.store.setState(({ messages }) => ({
-      messages: messages.map((message) => (message.clientId === clientId ? { ...message, ...changes } : message)),
+      messages: messages.map((message) =>
+        message.clientId === clientId ? { ...message, ...changes } : message,
+      ),
     }));
   }
 
@@ -62,8 +69,10 @@ export class MessageQueue {
 
   /** Removes the queued position unless it is past `sequenceNumber`. */
   confirmReadPosition(conversationId: string, sequenceNumber: number): void {
-    const { [conversationId]: queuedPosition, ...readPositions } = this.store.getState().readPositions;
-    if (queuedPosition !== undefined && queuedPosition <= sequenceNumber) this.store.setState({ readPositions });
+    const { [conversationId]: queuedPosition, ...readPositions } =
+      this.store.getState().readPositions;
+    if (queuedPosition !== undefined && queuedPosition <= sequenceNumber)
+      this.store.setState({ readPositions });
   }
 
   clearQueue(): void {

@@ -73,14 +73,22 @@ export class QueueSender {
 
     this.isSending = true;
     while (socket.isConnected && this.retryTimer === undefined) {
-      const message = queue.store.getState().messages.find((candidate) => !candidate.failureMessage);
+      const message = queue.store
+        .getState()
+        .messages.find((candidate) => !candidate.failureMessage);
       if (!message) break;
       await this.sendMessage(message).catch((error) => this.handleFailure(message, error));
     }
     this.isSending = false;
   }
 
-  private async sendMessage({ clientId, conversationId, text, imageKey, imageUrl }: QueuedMessage): Promise<void> {
+  private async sendMessage({
+    clientId,
+    conversationId,
+    text,
+    imageKey,
+    imageUrl,
+  }: QueuedMessage): Promise<void> {
     const { queue, socket, uploadImage, onSent } = this.options;
     if (imageKey && !imageUrl) {
       // The next iteration sends it, unless the user has discarded it during the upload.
@@ -88,7 +96,9 @@ export class QueueSender {
       return;
     }
 
-    onSent(await requestAck(socket, { type: 'message.send', conversationId, clientId, text, imageUrl }));
+    onSent(
+      await requestAck(socket, { type: 'message.send', conversationId, clientId, text, imageUrl }),
+    );
     queue.removeMessage(clientId);
     this.retryCount = 0;
   }

@@ -1,4 +1,9 @@
-import { ERROR_CATALOGUE, type ClientFrameOf, type ErrorCode, type Message } from '@townlane/contract';
+import {
+  ERROR_CATALOGUE,
+  type ClientFrameOf,
+  type ErrorCode,
+  type Message,
+} from '@townlane/contract';
 
 import { RequestError } from '@/api';
 import type { SocketClient } from '@/socket';
@@ -10,7 +15,10 @@ function getErrorStatus(code: string): number {
 }
 
 /** Sends `frame` and resolves to the stored message, or rejects with a RequestError. */
-export function requestAck(socket: SocketClient, frame: ClientFrameOf<'message.send'>): Promise<Message> {
+export function requestAck(
+  socket: SocketClient,
+  frame: ClientFrameOf<'message.send'>,
+): Promise<Message> {
   if (!socket.isConnected) return Promise.reject(new RequestError(NO_ANSWER_MESSAGE));
 
   return new Promise((resolve, reject) => {
@@ -23,7 +31,9 @@ export function requestAck(socket: SocketClient, frame: ClientFrameOf<'message.s
     }
 
     const timer = setTimeout(() => socket.scheduleReconnect(), socket.timings.responseTimeoutMs);
-    const removeStatusListener = socket.addStatusListener(() => settleRequest(new RequestError(NO_ANSWER_MESSAGE)));
+    const removeStatusListener = socket.addStatusListener(() =>
+      settleRequest(new RequestError(NO_ANSWER_MESSAGE)),
+    );
     const removeFrameListener = socket.addFrameListener((answer) => {
       if (answer.type === 'message.ack' && answer.clientId === frame.clientId) {
         settleRequest(answer.message);
