@@ -25,20 +25,18 @@ interface PagedQueryOptions<ItemPage> {
 }
 
 export function usePagedQuery<ItemPage extends Page<unknown>>({
-  queryKey,
   fetchPage,
   selectPage,
-  enabled,
   keepsPreviousData,
+  ...queryOptions
 }: PagedQueryOptions<ItemPage>): PagedQuery<unknown, ItemPage> {
   return useInfiniteQuery({
-    queryKey,
+    ...queryOptions,
     queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
     initialPageParam: null as string | null,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
     select: selectPage && ((data) => ({ ...data, pages: data.pages.map(selectPage) })),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
-    enabled,
   });
 }
 

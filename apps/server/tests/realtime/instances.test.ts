@@ -10,7 +10,8 @@ import { REALTIME_CHANNEL } from '../../src/modules/realtime/events';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { connectUser, pingServer } from '../support/sockets';
 
-const server = await setUpTestServer();
+// Handshakes that are refused while the LISTEN connection is down would be logged as errors.
+const server = await setUpTestServer({ LOG_LEVEL: 'fatal' });
 const { pool, config } = server.dependencies;
 
 async function startSecondInstance() {

@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { publicUserSchema } from '../accounts';
 import { timestampSchema, uuidSchema } from '../common';
+import { listingKindSchema, pricePeriodSchema } from '../listings';
 import { offerStatusSchema, quoteRequestStatusSchema } from '../quotes';
 import { messageSchema, sequenceNumberSchema } from './messages';
 
@@ -29,10 +30,10 @@ export type ConversationBusiness = z.infer<typeof conversationBusinessSchema>;
 const conversationListingSchema = z.object({
   id: uuidSchema,
   title: z.string(),
-  kind: z.enum(['realestate', 'car', 'product', 'service', 'job']),
+  kind: listingKindSchema,
   photoUrl: z.string().nullable(),
   price: z.int().nullable(),
-  pricePeriod: z.string().nullable(),
+  pricePeriod: pricePeriodSchema.nullable(),
   currency: z.string(),
   status: z.enum(['draft', 'active', 'closed', 'expired', 'hidden']),
 });
@@ -71,7 +72,7 @@ export const conversationSchema = z
     business: conversationBusinessSchema.nullable(),
     listing: conversationListingSchema.nullable(),
     quoteRequest: conversationQuoteRequestSchema.nullable(),
-    hasDepositAdvice: z.boolean(),
+    depositAdvice: z.string().nullable(),
     role: z.enum(['customer', 'provider']),
     /** Null when the account is suspended, awaiting deletion or purged. */
     peer: publicUserSchema.nullable(),

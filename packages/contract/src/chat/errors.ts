@@ -2,8 +2,7 @@ import type { ErrorDefinition } from '../common';
 
 export const CHAT_ERRORS = {
   blocked: { status: 403, message: 'You can’t contact this person.' },
-  own_business: { status: 403, message: 'This is your own business.' },
-  own_listing: { status: 403, message: 'This is your own listing.' },
+  own_listing: { status: 409, message: 'This is your own listing.' },
   business_unclaimed: {
     status: 409,
     message: 'This business isn’t taking messages on Townlane yet.',

@@ -2,20 +2,12 @@ import type { Business } from '@townlane/contract';
 import { differenceInDays } from 'date-fns/differenceInDays';
 import { isAfter } from 'date-fns/isAfter';
 
-import { formatCount, formatDistance, formatInteger } from '@/lib';
+import { formatDistance, formatInteger, formatReplyTime } from '@/lib';
 import type { BadgeProps } from '@/ui';
 
 const NEW_BUSINESS_DAYS = 30;
 // A slower reply time is no reason to choose a business, so it earns no badge.
 const MAX_BADGE_REPLY_SECONDS = 4 * 3600;
-
-export function formatReplyTime(seconds: number): string {
-  const minutes = Math.max(5, Math.round(seconds / 300) * 5);
-  const hours = Math.round(minutes / 60);
-  if (minutes < 60) return `Replies in about ${minutes} min`;
-  if (hours < 24) return `Replies in about ${formatCount(hours, 'hour')}`;
-  return `Replies in about ${formatCount(Math.round(hours / 24), 'day')}`;
-}
 
 export function formatHireCount(hireCount: number): string {
   return hireCount === 1 ? 'Hired once' : `Hired ${formatInteger(hireCount)} times`;

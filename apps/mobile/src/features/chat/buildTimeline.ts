@@ -1,5 +1,5 @@
 import type { Message } from '@townlane/contract';
-import { isSameDay } from 'date-fns/isSameDay';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 
 import type { QueuedMessage } from './queue/queueStore';
 
@@ -66,7 +66,8 @@ export function buildTimeline(input: TimelineInput): TimelineItem[] {
     return {
       key: `${isReceived ? 'peer' : 'own'}:${message.clientId}`,
       message,
-      startsDay: !olderMessage || !isSameDay(olderMessage.createdAt, message.createdAt),
+      startsDay:
+        !olderMessage || differenceInCalendarDays(message.createdAt, olderMessage.createdAt) > 0,
       startsGroup: isReceived !== (olderMessage?.status === 'received'),
       startsUnread: message.id === firstUnreadMessage?.id,
     };

@@ -16,9 +16,10 @@ export function useReadReceipt(conversation: Conversation, sequenceNumber: numbe
   const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 
   useEffect(() => {
-    const hasUnread =
-      conversation.unreadCount > 0 && sequenceNumber > conversation.lastReadSequenceNumber;
-    if (!hasUnread || !isScreenFocused || !isAppActive) return;
+    const { unreadCount, lastReadSequenceNumber, lastMessage } = conversation;
+    const hasUnread = unreadCount > 0 && sequenceNumber > lastReadSequenceNumber;
+    const isHistoryCurrent = sequenceNumber >= (lastMessage?.sequenceNumber ?? 0);
+    if (!hasUnread || !isHistoryCurrent || !isScreenFocused || !isAppActive) return;
     queue.enqueueReadPosition(conversation.id, sequenceNumber);
     cacheReadPosition(queryClient, conversation, sequenceNumber);
   }, [conversation, isAppActive, isScreenFocused, queryClient, queue, sequenceNumber]);

@@ -3,7 +3,7 @@ import type { Conversation } from '@townlane/contract';
 import { queryRows, type Database } from '../../db/query';
 import { buildConversationSql } from './conversationSql';
 
-export type ConversationRow = Omit<Conversation, 'lastMessage' | 'hasDepositAdvice'>;
+export type ConversationRow = Omit<Conversation, 'lastMessage' | 'depositAdvice'>;
 
 /** Returns no row when `userId` is not a member. */
 export function listConversationsById(

@@ -1,4 +1,10 @@
-import type { Conversation, ConversationSubject, Page, PageQuery } from '@townlane/contract';
+import {
+  getDepositAdvice,
+  type Conversation,
+  type ConversationSubject,
+  type Page,
+  type PageQuery,
+} from '@townlane/contract';
 
 import { ApiError } from '../../ApiError';
 import type { Context } from '../../context';
@@ -21,10 +27,6 @@ import {
   type ResolvedSubject,
 } from './subjectQueries';
 
-function hasDepositAdvice({ role, listing }: ConversationRow): boolean {
-  return role === 'customer' && (listing?.kind === 'realestate' || listing?.kind === 'car');
-}
-
 async function completeConversations(
   db: Database,
   userId: string,
@@ -34,7 +36,8 @@ async function completeConversations(
   const lastMessages = await listLastMessages(db, userId, conversationIds);
   return rows.map((row) => ({
     ...row,
-    hasDepositAdvice: hasDepositAdvice(row),
+    depositAdvice:
+      row.role === 'customer' && row.listing ? getDepositAdvice(row.listing.kind) : null,
     lastMessage: lastMessages.find((message) => message.conversationId === row.id) ?? null,
   }));
 }

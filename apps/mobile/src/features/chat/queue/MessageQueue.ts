@@ -79,4 +79,17 @@ export class MessageQueue {
     this.clearCount++;
     this.store.setState(EMPTY_QUEUE_STATE);
   }
+
+  private enqueueMessage(
+    content: Pick<QueuedMessage, 'conversationId' | 'text' | 'imageKey'>,
+  ): void {
+    const message: QueuedMessage = {
+      ...content,
+      clientId: this.services.generateUuid(),
+      createdAt: new Date().toISOString(),
+      imageUrl: null,
+      failureMessage: null,
+    };
+    this.store.setState(({ messages }) => ({ messages: [...messages, message] }));
+  }
 }
