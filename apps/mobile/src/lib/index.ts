@@ -7,7 +7,6 @@ export * from './hrefs';
 export * from './locale';
 export * from './navigateBack';
 export * from './selectByHash';
-export * from './startPhoneCall';
 export * from './toast';
 export * from './useCurrentTime';
 export * from './useDebouncedValue';

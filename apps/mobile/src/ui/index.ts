@@ -91,7 +91,7 @@ export { GuestState } from './state/GuestState';
 export { HiddenNotice } from './state/HiddenNotice';
 export { InvitationCard } from './state/InvitationCard';
 export { NotFoundState } from './state/NotFoundState';
-export { getDisplayData, QueryBoundary } from './state/QueryBoundary';
+export { getDisplayData, QueryBoundary, QueryFallback } from './state/QueryBoundary';
 export { ScreenQueryBoundary } from './state/ScreenQueryBoundary';
 export { SignInGate } from './state/SignInGate';
 export { RowsSkeleton, Skeleton, SkeletonBlock } from './state/Skeleton';

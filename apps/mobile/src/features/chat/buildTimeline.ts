@@ -24,7 +24,7 @@ export interface TimelineItem {
 }
 
 interface TimelineInput {
-  userId: string;
+  userId: string | null;
   /** Newest first. */
   storedMessages: Message[];
   /** Oldest first. */

@@ -5,8 +5,10 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 
 import { useDeviceServices } from '@/device';
+import { ChatProvider } from '@/features/chat';
 import { WelcomeScreen } from '@/features/cities';
 import { usePreference } from '@/runtime';
+import { SocketProvider } from '@/socket';
 import { FONT_ASSETS, ThemeProvider } from '@/theme';
 import { ICON_FONT_ASSETS, OverlayProvider } from '@/ui';
 
@@ -32,7 +34,11 @@ export function RootLayout(): ReactNode {
       <RootWrapper>
         <KeyboardProvider>
           <ThemeProvider appearance={appearance}>
-            <OverlayProvider>{city ? <RootStack /> : <WelcomeScreen />}</OverlayProvider>
+            <SocketProvider>
+              <ChatProvider>
+                <OverlayProvider>{city ? <RootStack /> : <WelcomeScreen />}</OverlayProvider>
+              </ChatProvider>
+            </SocketProvider>
           </ThemeProvider>
         </KeyboardProvider>
       </RootWrapper>

@@ -2,15 +2,23 @@ import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 
 import { useDeviceServices } from '@/device';
+import { useUnreadMessageCount } from '@/features/chat';
 import { BottomOverlayContext, TAB_BAR_HEIGHT, TabBar, type TabBarItem } from '@/ui';
 
 function AppTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { haptics } = useDeviceServices();
+  const unreadMessageCount = useUnreadMessageCount();
   const items: TabBarItem[] = [
     { name: 'index', label: 'Home', icon: 'home-outline', selectedIcon: 'home' },
     { name: 'market', label: 'Market', icon: 'pricetags-outline', selectedIcon: 'pricetags' },
     { name: 'quotes', label: 'Quotes', icon: 'receipt-outline', selectedIcon: 'receipt' },
-    { name: 'messages', label: 'Messages', icon: 'chatbubble-outline', selectedIcon: 'chatbubble' },
+    {
+      name: 'messages',
+      label: 'Messages',
+      icon: 'chatbubble-outline',
+      selectedIcon: 'chatbubble',
+      badgeCount: unreadMessageCount,
+    },
     { name: 'profile', label: 'Profile', icon: 'person-outline', selectedIcon: 'person' },
   ];
 

@@ -11,7 +11,7 @@ export interface SheetAction {
   onPress: () => void;
 }
 
-interface ActionSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'title'> {
+interface ActionSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'title' | 'header'> {
   actions: SheetAction[];
 }
 

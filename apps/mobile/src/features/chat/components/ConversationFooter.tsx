@@ -1,0 +1,49 @@
+import type { Conversation } from '@townlane/contract';
+import type { ReactNode } from 'react';
+
+import { Button, Footer, Notice, Text } from '@/ui';
+
+import { getPeerName } from '../formatConversation';
+import { useSetUserBlocked } from '../hooks';
+import { Composer } from './Composer';
+
+interface ConversationFooterProps {
+  conversation: Conversation;
+  onSend: () => void;
+}
+
+/** The composer, or the reason that the user cannot write. */
+export function ConversationFooter({ conversation, onSend }: ConversationFooterProps): ReactNode {
+  const setUserBlocked = useSetUserBlocked();
+  const { id, peer, isPeerBlocked } = conversation;
+  const name = getPeerName(conversation);
+
+  if (!peer) {
+    return (
+      <Footer>
+        <Notice
+          tone="neutral"
+          message="This person is no longer on Townlane, so you can’t reply."
+          className="flex-1"
+        />
+      </Footer>
+    );
+  }
+  if (isPeerBlocked) {
+    return (
+      <Footer>
+        <Text variant="detail" color="secondary" numberOfLines={3} className="flex-1 self-center">
+          You blocked {name}.
+        </Text>
+        <Button
+          label="Unblock"
+          variant="tinted"
+          size="small"
+          onPress={() => setUserBlocked({ userId: peer.id, name, isBlocked: false })}
+          className="self-center"
+        />
+      </Footer>
+    );
+  }
+  return <Composer conversationId={id} onSend={onSend} />;
+}

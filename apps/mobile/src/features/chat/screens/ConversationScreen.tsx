@@ -1,0 +1,92 @@
+import { uuidSchema, type Conversation } from '@townlane/contract';
+import { useLocalSearchParams } from 'expo-router';
+import { useRef, type ReactNode } from 'react';
+import { View, type FlatList } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import {
+  getDisplayData,
+  Header,
+  NotFoundState,
+  QueryFallback,
+  Screen,
+  SignInGate,
+  useRefetchOnFocus,
+} from '@/ui';
+
+import type { TimelineItem } from '../buildTimeline';
+import { ConversationFooter } from '../components/ConversationFooter';
+import { ConversationHeader } from '../components/ConversationHeader';
+import { MessageList } from '../components/MessageList';
+import { MessagesSkeleton } from '../components/MessagesSkeleton';
+import { SubjectBar } from '../components/SubjectBar';
+import { useConversation } from '../hooks';
+
+function ConversationContent({ conversation }: { conversation: Conversation }): ReactNode {
+  const insets = useSafeAreaInsets();
+  const listRef = useRef<FlatList<TimelineItem>>(null);
+
+  // The keyboard covers the footer's bottom inset, hence the negative offset.
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={{ flex: 1 }}
+    >
+      <Screen
+        background="card"
+        offlineMessage="You’re offline. Messages will send later."
+        header={
+          <>
+            <ConversationHeader conversation={conversation} />
+            <SubjectBar conversation={conversation} />
+          </>
+        }
+      >
+        <MessageList conversation={conversation} listRef={listRef} />
+        <ConversationFooter
+          conversation={conversation}
+          onSend={() => listRef.current?.scrollToOffset({ offset: 0 })}
+        />
+      </Screen>
+    </KeyboardAvoidingView>
+  );
+}
+
+function ConversationLoader({ id }: { id: string }): ReactNode {
+  const query = useConversation(id);
+  const conversation = getDisplayData(query);
+  useRefetchOnFocus(query);
+
+  if (conversation) return <ConversationContent conversation={conversation} />;
+  return (
+    <Screen header={<Header />}>
+      <QueryFallback
+        query={query}
+        skeleton={
+          <View className="flex-1 justify-end pb-28">
+            <MessagesSkeleton />
+          </View>
+        }
+      />
+    </Screen>
+  );
+}
+
+export function ConversationScreen(): ReactNode {
+  // Parsing also lowercases the id, so that it matches the ids in frames.
+  const id = uuidSchema.safeParse(useLocalSearchParams().id).data;
+  if (!id) {
+    return (
+      <Screen header={<Header />}>
+        <NotFoundState />
+      </Screen>
+    );
+  }
+  return (
+    <SignInGate>
+      <ConversationLoader key={id} id={id} />
+    </SignInGate>
+  );
+}
