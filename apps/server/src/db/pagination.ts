@@ -5,6 +5,7 @@ import { ApiError } from '../ApiError';
 
 /** The keyset of a list ordered by a time and an id. PostgreSQL rejects some ISO 8601 offsets. */
 export const timeKeysetSchema = z.tuple([timestampSchema.endsWith('Z'), uuidSchema]);
+export type TimeKeyset = z.infer<typeof timeKeysetSchema>;
 
 /** Decodes a cursor into its keyset. A cursor is client input, so `schema` must bound each value. */
 export function parseCursor<Keyset>(

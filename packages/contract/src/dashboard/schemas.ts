@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
 import { createNumberParamSchema, dateSchema, uuidSchema } from '../common';
+import { inboxSummarySchema } from '../quotes';
 
 export const STATISTICS_PERIOD_DAYS = [7, 30, 90];
 export const DEFAULT_STATISTICS_DAYS = 30;
@@ -41,6 +42,7 @@ export type BusinessStatistics = z.infer<typeof businessStatisticsSchema>;
 
 export const dashboardSummarySchema = z
   .object({
+    inbox: inboxSummarySchema,
     activeStoryCount: z.int(),
     runningCampaignCount: z.int(),
     scheduledCampaignCount: z.int(),

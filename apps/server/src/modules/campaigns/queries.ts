@@ -1,5 +1,6 @@
 import type { Business, Campaign, CampaignFields } from '@townlane/contract';
 
+import type { TimeKeyset } from '../../db/pagination';
 import {
   queryOptionalRow,
   queryRow,
@@ -7,7 +8,7 @@ import {
   SqlParameters,
   type Database,
 } from '../../db/query';
-import { buildKeysetSql, buildPublisherSql, type TimeKeyset } from '../promotions';
+import { buildKeysetSql, buildPublisherSql } from '../promotions';
 
 const SELECT_CAMPAIGNS_SQL = `
   SELECT campaign.id, campaign.business_id AS "businessId",

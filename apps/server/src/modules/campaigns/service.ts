@@ -9,10 +9,10 @@ import type {
 
 import { ApiError } from '../../ApiError';
 import type { Context } from '../../context';
-import { createPage, parseCursor } from '../../db/pagination';
+import { createPage, parseCursor, timeKeysetSchema } from '../../db/pagination';
 import { consumeDailyCap } from '../../rateLimits';
 import { getOwnedBusiness } from '../businesses';
-import { assertValidPeriod, getListScope, timeKeysetSchema } from '../promotions';
+import { assertValidPeriod, getListScope } from '../promotions';
 import { deleteAttachments, replaceAttachments } from '../uploads';
 import {
   deleteCampaignRow,

@@ -9,10 +9,8 @@ const DAILY_ACTIVITY_SQL = `
   WITH received AS (
     SELECT (message.created_at AT TIME ZONE $2)::date AS date, count(*)
     FROM conversations conversation
-    JOIN conversation_members customer
-      ON customer.conversation_id = conversation.id AND customer.role = 'customer'
     JOIN messages message
-      ON message.conversation_id = conversation.id AND message.sender_id = customer.user_id
+      ON message.conversation_id = conversation.id AND message.sender_id = conversation.customer_id
     WHERE conversation.business_id = $1 AND conversation.last_message_at >= ${RANGE_START_SQL}
       AND message.created_at >= ${RANGE_START_SQL}
     GROUP BY 1
@@ -50,7 +48,7 @@ export function countDashboardItems(
   db: Database,
   businessId: string,
   now: Date,
-): Promise<DashboardSummary> {
+): Promise<Omit<DashboardSummary, 'inbox'>> {
   return queryRow(
     db,
     `SELECT

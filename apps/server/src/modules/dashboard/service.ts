@@ -10,6 +10,7 @@ import {
 
 import type { Context } from '../../context';
 import { getBusiness, getOwnedBusiness } from '../businesses';
+import { getInboxSummary } from '../quotes';
 import { countDashboardItems, listDailyActivity } from './queries';
 import { insertView } from './viewQueries';
 
@@ -61,5 +62,9 @@ export async function getDashboardSummary(
   businessId: string,
 ): Promise<DashboardSummary> {
   await getOwnedBusiness(context, userId, businessId);
-  return countDashboardItems(context.db, businessId, context.now);
+  const [counts, inbox] = await Promise.all([
+    countDashboardItems(context.db, businessId, context.now),
+    getInboxSummary(context, businessId),
+  ]);
+  return { ...counts, inbox };
 }

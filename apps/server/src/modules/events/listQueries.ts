@@ -1,8 +1,9 @@
 import { MAX_EVENT_DAYS, type CityEvent } from '@townlane/contract';
 import { subHours } from 'date-fns';
 
+import type { TimeKeyset } from '../../db/pagination';
 import { queryRows, SqlParameters, type Database } from '../../db/query';
-import { buildKeysetSql, type TimeKeyset } from '../promotions';
+import { buildKeysetSql } from '../promotions';
 import { EVENT_COLUMNS_SQL } from './queries';
 
 export type EventFilter =

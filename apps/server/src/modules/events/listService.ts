@@ -12,9 +12,9 @@ import { max } from 'date-fns';
 
 import { createFieldError } from '../../ApiError';
 import type { Context } from '../../context';
-import { createPage, parseCursor } from '../../db/pagination';
+import { createPage, parseCursor, timeKeysetSchema } from '../../db/pagination';
 import { getCity } from '../cities';
-import { getListScope, timeKeysetSchema } from '../promotions';
+import { getListScope } from '../promotions';
 import { listEvents, type EventFilter } from './listQueries';
 
 async function getEventPage(

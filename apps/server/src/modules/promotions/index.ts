@@ -1,4 +1,4 @@
 export { assertValidPeriod } from './assertValidPeriod';
 export { getListScope } from './getListScope';
-export { buildKeysetSql, timeKeysetSchema, type TimeKeyset } from './keyset';
+export { buildKeysetSql } from './keyset';
 export { buildPublisherSql } from './publisherSql';

@@ -1,10 +1,5 @@
-import { timestampSchema, uuidSchema } from '@townlane/contract';
-import { z } from 'zod';
-
+import type { TimeKeyset } from '../../db/pagination';
 import type { SqlParameters } from '../../db/query';
-
-export const timeKeysetSchema = z.tuple([timestampSchema, uuidSchema]);
-export type TimeKeyset = z.infer<typeof timeKeysetSchema>;
 
 interface KeysetOptions {
   timeColumn: string;
@@ -25,6 +20,6 @@ export function buildKeysetSql(
 
   const [time, id] = after;
   return `AND (${timeColumn}, ${idColumn}) ${direction === 'ASC' ? '>' : '<'}
-      (${parameters.addValue(new Date(time))}, ${parameters.addValue(id)})
+      (${parameters.addValue(time)}, ${parameters.addValue(id)})
     ${orderSql}`;
 }

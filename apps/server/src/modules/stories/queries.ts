@@ -1,5 +1,6 @@
 import type { Business, CreateStoryInput, Publisher, Story } from '@townlane/contract';
 
+import type { TimeKeyset } from '../../db/pagination';
 import {
   queryOptionalRow,
   queryRow,
@@ -7,7 +8,7 @@ import {
   SqlParameters,
   type Database,
 } from '../../db/query';
-import { buildKeysetSql, buildPublisherSql, type TimeKeyset } from '../promotions';
+import { buildKeysetSql, buildPublisherSql } from '../promotions';
 
 const STORY_COLUMNS_SQL = `story.id, story.business_id AS "businessId",
   story.media_url AS "mediaUrl", story.caption, story.campaign_id AS "campaignId",

@@ -11,10 +11,9 @@ import { addHours } from 'date-fns';
 
 import { ApiError, createFieldError } from '../../ApiError';
 import type { Context } from '../../context';
-import { createPage, parseCursor } from '../../db/pagination';
+import { createPage, parseCursor, timeKeysetSchema } from '../../db/pagination';
 import { consumeDailyCap } from '../../rateLimits';
 import { getOwnedBusiness, lockBusinesses } from '../businesses';
-import { timeKeysetSchema } from '../promotions';
 import { deleteAttachments, replaceAttachments } from '../uploads';
 import {
   deleteStoryRow,
