@@ -17,8 +17,6 @@ const CELL_PADDING = 6;
 interface PagedListProps<Item> {
   query: PagedQuery<Item>;
   renderItem: (item: Item) => ReactNode;
-  /** Drops cached items that have expired since they were fetched. */
-  filterItem?: (item: Item) => boolean;
   skeleton: ReactElement;
   emptyState: ReactElement;
   header?: ReactNode;
@@ -41,7 +39,6 @@ function NextPageStatus({ query }: { query: PagedQuery<unknown> }): ReactNode {
 export function PagedList<Item extends { id: string | number }>({
   query,
   renderItem,
-  filterItem,
   skeleton,
   emptyState,
   header,
@@ -50,10 +47,7 @@ export function PagedList<Item extends { id: string | number }>({
   scrollResetKey,
 }: PagedListProps<Item>): ReactNode {
   const data = getDisplayData(query);
-  const items = useMemo(() => {
-    const pagedItems = getPagedItems(data);
-    return filterItem ? pagedItems.filter(filterItem) : pagedItems;
-  }, [data, filterItem]);
+  const items = useMemo(() => getPagedItems(data), [data]);
   const paddingBottom = useBottomPadding() + extraBottomPadding;
   const refreshControl = useRefreshControl(query.refetch);
   const listRef = useRef<FlashListRef<Item>>(null);

@@ -1,0 +1,1 @@
+export { OwnerCampaignsScreen as default } from '@/features/campaigns';

@@ -1,0 +1,1 @@
+export { OwnerEventsScreen as default } from '@/features/events';

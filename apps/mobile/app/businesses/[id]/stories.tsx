@@ -1,0 +1,1 @@
+export { OwnerStoriesScreen as default } from '@/features/stories';

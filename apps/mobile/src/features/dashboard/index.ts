@@ -1,0 +1,2 @@
+export { useRecordBusinessView } from './hooks';
+export { DashboardScreen } from './screens/DashboardScreen';

@@ -1,0 +1,30 @@
+import type { Business } from '@townlane/contract';
+import type { ReactNode } from 'react';
+
+import { useMyBusinesses } from '@/features/businesses';
+import { ScreenQueryBoundary, SignInGate } from '@/ui';
+
+import { UnavailableScreen } from './UnavailableScreen';
+
+interface OwnedBusinessGateProps {
+  businessId: string;
+  children: (business: Business) => ReactNode;
+}
+
+/** Wraps a screen for a business's owner, which anyone can reach by a link. */
+export function OwnedBusinessGate({ businessId, children }: OwnedBusinessGateProps): ReactNode {
+  const query = useMyBusinesses();
+
+  function renderContent(businesses: Business[]): ReactNode {
+    const business = businesses.find((candidate) => candidate.id === businessId);
+    return business ? children(business) : <UnavailableScreen />;
+  }
+
+  return (
+    <SignInGate>
+      <ScreenQueryBoundary query={query} layout="form">
+        {renderContent}
+      </ScreenQueryBoundary>
+    </SignInGate>
+  );
+}
