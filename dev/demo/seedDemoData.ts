@@ -4,6 +4,7 @@ import type { Dependencies } from '@townlane/server/dependencies';
 
 import { DEMO_ACCOUNTS, upsertDemoUser } from './accounts';
 import { seedBusinesses } from './businesses';
+import { publishDemoPromotions, seedViews } from './promotions';
 import { shiftContext } from './shiftContext';
 
 // The seed writes years of activity at once, which must neither hit nor use up the daily caps.
@@ -14,14 +15,16 @@ async function seedChicago(context: Context): Promise<void> {
     await upsertDemoUser(shiftContext(context, { years: -2 }), account);
   }
   await seedBusinesses(context);
+  await seedViews(context);
 }
 
-/** Fills an empty database with the demo city. A later run keeps all existing data. */
+/** Fills an empty database with the demo city. A later run only renews expired promotions. */
 export async function seedDemoData(dependencies: Dependencies): Promise<void> {
   const config = { ...dependencies.config, rateLimitMultiplier: SEED_RATE_LIMIT_MULTIPLIER };
   await runInTransaction(createContext({ ...dependencies, config }), async (context) => {
     const existingUser = await queryOptionalRow(context.db, 'SELECT id FROM users LIMIT 1');
     if (!existingUser) await seedChicago(context);
+    await publishDemoPromotions(context);
   });
   await dependencies.pool.query(`DELETE FROM rate_limits WHERE starts_with(key, 'daily_')`);
 }

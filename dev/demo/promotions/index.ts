@@ -1,0 +1,2 @@
+export { publishDemoPromotions } from './publishDemoPromotions';
+export { seedViews } from './seedViews';
