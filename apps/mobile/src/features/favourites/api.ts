@@ -1,4 +1,4 @@
-import type { FavouriteIds, FavouriteTarget } from '@townlane/contract';
+import type { Favourite, FavouriteIds, FavouriteTarget, Page } from '@townlane/contract';
 
 import type { ApiClient } from '@/api';
 
@@ -14,4 +14,12 @@ export function saveFavourite(
 ): Promise<void> {
   const path = `/favourites/${target.targetType}/${target.targetId}`;
   return isFavourite ? api.put(path) : api.delete(path);
+}
+
+export function fetchFavourites(
+  api: ApiClient,
+  targetType: FavouriteTarget['targetType'],
+  cursor: string | undefined,
+): Promise<Page<Favourite>> {
+  return api.get('/favourites', { targetType, cursor });
 }

@@ -4,13 +4,13 @@ import {
   useQueryClient,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import type { FavouriteTarget } from '@townlane/contract';
+import type { Favourite, FavouriteTarget } from '@townlane/contract';
 
-import { invalidateScopes } from '@/api';
+import { invalidateScopes, usePagedQuery, type PagedQuery } from '@/api';
 import { useCurrentUser } from '@/auth';
 import { useApi } from '@/runtime';
 
-import { fetchFavouriteIds, saveFavourite } from './api';
+import { fetchFavouriteIds, fetchFavourites, saveFavourite } from './api';
 
 const FAVOURITE_IDS_KEY = ['favourites', 'ids'] as const;
 const MUTATION_KEY = ['favourites'];
@@ -57,5 +57,15 @@ export function useSetFavourite(): UseMutationResult<void, Error, FavouriteChang
       const isLastChange = queryClient.isMutating({ mutationKey: MUTATION_KEY }) === 1;
       if (isLastChange) invalidateScopes(queryClient, ['favourites']);
     },
+  });
+}
+
+export function useFavourites(targetType: FavouriteTarget['targetType']): PagedQuery<Favourite> {
+  const api = useApi();
+  const isSignedIn = useCurrentUser() !== null;
+  return usePagedQuery({
+    queryKey: ['favourites', 'list', targetType],
+    fetchPage: (cursor) => fetchFavourites(api, targetType, cursor),
+    enabled: isSignedIn,
   });
 }

@@ -1,1 +1,2 @@
 export { FavouriteButton } from './components/FavouriteButton';
+export { useFavourites } from './hooks';

@@ -1,0 +1,3 @@
+export { EditProfileScreen } from './screens/EditProfileScreen';
+export { FavouritesScreen } from './screens/FavouritesScreen';
+export { ProfileScreen } from './screens/ProfileScreen';
