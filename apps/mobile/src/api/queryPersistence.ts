@@ -54,8 +54,9 @@ function serializeClient(client: PersistedClient): string {
   return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
 }
 
-function shouldDehydrateQuery({ state }: Query): boolean {
-  return state.data !== undefined && !isNotFoundError(state.error);
+/** A query whose gcTime is 0 must not outlive its screen, even across a restart. */
+function shouldDehydrateQuery({ state, gcTime }: Query): boolean {
+  return gcTime > 0 && state.data !== undefined && !isNotFoundError(state.error);
 }
 
 export function createPersistOptions(

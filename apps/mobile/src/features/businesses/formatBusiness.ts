@@ -41,3 +41,8 @@ export function getBusinessBadge(business: Business, now: Date): BadgeProps | nu
     business.ownerId !== null && differenceInDays(now, business.createdAt) < NEW_BUSINESS_DAYS;
   return isNew ? { label: 'New on Townlane', tone: 'warning' } : null;
 }
+
+/** "https://www.example.com/menu?table=2" becomes "example.com/menu". */
+export function formatWebsite(url: string): string {
+  return url.replace(/^https?:\/\/(www\.)?/, '').replace(/\/?([?#].*)?$/, '');
+}

@@ -1,0 +1,1 @@
+export { ReplyFormScreen as default } from '@/features/reviews';

@@ -1,0 +1,53 @@
+import type { Business } from '@townlane/contract';
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useWriteGuard } from '@/auth';
+import { useIsBusinessOwner } from '@/features/businesses';
+import { useOpenConversation } from '@/features/chat';
+import { hrefs } from '@/lib';
+import { Button } from '@/ui';
+
+export function FooterActions({ business }: { business: Business }): ReactNode {
+  const isOwner = useIsBusinessOwner(business);
+  const guardWrite = useWriteGuard();
+  const openConversation = useOpenConversation();
+  const { id: businessId, categoryId, cityId } = business;
+  const openForm = (href: string): void => guardWrite(() => router.push(href));
+
+  if (isOwner) {
+    return (
+      <>
+        <Button
+          variant="secondary"
+          icon="stats-chart-outline"
+          label="Dashboard"
+          onPress={() => router.push(hrefs.dashboard({ businessId }))}
+          className="shrink"
+        />
+        <Button
+          icon="create-outline"
+          label="Edit"
+          onPress={() => openForm(hrefs.editBusiness(businessId))}
+          className="shrink grow"
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon="chatbubble-outline"
+        label="Message"
+        onPress={() => openConversation({ businessId })}
+        className="shrink"
+      />
+      <Button
+        label="Request quote"
+        onPress={() => openForm(hrefs.newQuoteRequest({ categoryId, cityId }))}
+        className="shrink grow"
+      />
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { Business } from '@townlane/contract';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { useBusiness } from '@/features/businesses';
+import { FavouriteButton } from '@/features/favourites';
+import { BusinessListingsSection } from '@/features/listings';
+import { ReviewsSection } from '@/features/reviews';
+import { DetailScreen, getIllustrationName, HiddenNotice, ScreenQueryBoundary, Text } from '@/ui';
+
+import { AboutSection } from '../components/AboutSection';
+import { ActionTiles } from '../components/ActionTiles';
+import { BusinessHeading } from '../components/BusinessHeading';
+import { FooterActions } from '../components/FooterActions';
+import { LocationSection } from '../components/LocationSection';
+
+function listHeroUrls({ photoUrls, logoUrl }: Business): string[] {
+  return photoUrls.length === 0 && logoUrl ? [logoUrl] : photoUrls;
+}
+
+function BusinessDetail({ business }: { business: Business }): ReactNode {
+  const queryClient = useQueryClient();
+
+  return (
+    <DetailScreen
+      title={business.name}
+      hero={{
+        urls: listHeroUrls(business),
+        illustration: getIllustrationName(business.categoryIcon),
+        gradientKey: business.id,
+      }}
+      renderActions={(variant) => (
+        <FavouriteButton targetType="business" targetId={business.id} variant={variant} />
+      )}
+      footer={business.ownerId ? <FooterActions business={business} /> : null}
+      // Each section owns its query.
+      onRefresh={() => queryClient.refetchQueries({ type: 'active' })}
+    >
+      <HiddenNotice reason={business.hiddenReason} className="mx-4" />
+      <BusinessHeading business={business} />
+      <ActionTiles business={business} />
+      <LocationSection business={business} />
+      <AboutSection business={business} />
+      <ReviewsSection business={business} />
+      <BusinessListingsSection businessId={business.id} />
+      {business.attribution ? (
+        <Text variant="caption" color="subtle" className="px-4">
+          Source: {business.attribution}
+        </Text>
+      ) : null}
+    </DetailScreen>
+  );
+}
+
+export function BusinessScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  return (
+    <ScreenQueryBoundary query={useBusiness(id)} layout="detail">
+      {(business) => <BusinessDetail business={business} />}
+    </ScreenQueryBoundary>
+  );
+}

@@ -1,0 +1,2 @@
+export { EditBusinessScreen } from './screens/EditBusinessScreen';
+export { NewBusinessScreen } from './screens/NewBusinessScreen';
