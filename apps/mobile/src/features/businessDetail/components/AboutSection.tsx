@@ -3,11 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useExternalApps } from '@/device';
-import {
-  BusinessFact,
-  formatHireCount,
-  formatWebsite,
-} from '@/features/businesses';
+import { BusinessFact, formatHireCount, formatWebsite } from '@/features/businesses';
 import { formatReplyTime, formatTimestamp } from '@/lib';
 import { ExpandableText, SectionHeader } from '@/ui';
 

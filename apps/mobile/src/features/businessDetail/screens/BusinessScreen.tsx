@@ -4,9 +4,13 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useBusiness } from '@/features/businesses';
+import { BusinessCampaignsSection } from '@/features/campaigns';
+import { useRecordBusinessView } from '@/features/dashboard';
+import { BusinessEventsSection } from '@/features/events';
 import { FavouriteButton } from '@/features/favourites';
 import { BusinessListingsSection } from '@/features/listings';
 import { ReviewsSection } from '@/features/reviews';
+import { BusinessStoriesSection } from '@/features/stories';
 import { DetailScreen, getIllustrationName, HiddenNotice, ScreenQueryBoundary, Text } from '@/ui';
 
 import { AboutSection } from '../components/AboutSection';
@@ -21,6 +25,7 @@ function listHeroUrls({ photoUrls, logoUrl }: Business): string[] {
 
 function BusinessDetail({ business }: { business: Business }): ReactNode {
   const queryClient = useQueryClient();
+  useRecordBusinessView(business.id);
 
   return (
     <DetailScreen
@@ -40,9 +45,12 @@ function BusinessDetail({ business }: { business: Business }): ReactNode {
       <HiddenNotice reason={business.hiddenReason} className="mx-4" />
       <BusinessHeading business={business} />
       <ActionTiles business={business} />
+      <BusinessCampaignsSection businessId={business.id} />
       <LocationSection business={business} />
       <AboutSection business={business} />
+      <BusinessStoriesSection businessId={business.id} />
       <ReviewsSection business={business} />
+      <BusinessEventsSection businessId={business.id} />
       <BusinessListingsSection businessId={business.id} />
       {business.attribution ? (
         <Text variant="caption" color="subtle" className="px-4">
