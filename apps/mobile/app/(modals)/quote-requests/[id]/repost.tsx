@@ -1,0 +1,1 @@
+export { RepostRequestScreen as default } from '@/features/quotes';

@@ -1,0 +1,1 @@
+export { InboxRequestScreen as default } from '@/features/quotes';

@@ -1,0 +1,1 @@
+export { QuoteRequestScreen as default } from '@/features/quotes';

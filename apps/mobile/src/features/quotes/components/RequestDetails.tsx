@@ -1,0 +1,79 @@
+import type { QuoteRequest } from '@townlane/contract';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { formatDate, formatPrice } from '@/lib';
+import { Cover, ExpandableText, Icon, PhotoViewer, Text, Touchable, type IconName } from '@/ui';
+
+type RequestContent = Pick<
+  QuoteRequest,
+  | 'description'
+  | 'photoUrls'
+  | 'categoryName'
+  | 'cityName'
+  | 'district'
+  | 'neededBy'
+  | 'budget'
+  | 'currency'
+>;
+
+function RequestPhotos({ urls }: { urls: string[] }): ReactNode {
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {urls.map((url, index) => (
+        <Touchable
+          key={url}
+          aria-label={`Open photo ${index + 1} of ${urls.length}`}
+          onPress={() => setOpenIndex(index)}
+        >
+          <Cover url={url} illustration="camera" gradientKey={url} className="size-20 rounded-md" />
+        </Touchable>
+      ))}
+      {openIndex === null ? null : (
+        <PhotoViewer urls={urls} initialIndex={openIndex} onClose={() => setOpenIndex(null)} />
+      )}
+    </View>
+  );
+}
+
+function Fact({ icon, label, value }: { icon: IconName; label: string; value: string }): ReactNode {
+  return (
+    <View accessible className="flex-row items-center gap-2.5 border-t border-divider pt-3">
+      <Icon name={icon} size={18} color="primary" />
+      <Text variant="detail" color="secondary">
+        {label}
+      </Text>
+      <Text variant="detail" weight="semibold" className="flex-1 text-right">
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+/** Everything that the customer entered, except the title. */
+export function RequestDetails({ request }: { request: RequestContent }): ReactNode {
+  const { description, photoUrls, cityName, district, neededBy, budget, currency } = request;
+  return (
+    <View className="gap-3">
+      {description ? <ExpandableText text={description} /> : null}
+      {photoUrls.length > 0 ? <RequestPhotos urls={photoUrls} /> : null}
+      <Fact icon="grid-outline" label="Category" value={request.categoryName} />
+      <Fact
+        icon="location-outline"
+        label="Where"
+        value={district ? `${district}, ${cityName}` : cityName}
+      />
+      <Fact
+        icon="calendar-outline"
+        label="Needed by"
+        value={neededBy ? formatDate(neededBy, 'weekdayMonthDay') : 'Flexible'}
+      />
+      <Fact
+        icon="wallet-outline"
+        label="Budget"
+        value={budget === null ? 'Open to offers' : formatPrice(budget, currency)}
+      />
+    </View>
+  );
+}

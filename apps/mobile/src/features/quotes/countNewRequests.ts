@@ -1,0 +1,19 @@
+import { MAX_EXACT_COUNT, type QuoteSummary } from '@townlane/contract';
+
+import { formatInteger } from '@/lib';
+
+export function countNewRequests(
+  summary: QuoteSummary | undefined,
+  businesses: { id: string }[],
+): number {
+  return (summary?.inboxes ?? [])
+    .filter((inbox) => businesses.some((business) => business.id === inbox.businessId))
+    .reduce((total, inbox) => total + inbox.newRequestCount, 0);
+}
+
+/** "New (4)", or "New" for a count of 0. */
+export function appendCount(label: string, count: number): string {
+  if (count === 0) return label;
+  if (count > MAX_EXACT_COUNT) return `${label} (${formatInteger(MAX_EXACT_COUNT)}+)`;
+  return `${label} (${formatInteger(count)})`;
+}
