@@ -5,6 +5,7 @@ import type { Dependencies } from '@townlane/server/dependencies';
 import { DEMO_ACCOUNTS, upsertDemoUser } from './accounts';
 import { seedBusinesses } from './businesses';
 import { publishDemoPromotions, seedViews } from './promotions';
+import { seedQuotes } from './quotes';
 import { shiftContext } from './shiftContext';
 
 // The seed writes years of activity at once, which must neither hit nor use up the daily caps.
@@ -16,6 +17,7 @@ async function seedChicago(context: Context): Promise<void> {
   }
   await seedBusinesses(context);
   await seedViews(context);
+  await seedQuotes(context);
 }
 
 /** Fills an empty database with the demo city. A later run only renews expired promotions. */

@@ -17,7 +17,7 @@ export interface TestOwner extends TestUser {
   businessId: string;
 }
 
-interface QuoteScenario {
+export interface QuoteScenario {
   city: City;
   customer: TestUser;
   request: CustomerQuoteRequest;

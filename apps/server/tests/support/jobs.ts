@@ -7,7 +7,10 @@ import { createTaskList } from '../../src/jobs/worker';
 import { createWorkerLogger } from '../../src/jobs/workerLogger';
 
 /** Runs every queued job, including failed ones that are waiting for their retry delay. */
-export async function runQueuedJobs({ dependencies }: TestServer) {
+export async function runQueuedJobs(
+  { dependencies }: TestServer,
+  taskList = createTaskList(dependencies),
+) {
   await dependencies.pool.query(
     `SELECT FROM graphile_worker.reschedule_jobs(
        ARRAY(SELECT id FROM graphile_worker.jobs), run_at := now()
@@ -15,7 +18,7 @@ export async function runQueuedJobs({ dependencies }: TestServer) {
   );
   await runOnce({
     pgPool: dependencies.pool,
-    taskList: createTaskList(dependencies),
+    taskList,
     logger: createWorkerLogger(dependencies.logger),
     noHandleSignals: true,
   });

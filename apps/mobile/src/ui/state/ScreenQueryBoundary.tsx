@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Header } from '../layout/Header';
 import { Screen } from '../layout/Screen';
 import { getDisplayData, QueryFallback, type QueryState } from './QueryBoundary';
-import { Skeleton, SkeletonBlock } from './Skeleton';
+import { RowsSkeleton, Skeleton, SkeletonBlock } from './Skeleton';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 
 function DetailSkeleton(): ReactNode {
@@ -31,10 +31,24 @@ function FormSkeleton(): ReactNode {
   );
 }
 
+function CardsSkeleton(): ReactNode {
+  return (
+    <View className="px-4 pt-2">
+      <RowsSkeleton imageClassName="size-16 rounded-md" count={4} />
+    </View>
+  );
+}
+
+const LAYOUTS = {
+  detail: { background: 'card', headerVariant: 'stack', skeleton: <DetailSkeleton /> },
+  form: { background: 'card', headerVariant: 'modal', skeleton: <FormSkeleton /> },
+  cards: { background: 'page', headerVariant: 'stack', skeleton: <CardsSkeleton /> },
+} as const;
+
 interface ScreenQueryBoundaryProps<Data> {
   query: QueryState<Data>;
-  /** Whether `children` renders a DetailScreen or a FormScreen. */
-  layout: 'detail' | 'form';
+  /** Whether `children` renders a DetailScreen, a FormScreen or a Screen of cards. */
+  layout: keyof typeof LAYOUTS;
   children: (data: Data) => ReactNode;
 }
 
@@ -48,10 +62,10 @@ export function ScreenQueryBoundary<Data>({
   const data = getDisplayData(query);
   if (data !== undefined) return children(data);
 
-  const isForm = layout === 'form';
+  const { background, headerVariant, skeleton } = LAYOUTS[layout];
   return (
-    <Screen background="card" header={<Header variant={isForm ? 'modal' : 'stack'} />}>
-      <QueryFallback query={query} skeleton={isForm ? <FormSkeleton /> : <DetailSkeleton />} />
+    <Screen background={background} header={<Header variant={headerVariant} />}>
+      <QueryFallback query={query} skeleton={skeleton} />
     </Screen>
   );
 }

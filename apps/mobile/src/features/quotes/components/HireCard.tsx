@@ -43,7 +43,8 @@ function listStepsAfterHire({ offer, hasReviewed, now }: HireCardProps): Progres
 export function HireCard(props: HireCardProps): ReactNode {
   const { offer, hasReviewed, now } = props;
   const guardWrite = useWriteGuard();
-  const invitesReview = !hasReviewed && offer.business.isAvailable && hasDurationElapsed(offer, now);
+  const invitesReview =
+    !hasReviewed && offer.business.isAvailable && hasDurationElapsed(offer, now);
   const hireStep: ProgressStep = {
     title: `You hired ${offer.business.name}`,
     description: formatOfferTerms(offer),

@@ -1,4 +1,4 @@
-import type { Business, InboxState } from '@townlane/contract';
+import { isQuoteRequestOpen, type Business, type InboxState } from '@townlane/contract';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -30,6 +30,7 @@ export function Inbox({ businesses, business, onSelectBusiness }: InboxProps): R
     if (query.isFetching) void refetchSummary({ cancelRefetch: false });
   }, [query.isFetching, refetchSummary]);
 
+  const listsOpenRequests = state === 'new' || state === 'offered';
   const options: Option<InboxState>[] = [
     { value: 'new', label: appendCount('New', countNewRequests(summary, [business])) },
     { value: 'offered', label: 'Offered' },
@@ -58,8 +59,9 @@ export function Inbox({ businesses, business, onSelectBusiness }: InboxProps): R
         </ChipRow>
       </View>
       <PagedList
-        key={`${business.id}:${state}`}
         query={query}
+        scrollResetKey={`${business.id}:${state}`}
+        filterItem={listsOpenRequests ? (request) => isQuoteRequestOpen(request, now) : undefined}
         renderItem={(request) => <InboxCard request={request} now={now} />}
         skeleton={<RequestCardsSkeleton imageClassName="size-9 rounded-full" />}
         emptyState={

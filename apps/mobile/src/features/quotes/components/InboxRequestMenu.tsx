@@ -7,7 +7,13 @@ import { OverflowMenu, useConfirmation, type SheetAction } from '@/ui';
 
 import { useDismissRequest } from '../mutationHooks';
 
-export function InboxRequestMenu({ request, now }: { request: InboxRequest; now: Date }): ReactNode {
+export function InboxRequestMenu({
+  request,
+  now,
+}: {
+  request: InboxRequest;
+  now: Date;
+}): ReactNode {
   const guardWrite = useWriteGuard();
   const requestConfirmation = useConfirmation();
   const { mutate: dismissRequest } = useDismissRequest();

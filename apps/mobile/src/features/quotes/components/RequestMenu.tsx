@@ -24,8 +24,7 @@ export function RequestMenu({ request, now, onShowDetails }: RequestMenuProps): 
       confirmLabel: 'Yes, cancel it',
       cancelLabel: 'Keep it open',
       isDestructive: true,
-      onConfirm: () =>
-        cancelRequest(request.id),
+      onConfirm: () => cancelRequest(request.id),
     });
   }
 

@@ -2,7 +2,15 @@ import { useState, type ReactNode } from 'react';
 
 import { useCurrentUser } from '@/auth';
 import { useMyBusinesses } from '@/features/businesses';
-import { Button, GuestState, Header, Screen, SegmentedControl, useRefetchOnFocus, type Option } from '@/ui';
+import {
+  Button,
+  GuestState,
+  Header,
+  Screen,
+  SegmentedControl,
+  useRefetchOnFocus,
+  type Option,
+} from '@/ui';
 
 import { Inbox } from '../components/Inbox';
 import { MyRequestList } from '../components/MyRequestList';

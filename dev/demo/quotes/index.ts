@@ -1,0 +1,2 @@
+export { findDemoQuoteRequest } from './findDemoQuoteRequest';
+export { seedQuotes } from './seedQuotes';
