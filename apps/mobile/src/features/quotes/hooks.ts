@@ -1,12 +1,13 @@
 import { skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type {
-  ComparedOffer,
-  CustomerQuoteRequest,
-  InboxRequest,
-  InboxState,
-  InboxSummary,
-  QuoteMarket,
-  QuoteSummary,
+import {
+  isQuoteRequestOpen,
+  type ComparedOffer,
+  type CustomerQuoteRequest,
+  type InboxRequest,
+  type InboxState,
+  type InboxSummary,
+  type QuoteMarket,
+  type QuoteSummary,
 } from '@townlane/contract';
 
 import { usePagedQuery, type PagedQuery } from '@/api';
@@ -23,6 +24,9 @@ import {
   fetchQuoteRequest,
   fetchQuoteSummary,
 } from './api';
+
+// The other party can change a request at any time, so each visit fetches it again.
+const DETAIL_STALE_TIME_MS = 0;
 
 export function useMyRequests(): PagedQuery<CustomerQuoteRequest> {
   const api = useApi();
@@ -41,7 +45,7 @@ export function useQuoteRequest(
     queryKey: ['quotes', 'detail', requestId],
     queryFn: () => fetchQuoteRequest(api, requestId),
     enabled: useCurrentUser() !== null,
-    refetchOnMount: 'always',
+    staleTime: DETAIL_STALE_TIME_MS,
   });
 }
 
@@ -51,6 +55,7 @@ export function useOffers(requestId: string): PagedQuery<ComparedOffer> {
     queryKey: ['quotes', 'offers', requestId],
     fetchPage: (cursor) => fetchOffers(api, requestId, cursor),
     enabled: useCurrentUser() !== null,
+    staleTime: DETAIL_STALE_TIME_MS,
   });
 }
 
@@ -80,11 +85,22 @@ export function useInboxSummary(businessId: string): InboxSummary | undefined {
   return useQuoteSummary().data?.inboxes.find((inbox) => inbox.businessId === businessId);
 }
 
-export function useInbox(businessId: string, state: InboxState): PagedQuery<InboxRequest> {
+export function useInbox(
+  businessId: string,
+  state: InboxState,
+  now: Date,
+): PagedQuery<InboxRequest> {
   const api = useApi();
+  const keepsClosedRequests = state === 'won' || state === 'lost';
   return usePagedQuery({
     queryKey: ['quotes', 'inbox', businessId, state],
     fetchPage: (cursor) => fetchInbox(api, businessId, { state, cursor }),
+    selectPage: (page) => ({
+      ...page,
+      items: page.items.filter(
+        (request) => keepsClosedRequests || isQuoteRequestOpen(request, now),
+      ),
+    }),
     enabled: useCurrentUser() !== null,
   });
 }
@@ -98,6 +114,6 @@ export function useInboxRequest(
     queryKey: ['quotes', 'inboxRequest', businessId, requestId],
     queryFn: () => fetchInboxRequest(api, businessId, requestId),
     enabled: useCurrentUser() !== null,
-    refetchOnMount: 'always',
+    staleTime: DETAIL_STALE_TIME_MS,
   });
 }

@@ -11,6 +11,8 @@ import { useOpenConversation } from '@/features/chat';
 import { formatCount, formatPrice } from '@/lib';
 import { Button, Footer, Notice, useConfirmation } from '@/ui';
 
+import { useIsNarrow } from '../useIsNarrow';
+
 interface AcceptFooterProps {
   request: CustomerQuoteRequest;
   offer: Offer;
@@ -31,6 +33,7 @@ export function AcceptFooter({
   const guardWrite = useWriteGuard();
   const requestConfirmation = useConfirmation();
   const openConversation = useOpenConversation();
+  const isNarrow = useIsNarrow();
   const refusal = findAcceptRefusal(request, offer, now);
   const price = formatPrice(offer.price, offer.currency);
 
@@ -52,7 +55,7 @@ export function AcceptFooter({
       <Footer>
         <Button
           variant="secondary"
-          icon="chatbubble-outline"
+          icon={isNarrow ? undefined : 'chatbubble-outline'}
           label="Message"
           onPress={() => openConversation({ requestId: request.id, businessId: offer.businessId })}
         />

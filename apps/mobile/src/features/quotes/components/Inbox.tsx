@@ -1,4 +1,4 @@
-import { isQuoteRequestOpen, type Business, type InboxState } from '@townlane/contract';
+import type { Business, InboxState } from '@townlane/contract';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -22,7 +22,7 @@ interface InboxProps {
 export function Inbox({ businesses, business, onSelectBusiness }: InboxProps): ReactNode {
   const [state, setState] = useState<InboxState>('new');
   const now = useCurrentTime();
-  const query = useInbox(business.id, state);
+  const query = useInbox(business.id, state, now);
   const { data: summary, refetch: refetchSummary } = useQuoteSummary();
 
   // The counts follow each fetch of the list, so that the two agree after a pull to refresh.
@@ -30,7 +30,6 @@ export function Inbox({ businesses, business, onSelectBusiness }: InboxProps): R
     if (query.isFetching) void refetchSummary({ cancelRefetch: false });
   }, [query.isFetching, refetchSummary]);
 
-  const listsOpenRequests = state === 'new' || state === 'offered';
   const options: Option<InboxState>[] = [
     { value: 'new', label: appendCount('New', countNewRequests(summary, [business])) },
     { value: 'offered', label: 'Offered' },
@@ -61,7 +60,6 @@ export function Inbox({ businesses, business, onSelectBusiness }: InboxProps): R
       <PagedList
         query={query}
         scrollResetKey={`${business.id}:${state}`}
-        filterItem={listsOpenRequests ? (request) => isQuoteRequestOpen(request, now) : undefined}
         renderItem={(request) => <InboxCard request={request} now={now} />}
         skeleton={<RequestCardsSkeleton imageClassName="size-9 rounded-full" />}
         emptyState={

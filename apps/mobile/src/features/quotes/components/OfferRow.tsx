@@ -13,7 +13,7 @@ const COLLAPSED_NOTE_LINE_COUNT = 3;
 const ROW_CLASS_NAME = 'flex-row gap-2.5 p-3.5';
 
 /** Shared with the table's header. A long price widens its own cell. */
-export const PRICE_COLUMN_CLASS_NAME = 'min-w-[60px]';
+export const PRICE_COLUMN_CLASS_NAME = 'min-w-16';
 
 interface OfferRowProps {
   request: QuoteRequest;

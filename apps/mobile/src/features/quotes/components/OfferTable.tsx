@@ -1,14 +1,15 @@
 import type { ComparedOffer, QuoteRequest } from '@townlane/contract';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
-import { formatCount } from '@/lib';
+import { formatCount, formatPrice } from '@/lib';
 import { Card, Icon, Skeleton, SkeletonBlock, Text } from '@/ui';
 
+import { useIsNarrow } from '../useIsNarrow';
 import { OfferRow, PRICE_COLUMN_CLASS_NAME } from './OfferRow';
 
-// In points at the default text size. Below it, the duration has no column of its own.
-const MIN_THREE_COLUMN_WIDTH = 360;
+// A longer price leaves no room for a duration column.
+const MAX_COLUMN_PRICE_LENGTH = 6;
 
 interface OfferTableProps {
   request: QuoteRequest;
@@ -29,8 +30,10 @@ export function OfferTable({
   selectedOfferId,
   onSelect,
 }: OfferTableProps): ReactNode {
-  const { width, fontScale } = useWindowDimensions();
-  const isCompact = width / fontScale < MIN_THREE_COLUMN_WIDTH;
+  const hasLongPrice = offers.some(
+    ({ price, currency }) => formatPrice(price, currency).length > MAX_COLUMN_PRICE_LENGTH,
+  );
+  const isCompact = useIsNarrow() || hasLongPrice;
 
   return (
     <Card>

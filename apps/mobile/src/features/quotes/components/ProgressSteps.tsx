@@ -30,7 +30,9 @@ export function ProgressSteps({ steps }: { steps: ProgressStep[] }): ReactNode {
                 {state === 'current' ? <View className="size-2.5 rounded-full bg-primary" /> : null}
               </View>
               {isLast ? null : (
-                <View className={`w-0.5 grow ${state === 'done' ? 'bg-primary' : 'bg-divider'}`} />
+                <View
+                  className={`absolute bottom-0 top-6 w-0.5 ${state === 'done' ? 'bg-primary' : 'bg-divider'}`}
+                />
               )}
             </View>
             <View className={`flex-1 ${isLast ? '' : 'pb-4'}`}>

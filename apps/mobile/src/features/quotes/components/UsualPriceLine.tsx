@@ -18,12 +18,14 @@ export function UsualPriceLine({ request }: UsualPriceLineProps): ReactNode {
 
   const low = formatPrice(range.low, range.currency);
   const high = formatPrice(range.high, range.currency);
+  // A plural name such as "Movers" does not read well before "jobs".
+  const { categoryName, cityName } = request;
+  const subject = categoryName.endsWith('s') ? 'Jobs like this' : `${categoryName} jobs`;
   return (
     <View className="flex-row items-center gap-2 px-1">
       <Icon name="stats-chart" size={15} color="primary" />
       <Text variant="meta" color="secondary" className="flex-1">
-        {request.categoryName} jobs in {request.cityName} usually cost{' '}
-        {low === high ? `about ${low}` : `${low}–${high}`}
+        {subject} in {cityName} usually cost {low === high ? `about ${low}` : `${low}–${high}`}
       </Text>
     </View>
   );

@@ -8,9 +8,9 @@ import { useQuoteMarket } from '../hooks';
 import { ProgressSteps, type ProgressStep } from './ProgressSteps';
 
 function describeAudience(businessCount: number | undefined, cityName: string): string {
-  if (businessCount === undefined) return `Businesses in ${cityName} can see it now.`;
+  if (businessCount === undefined) return `Businesses in ${cityName} can see it.`;
   if (businessCount === 0) return `No business in ${cityName} does this yet. New ones will see it.`;
-  return `${formatCappedCount(businessCount, 'business', 'businesses')} in ${cityName} can see it now.`;
+  return `${formatCappedCount(businessCount, 'business', 'businesses')} in ${cityName} can see it.`;
 }
 
 /** The progress of an open request that has no offers yet. */
@@ -25,12 +25,12 @@ export function WaitingCard({ request }: { request: QuoteRequest }): ReactNode {
     },
     {
       title: 'Waiting for offers',
-      description: 'They’ll appear here, lowest price first.',
+      description: 'They’ll appear here to compare.',
       state: 'current',
     },
     {
       title: 'Choose a business',
-      description: `Your request stays open until ${closingDate}.`,
+      description: `You have until ${closingDate}.`,
       state: 'upcoming',
     },
   ];
