@@ -30,6 +30,15 @@ CREATE FUNCTION convert_hours_to_minutes(hours jsonb) RETURNS int4multirange
       unnest(ARRAY[0, 7 * 1440]) AS shift
   );
 
+-- The hours of the week, from 0 to 167, that overlap `minutes`.
+CREATE FUNCTION list_hour_buckets(minutes int4multirange) RETURNS smallint[]
+  LANGUAGE sql IMMUTABLE STRICT PARALLEL SAFE
+  RETURN ARRAY(
+    SELECT bucket::smallint
+    FROM generate_series(0, 167) AS bucket
+    WHERE minutes && int4range(bucket * 60, (bucket + 1) * 60)
+  );
+
 ALTER TABLE businesses
   -- Orders by whether there are 3 reviews, then by the average, then by the review count.
   ADD COLUMN rating_rank integer NOT NULL GENERATED ALWAYS AS (
@@ -38,7 +47,10 @@ ALTER TABLE businesses
       + least(rating_count, 999999)
   ) STORED,
   ADD COLUMN open_minutes int4multirange
-    GENERATED ALWAYS AS (convert_hours_to_minutes(hours)) STORED;
+    GENERATED ALWAYS AS (convert_hours_to_minutes(hours)) STORED,
+  -- A coarse form of open_minutes that has accurate statistics and that GIN can index.
+  ADD COLUMN open_hour_buckets smallint[]
+    GENERATED ALWAYS AS (list_hour_buckets(convert_hours_to_minutes(hours))) STORED;
 
 -- The trailing columns let a scan apply the filters without reading the table.
 CREATE INDEX businesses_rating_idx ON businesses (city_id, rating_rank, id, category_id, rating_avg)
@@ -47,8 +59,11 @@ CREATE INDEX businesses_newest_idx ON businesses (city_id, created_at, id, categ
   INCLUDE (open_minutes) WHERE is_visible;
 CREATE INDEX businesses_map_idx ON businesses (city_id, lat, lng, category_id, rating_avg)
   INCLUDE (open_minutes) WHERE is_visible;
-CREATE INDEX businesses_distance_idx ON businesses USING gist (city_id, point) WHERE is_visible;
+CREATE INDEX businesses_distance_idx ON businesses USING gist (city_id, point)
+  INCLUDE (id, category_id, rating_avg, open_minutes) WHERE is_visible;
+-- Its predicate reserves this index for category filters. Without one, its scans are slow.
 CREATE INDEX businesses_category_distance_idx ON businesses
-  USING gist (city_id, category_id, point) WHERE is_visible;
-CREATE INDEX businesses_text_idx ON businesses USING gin (city_id, search_vector)
+  USING gist (city_id, category_id, point) WHERE is_visible AND category_id > 0;
+CREATE INDEX businesses_text_idx ON businesses
+  USING gin (city_id, search_vector, open_hour_buckets)
   WITH (fastupdate = off) WHERE is_visible;

@@ -36,5 +36,10 @@ export function buildFilterSql(filter: BusinessFilter, parameters: SqlParameters
     conditions.push(`open_minutes @> ${parameters.addValue(openAtMinute)}::integer`);
   }
   if (tsquery) conditions.push(`search_vector @@ ${parameters.addValue(tsquery)}::tsquery`);
+  if (tsquery && openAtMinute !== undefined) {
+    // Redundant, but it lets the text index skip closed businesses.
+    const hourBucket = Math.floor(openAtMinute / 60);
+    conditions.push(`open_hour_buckets @> ${parameters.addValue([hourBucket])}`);
+  }
   return conditions.join(' AND ');
 }

@@ -5,6 +5,9 @@ import { buildFilterSql, type BusinessFilter } from './filter';
 
 // Greater than every rating_rank, so that one number holds a tier and a rank.
 const RELEVANCE_TIER_SIZE = 200_000_000;
+// A scan by distance restarts at the origin on each page. From this offset on, sorting all the
+// matches of a text costs less.
+const MAX_TEXT_SCAN_OFFSET = 100;
 
 /** A business's position in a sorted list. */
 export interface SortPosition {
@@ -19,6 +22,8 @@ interface ListOptions {
   tiers?: string[];
   origin: Coordinates;
   after: SortPosition | null;
+  /** How many rows precede the page. It affects only the query plan. */
+  offset?: number;
   rowCount: number;
 }
 
@@ -76,20 +81,21 @@ function buildNewestSql(
 }
 
 function buildDistanceSql(options: ListOptions, parameters: SqlParameters): string {
-  const { filter, origin, after, rowCount } = options;
+  const { filter, origin, after, offset = 0, rowCount } = options;
   const chordSql = `point <-> to_unit_vector(${parameters.addValue(origin.lat)}, ${parameters.addValue(origin.lng)})`;
   const keysetSql = after
     ? `AND (${chordSql}, id) > (${parameters.addValue(after.sortValue)}, ${parameters.addValue(after.id)})`
     : '';
   const rowCountSql = parameters.addValue(rowCount);
+  const sortsAllMatches = filter.tsquery !== undefined && offset >= MAX_TEXT_SCAN_OFFSET;
   // The GiST index orders by distance alone. WITH TIES keeps every row that shares the last point.
+  const nearestSql = `ORDER BY "sortValue" FETCH FIRST ${rowCountSql} ROWS WITH TIES`;
   return `SELECT id, "sortValue"
     FROM (
       SELECT id, ${chordSql} AS "sortValue"
       FROM businesses
       WHERE ${buildFilterSql(filter, parameters)} ${keysetSql}
-      ORDER BY "sortValue"
-      FETCH FIRST ${rowCountSql} ROWS WITH TIES
+      ${sortsAllMatches ? '' : nearestSql}
     ) nearest
     ORDER BY "sortValue", id
     LIMIT ${rowCountSql}`;

@@ -1,6 +1,5 @@
 import {
   mergeBounds,
-  uuidSchema,
   type Business,
   type BusinessCluster,
   type BusinessCount,
@@ -8,39 +7,22 @@ import {
   type BusinessMap,
   type BusinessSearchPage,
   type BusinessSearchQuery,
-  type BusinessSort,
   type City,
   type Coordinates,
 } from '@townlane/contract';
-import { z } from 'zod';
 
 import type { Context } from '../../context';
-import { createPage, parseCursor } from '../../db/pagination';
+import { createPage } from '../../db/pagination';
 import type { Database } from '../../db/query';
 import { listBusinessesByIds } from '../businesses';
 import { getCity } from '../cities';
 import { searchWithCorrection, type TextSearchResult } from '../textSearch';
 import { getCellSize, mergeOverlappingClusters } from './clusters';
 import type { BusinessFilter } from './filter';
-import { countMatches, listSortPositions, type SortPosition } from './listQueries';
+import { countMatches, listSortPositions } from './listQueries';
 import { findMatchBounds, listGridCells } from './mapQueries';
+import { parseSearchCursor } from './parseSearchCursor';
 import { resolveFilter } from './resolveFilter';
-
-const SORT_VALUE_SCHEMAS: Record<BusinessSort, z.ZodNumber> = {
-  relevance: z.int32().min(0),
-  rating: z.int32(),
-  distance: z.number(),
-  newest: z.int().min(0).max(Date.UTC(9999)),
-};
-
-function parseSortPosition({ cursor, sort }: BusinessSearchQuery): SortPosition | null {
-  const keysetSchema = z.object({
-    sort: z.literal(sort),
-    sortValue: SORT_VALUE_SCHEMAS[sort],
-    id: uuidSchema,
-  });
-  return parseCursor(cursor, keysetSchema);
-}
 
 /** Runs `listRows` with the filters of `query`, correcting its text if needed. */
 async function runSearch<Row>(
@@ -61,14 +43,27 @@ export async function searchBusinesses(
   query: BusinessSearchQuery,
 ): Promise<BusinessSearchPage> {
   const { sort, limit } = query;
-  const after = parseSortPosition(query);
+  const after = parseSearchCursor(query.cursor, sort);
+  const offset = after?.offset ?? 0;
   const city = await getCity(context.db, query.cityId);
   const origin = { lat: query.lat ?? city.lat, lng: query.lng ?? city.lng };
 
   const { rows, correctedQuery } = await runSearch(context, city, query, (filter, tiers) =>
-    listSortPositions(context.db, { filter, sort, tiers, origin, after, rowCount: limit + 1 }),
+    listSortPositions(context.db, {
+      filter,
+      sort,
+      tiers,
+      origin,
+      after,
+      offset,
+      rowCount: limit + 1,
+    }),
   );
-  const { items, nextCursor } = createPage(rows, limit, (position) => ({ sort, ...position }));
+  const { items, nextCursor } = createPage(rows, limit, (position) => ({
+    ...position,
+    sort,
+    offset: offset + limit,
+  }));
   const businessIds = items.map((position) => position.id);
   return {
     items: await listBusinessesByIds(context, businessIds, origin),
