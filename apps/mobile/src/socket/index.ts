@@ -1,3 +1,3 @@
 export { useIsSocketConnected, useSocket, useSocketConnect, useSocketFrame } from './hooks';
-export { SocketClient } from './SocketClient';
+export type { SocketClient } from './SocketClient';
 export { SocketProvider } from './SocketProvider';
