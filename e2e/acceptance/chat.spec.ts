@@ -16,7 +16,9 @@ async function restartOffline(page: Page, apiUrl: string) {
   await page.goto('about:blank');
 
   await page.route(`${apiUrl}/**`, (route) => route.abort());
-  await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false, configurable: true }));
+  await page.addInitScript(() =>
+    Object.defineProperty(navigator, 'onLine', { value: false, configurable: true }),
+  );
   await page.context().setOffline(false);
   await page.goto(appUrl, { waitUntil: 'networkidle' });
 

@@ -1,3 +1,5 @@
+import type { Writable } from 'node:stream';
+
 import type { ServerFrame } from '@townlane/contract';
 import type { WebSocket } from 'ws';
 
@@ -19,6 +21,8 @@ export class SocketConnection {
 
   constructor(
     private readonly socket: WebSocket,
+    /** The TCP stream under `socket`. */
+    private readonly stream: Writable,
     readonly user: SessionUser,
   ) {
     const heartbeat = setInterval(() => this.checkHeartbeat(), HEARTBEAT_INTERVAL_MS);
@@ -46,8 +50,13 @@ export class SocketConnection {
   }
 
   sendFrame(frame: ServerFrame): void {
+    // Corking joins the frames of one tick, such as message.new and unread, into one system call.
+    this.stream.cork();
     this.socket.send(JSON.stringify(frame));
-    this.terminateIfSlow();
+    process.nextTick(() => {
+      this.stream.uncork();
+      this.terminateIfSlow();
+    });
   }
 
   /** Also skips the tasks that have not started. */

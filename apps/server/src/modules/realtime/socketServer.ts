@@ -62,8 +62,8 @@ export async function startSocketServer(
     }
   }
 
-  function acceptSocket(socket: WebSocket, user: SessionUser): void {
-    const connection = new SocketConnection(socket, user);
+  function acceptSocket(socket: WebSocket, request: Request, user: SessionUser): void {
+    const connection = new SocketConnection(socket, request.socket, user);
     registry.addConnection(connection);
     connection.enqueueTask(() => verifySession(connection));
     socket.on('message', (data) =>
@@ -86,7 +86,7 @@ export async function startSocketServer(
 
     // A client sends nothing before the handshake's response, so there are no bytes to hand over.
     webSocketServer.handleUpgrade(request, request.socket, Buffer.alloc(0), (socket) =>
-      acceptSocket(socket, user),
+      acceptSocket(socket, request, user),
     );
   }
 
