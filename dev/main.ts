@@ -23,6 +23,15 @@ function startPhoneMetro({ metroPort, apiPort, lanAddress }: DevSettings): Metro
   });
 }
 
+/** Metro compiles on the first request, during which a browser would show a blank page. */
+async function compilePreview({ previewPort }: DevSettings): Promise<void> {
+  const page = await fetch(`http://localhost:${previewPort}`);
+  const bundlePath = /<script src="([^"]+)"/.exec(await page.text())?.[1];
+  if (!bundlePath) return;
+  // fetch gives up after five minutes, and Metro then carries on compiling.
+  await fetch(new URL(bundlePath, page.url), { method: 'HEAD' }).catch(() => null);
+}
+
 /** The listeners stay, because both the terminal and npm send the signal. */
 function waitForStopSignal(): Promise<'signal'> {
   return new Promise((resolve) => {
@@ -34,7 +43,9 @@ async function runBundlersUntilStopped(settings: DevSettings): Promise<void> {
   const stopSignal = waitForStopSignal();
   const bundlers = [startPreviewMetro(settings), startPhoneMetro(settings)];
   try {
-    const allReady = Promise.all(bundlers.map(({ ready }) => ready));
+    const allReady = Promise.all(bundlers.map(({ ready }) => ready)).then(() =>
+      compilePreview(settings),
+    );
     if ((await Promise.race([stopSignal, allReady])) === 'signal') return;
     console.log(formatSummary(settings));
 
@@ -50,7 +61,7 @@ async function main(): Promise<void> {
   console.log('Preparing the database and the demo city…');
   const backend = await startDevBackend(settings);
   try {
-    console.log('Starting Metro…');
+    console.log('Compiling the preview, which takes about a minute the first time…');
     await runBundlersUntilStopped(settings);
   } finally {
     await backend.stop();

@@ -24,6 +24,8 @@ async function seedChicago(context: Context): Promise<void> {
 export async function seedDemoData(dependencies: Dependencies): Promise<void> {
   const config = { ...dependencies.config, rateLimitMultiplier: SEED_RATE_LIMIT_MULTIPLIER };
   await runInTransaction(createContext({ ...dependencies, config }), async (context) => {
+    // Otherwise two processes that start together would both find the table empty.
+    await context.db.query('LOCK TABLE users IN EXCLUSIVE MODE');
     const existingUser = await queryOptionalRow(context.db, 'SELECT id FROM users LIMIT 1');
     if (!existingUser) await seedChicago(context);
     await publishDemoPromotions(context);

@@ -22,6 +22,6 @@ Demo accounts (any other address signs up; sign-in codes are printed here):
 
 ${accountLines.join('\n')}
 
-The first load compiles the app and can take a minute. Press Ctrl-C to stop.
+Press Ctrl-C to stop.
 `;
 }
