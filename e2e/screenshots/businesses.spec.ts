@@ -65,10 +65,10 @@ test('business registration', async ({ page, backend }) => {
   await page.getByLabel('Description').fill('Leaks, drains and water heaters, seven days a week.');
   await goToNextStep();
   await page.getByLabel('Address').fill('1840 N Hals');
-  await expect(page.getByRole('button', { name: /Halsted/ })).toBeVisible();
+  await expect(page.getByRole('radio', { name: /Halsted/ })).toBeVisible();
   await captureScreen(page, 'business-form-suggestions');
 
-  await page.getByRole('button', { name: /Halsted/ }).click();
+  await page.getByRole('radio', { name: /Halsted/ }).click();
   await scrollToText(page, 'Pin on the map', 'start');
   await captureScreen(page, 'business-form-pin');
 

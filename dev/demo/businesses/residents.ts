@@ -7,5 +7,6 @@ const LAST_NAMES = `Abbott Alvarez Bauer Brooks Chen Delgado Doyle Foster Gupta 
 
 /** The list lengths are coprime, so the first 1,073 indexes give distinct names. */
 export function getResidentName(index: number): string {
-  return `${FIRST_NAMES[index % FIRST_NAMES.length]} ${LAST_NAMES[index % LAST_NAMES.length]}`;
+  const lastName = LAST_NAMES.at(-1 - (index % LAST_NAMES.length));
+  return `${FIRST_NAMES[index % FIRST_NAMES.length]} ${lastName}`;
 }

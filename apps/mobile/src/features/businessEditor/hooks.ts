@@ -1,5 +1,4 @@
 import {
-  skipToken,
   useMutation,
   useQuery,
   type QueryClient,
@@ -49,11 +48,11 @@ export function useEditableBusiness(businessId: string): UseQueryResult<Business
   });
 }
 
-export function useSimilarBusinesses(query: SimilarBusinessQuery | undefined): Business[] {
+export function useSimilarBusinesses(query: SimilarBusinessQuery): Business[] {
   const api = useApi();
   const { data } = useQuery({
     queryKey: ['businesses', 'similar', query],
-    queryFn: query ? () => fetchSimilarBusinesses(api, query) : skipToken,
+    queryFn: () => fetchSimilarBusinesses(api, query),
     // A refetch after publishing would find the new business itself.
     staleTime: 'static',
     gcTime: 0,

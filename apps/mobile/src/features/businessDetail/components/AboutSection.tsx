@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useExternalApps } from '@/device';
-import { BusinessFact, formatHireCount, formatWebsite } from '@/features/businesses';
-import { formatReplyTime, formatTimestamp } from '@/lib';
+import { BusinessFact, formatWebsite } from '@/features/businesses';
+import { formatTimestamp } from '@/lib';
 import { ExpandableText, SectionHeader } from '@/ui';
 
 export function AboutSection({ business }: { business: Business }): ReactNode {
   const { callPhone, openWebsite } = useExternalApps();
-  const { description, phone, website, hireCount, medianReplySeconds } = business;
+  const { description, phone, website } = business;
   const joinMonth = formatTimestamp(business.createdAt, 'monthYear', business.timeZone);
 
   return (
@@ -34,12 +34,6 @@ export function AboutSection({ business }: { business: Business }): ReactNode {
           onPress={() => openWebsite(website)}
         />
       ) : null}
-      {hireCount > 0 ? (
-        <BusinessFact icon="checkmark-circle-outline" text={formatHireCount(hireCount)} />
-      ) : null}
-      {medianReplySeconds === null ? null : (
-        <BusinessFact icon="flash-outline" text={formatReplyTime(medianReplySeconds)} />
-      )}
       {business.hours ? null : <BusinessFact icon="time-outline" text="Hours not listed" />}
       <BusinessFact
         icon="storefront-outline"

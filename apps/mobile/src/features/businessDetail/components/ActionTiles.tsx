@@ -12,7 +12,7 @@ function ActionTile({ label, icon, onPress }: SheetAction): ReactNode {
       onPress={() => onPress()}
       fillsHeight
       containerClassName="flex-1"
-      className="min-h-16 items-center justify-center gap-1 rounded-md bg-page px-0.5 py-2.5"
+      className="min-h-16 items-center justify-center gap-1 rounded-md bg-field px-0.5 py-2.5"
     >
       <Icon name={icon} size={22} color="primary" />
       <Text variant="meta" weight="semibold" maxFontSizeMultiplier={1.3} className="text-center">

@@ -2,9 +2,9 @@ import { getDistanceMeters, type Business } from '@townlane/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatBusinessDistance, OpenStatusLine } from '@/features/businesses';
-import { useCurrentTime, useDisclosure } from '@/lib';
-import { Icon, RatingLine, Text, Touchable, useDevicePosition } from '@/ui';
+import { formatBusinessDistance, formatHireCount, OpenStatusLine } from '@/features/businesses';
+import { formatReplyTime, useCurrentTime, useDisclosure } from '@/lib';
+import { Badge, Icon, RatingLine, Text, Touchable, useDevicePosition } from '@/ui';
 
 import { HoursSheet } from './HoursSheet';
 
@@ -19,6 +19,21 @@ function useDistanceLabel(business: Business): string | null {
   return `${formatBusinessDistance(business)} from the city center`;
 }
 
+function ServiceBadges({ business }: { business: Business }): ReactNode {
+  const { hireCount, medianReplySeconds } = business;
+  if (hireCount === 0 && medianReplySeconds === null) return null;
+  return (
+    <View className="flex-row flex-wrap gap-1.5 pt-1">
+      {hireCount > 0 ? (
+        <Badge tone="primary" icon="checkmark-circle" label={formatHireCount(hireCount)} />
+      ) : null}
+      {medianReplySeconds === null ? null : (
+        <Badge tone="primary" icon="flash" label={formatReplyTime(medianReplySeconds)} />
+      )}
+    </View>
+  );
+}
+
 export function BusinessHeading({ business }: { business: Business }): ReactNode {
   const now = useCurrentTime();
   const hoursSheet = useDisclosure();
@@ -27,7 +42,7 @@ export function BusinessHeading({ business }: { business: Business }): ReactNode
   return (
     <View className="gap-1.5 px-4">
       <View className="flex-row items-center gap-2">
-        <Text role="heading" variant="display" className="shrink">
+        <Text role="heading" variant="title" weight="bold" className="shrink">
           {business.name}
         </Text>
         {business.isVerified ? (
@@ -56,6 +71,7 @@ export function BusinessHeading({ business }: { business: Business }): ReactNode
           <HoursSheet {...hoursSheet} business={business} hours={business.hours} now={now} />
         </>
       ) : null}
+      <ServiceBadges business={business} />
     </View>
   );
 }

@@ -41,7 +41,10 @@ export function BasicFields({ form }: { form: BusinessForm }): ReactNode {
 }
 
 export function LocationFields({ form }: { form: BusinessForm }): ReactNode {
-  const cityId = useWatch({ control: form.control, name: 'cityId' });
+  const [cityId, travelsToCustomers] = useWatch({
+    control: form.control,
+    name: ['cityId', 'travelsToCustomers'],
+  });
   return (
     <>
       <SwitchField
@@ -63,6 +66,7 @@ export function LocationFields({ form }: { form: BusinessForm }): ReactNode {
         pinName="pin"
         cityId={cityId}
         label="Address"
+        isPrivate={travelsToCustomers}
       />
     </>
   );

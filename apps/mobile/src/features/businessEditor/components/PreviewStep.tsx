@@ -5,7 +5,8 @@ import { View } from 'react-native';
 import { BusinessFact, formatWebsite, HoursTable } from '@/features/businesses';
 import { useCategory } from '@/features/categories';
 import { useCity } from '@/features/cities';
-import { Cover, ExpandableText, getIllustrationName, Photo, RatingLine, Text } from '@/ui';
+import { useGeocode } from '@/features/geocoding';
+import { Cover, ExpandableText, getIllustrationName, Notice, Photo, RatingLine, Text } from '@/ui';
 
 import { businessFormSchema, type BusinessForm, type BusinessFormOutput } from '../businessForm';
 import { SimilarBusinessNotice } from './SimilarBusinessNotice';
@@ -60,9 +61,23 @@ function PreviewCard({ values }: { values: BusinessFormOutput }): ReactNode {
 export function PreviewStep({ form }: { form: BusinessForm }): ReactNode {
   // The earlier steps have validated every field.
   const values = businessFormSchema.parse(useWatch({ control: form.control }));
+  const { name, cityId } = values;
+  const geocodedPoint = useGeocode(cityId, values.address).data;
+  const point = values.pin ?? geocodedPoint;
+  const isApproximate = point && point.precision !== 'address' && !values.travelsToCustomers;
+
   return (
     <>
-      <SimilarBusinessNotice values={values} />
+      {point ? (
+        <SimilarBusinessNotice name={name} cityId={cityId} lat={point.lat} lng={point.lng} />
+      ) : null}
+      {isApproximate ? (
+        <Notice
+          tone="warning"
+          icon="locate"
+          message="Your pin is approximate. Place it in step 2, or later, so that people nearby find you."
+        />
+      ) : null}
       <PreviewCard values={values} />
     </>
   );

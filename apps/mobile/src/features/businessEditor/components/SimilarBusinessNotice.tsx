@@ -1,21 +1,15 @@
+import type { SimilarBusinessQuery } from '@townlane/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useGeocode } from '@/features/geocoding';
 import { hrefs } from '@/lib';
 import { Icon, Notice, Text, Touchable } from '@/ui';
 
-import type { BusinessFormOutput } from '../businessForm';
 import { useSimilarBusinesses } from '../hooks';
 
 /** Warns of a likely duplicate. Renders nothing without one. */
-export function SimilarBusinessNotice({ values }: { values: BusinessFormOutput }): ReactNode {
-  const { name, cityId } = values;
-  const geocodedPoint = useGeocode(cityId, values.address).data;
-  const point = values.pin ?? geocodedPoint;
-  const businesses = useSimilarBusinesses(
-    point && { name, cityId, lat: point.lat, lng: point.lng },
-  );
+export function SimilarBusinessNotice(query: SimilarBusinessQuery): ReactNode {
+  const businesses = useSimilarBusinesses(query);
   if (businesses.length === 0) return null;
 
   return (

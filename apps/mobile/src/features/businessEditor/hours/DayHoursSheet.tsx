@@ -1,11 +1,10 @@
-import { dayHoursSchema, WEEKDAYS, type OpeningInterval, type Weekday } from '@townlane/contract';
+import { dayHoursSchema, type OpeningInterval, type Weekday } from '@townlane/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatWeekday, isAllDay } from '@/features/businesses';
+import { isAllDay } from '@/features/businesses';
 import {
   Button,
-  Chip,
   FieldFrame,
   Notice,
   SegmentedControl,
@@ -16,6 +15,7 @@ import {
 
 import { ALL_DAY, WORKING_DAY } from './editHours';
 import { IntervalInputs } from './IntervalInputs';
+import { WeekdayPicker } from './WeekdayPicker';
 
 const MODE_INTERVALS = { open: [WORKING_DAY], allDay: [ALL_DAY], closed: [] };
 type DayMode = keyof typeof MODE_INTERVALS;
@@ -57,12 +57,6 @@ export function DayHoursSheet({
     if (nextMode !== mode) onChange({ weekdays, intervals: MODE_INTERVALS[nextMode] });
   }
 
-  function toggleWeekday(weekday: Weekday): void {
-    const otherWeekdays = weekdays.filter((candidate) => candidate !== weekday);
-    const nextWeekdays = weekdays.includes(weekday) ? otherWeekdays : [...weekdays, weekday];
-    onChange({ weekdays: nextWeekdays, intervals });
-  }
-
   return (
     <Sheet
       {...sheetProps}
@@ -81,17 +75,10 @@ export function DayHoursSheet({
           label="Days"
           errorMessage={weekdays.length === 0 ? 'Choose at least one day.' : undefined}
         >
-          <View className="flex-row flex-wrap gap-x-2">
-            {WEEKDAYS.map((weekday) => (
-              <Chip
-                key={weekday}
-                role="checkbox"
-                label={formatWeekday(weekday, 'shortWeekday')}
-                isSelected={weekdays.includes(weekday)}
-                onPress={() => toggleWeekday(weekday)}
-              />
-            ))}
-          </View>
+          <WeekdayPicker
+            weekdays={weekdays}
+            onChange={(nextWeekdays) => onChange({ weekdays: nextWeekdays, intervals })}
+          />
         </FieldFrame>
         <SegmentedControl options={MODE_OPTIONS} value={mode} onChange={selectMode} />
         {mode === 'open' ? (

@@ -12,7 +12,7 @@ import { useCity } from '@/features/cities';
 import { showToast } from '@/lib';
 import { Button, FieldFrame, PinPicker, TextField, useField, type FieldProps } from '@/ui';
 
-import { useGeocode } from '../hooks';
+import { useAddressSuggestions, useGeocode } from '../hooks';
 import { AddressSuggestions } from './AddressSuggestions';
 import { PinStatus } from './PinStatus';
 
@@ -28,12 +28,15 @@ interface AddressPinFieldsProps<Values extends FieldValues, Output> extends Fiel
    */
   pinName: FieldPath<Values>;
   cityId: number;
+  /** The server will round the pin, so it need not be exact. */
+  isPrivate?: boolean;
 }
 
 /** An address with suggestions, and its pin on a map. */
 export function AddressPinFields<Values extends FieldValues, Output>({
   pinName,
   cityId,
+  isPrivate = false,
   ...props
 }: AddressPinFieldsProps<Values, Output>): ReactNode {
   const address = useField<string, Values, Output>(props);
@@ -41,14 +44,17 @@ export function AddressPinFields<Values extends FieldValues, Output>({
   const city = useCity(cityId).data;
   const geocode = useGeocode(cityId, address.value);
   const [isSuggesting, setIsSuggesting] = useState(false);
+  const suggestions = useAddressSuggestions(cityId, isSuggesting ? address.value : '');
   const [earlierPin, setEarlierPin] = useState<GeocodeResult | null>(null);
 
   const point = pin.value ?? geocode.data;
-  const precision = point?.precision ?? 'city';
   // The map stays on the last point while the next address is being geocoded.
   const [lastPoint, setLastPoint] = useState(point);
   if (point && point !== lastPoint) setLastPoint(point);
   const mapPosition = lastPoint ?? city;
+  const precision = (geocode.isError ? point : lastPoint)?.precision ?? 'city';
+  const isUnfinished = precision === 'city' && suggestions.length > 0;
+  const showsStatus = (lastPoint !== undefined || geocode.isError) && !isUnfinished;
 
   function releasePin(): void {
     if (pin.value?.precision === 'address') setEarlierPin(pin.value);
@@ -78,7 +84,7 @@ export function AddressPinFields<Values extends FieldValues, Output>({
 
   return (
     <>
-      <View className="gap-2">
+      <View>
         <TextField
           {...props}
           placeholder="Street and number"
@@ -89,13 +95,11 @@ export function AddressPinFields<Values extends FieldValues, Output>({
           onChangeText={handleTyping}
           onSubmitEditing={() => setIsSuggesting(false)}
         />
-        {isSuggesting ? (
-          <AddressSuggestions cityId={cityId} text={address.value} onSelect={selectSuggestion} />
-        ) : null}
+        <AddressSuggestions suggestions={suggestions} onSelect={selectSuggestion} />
       </View>
       <FieldFrame label="Pin on the map" errorMessage={pin.errorMessage}>
         <View className="gap-3">
-          {point || geocode.isError ? <PinStatus precision={precision} /> : null}
+          {showsStatus ? <PinStatus precision={precision} isPrivate={isPrivate} /> : null}
           {mapPosition ? (
             <PinPicker
               position={mapPosition}

@@ -1,31 +1,30 @@
+import type { AddressSuggestion } from '@townlane/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Row } from '@/ui';
-
-import { useAddressSuggestions } from '../hooks';
+import { Chip, ChipRow } from '@/ui';
 
 interface AddressSuggestionsProps {
-  cityId: number;
-  text: string;
+  suggestions: AddressSuggestion[];
   onSelect: (address: string) => void;
 }
 
-export function AddressSuggestions({ cityId, text, onSelect }: AddressSuggestionsProps): ReactNode {
-  const suggestions = useAddressSuggestions(cityId, text);
+/** One line, which is all the room that the keyboard leaves under the field. */
+export function AddressSuggestions({ suggestions, onSelect }: AddressSuggestionsProps): ReactNode {
   if (suggestions.length === 0) return null;
-
   return (
-    <View className="rounded-md border border-divider">
-      {suggestions.map(({ address }) => (
-        <Row
-          key={address}
-          icon="location-outline"
-          label={address}
-          trailing={null}
-          onPress={() => onSelect(address)}
-        />
-      ))}
+    <View role="radiogroup" aria-label="Suggestions" className="-mx-4">
+      <ChipRow>
+        {suggestions.map(({ address }) => (
+          <Chip
+            key={address}
+            role="radio"
+            icon="location-outline"
+            label={address}
+            onPress={() => onSelect(address)}
+          />
+        ))}
+      </ChipRow>
     </View>
   );
 }

@@ -10,10 +10,29 @@ const APPROXIMATE_REASONS = {
   city: 'We couldn’t find that address.',
 };
 
-export function PinStatus({ precision }: { precision: LocationPrecision }): ReactNode {
+interface PinStatusProps {
+  precision: LocationPrecision;
+  isPrivate: boolean;
+}
+
+export function PinStatus({ precision, isPrivate }: PinStatusProps): ReactNode {
+  if (isPrivate && precision !== 'city') {
+    return (
+      <Notice
+        icon="lock-closed"
+        title="Only the area is saved"
+        message="The pin is approximate. Drag it if it isn’t in your part of town."
+      />
+    );
+  }
   if (precision === 'address') {
     return (
-      <Notice tone="success" icon="checkmark-circle" message="The pin is set. Drag it to adjust." />
+      <Notice
+        tone="success"
+        icon="checkmark-circle"
+        title="The pin is set"
+        message="Directions will lead to this exact spot. Drag the pin if the entrance is elsewhere."
+      />
     );
   }
   return (
