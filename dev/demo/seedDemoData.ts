@@ -4,6 +4,7 @@ import type { Dependencies } from '@townlane/server/dependencies';
 
 import { DEMO_ACCOUNTS, upsertDemoUser } from './accounts';
 import { seedBusinesses } from './businesses';
+import { seedListings } from './listings';
 import { publishDemoPromotions, seedViews } from './promotions';
 import { seedQuotes } from './quotes';
 import { shiftContext } from './shiftContext';
@@ -16,6 +17,7 @@ async function seedChicago(context: Context): Promise<void> {
     await upsertDemoUser(shiftContext(context, { years: -2 }), account);
   }
   await seedBusinesses(context);
+  await seedListings(context);
   await seedViews(context);
   await seedQuotes(context);
 }

@@ -1,0 +1,1 @@
+export { findDemoListing, seedListings } from './seedListings';
