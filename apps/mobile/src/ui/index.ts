@@ -1,4 +1,5 @@
 export { ChoiceChips } from './form/ChoiceChips';
+export { AmountField } from './form/AmountField';
 export { ChoiceField } from './form/ChoiceField';
 export { DateTimeField } from './form/DateTimeField';
 export { DateTimeInput } from './form/DateTimeInput';
@@ -9,12 +10,12 @@ export { IntegerField } from './form/IntegerField';
 export { PhotoField } from './form/PhotoField';
 export { PhotoListField } from './form/PhotoListField';
 export { PickerInput } from './form/PickerInput';
-export { PriceField, rescalePrice } from './form/PriceField';
+export { PriceField } from './form/PriceField';
 export { SelectField } from './form/SelectField';
 export { SwitchField } from './form/SwitchField';
 export { TextField } from './form/TextField';
 export { useField, type FieldProps } from './form/useField';
-export { useFormFlow, type FormStep } from './form/useFormFlow';
+export { useFormFlow, type FormFlow, type FormStep } from './form/useFormFlow';
 
 export { DetailScreen } from './layout/DetailScreen';
 export { Footer } from './layout/Footer';

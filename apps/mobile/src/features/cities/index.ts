@@ -1,5 +1,5 @@
 export { CityField } from './components/CityField';
 export { DistrictField } from './components/DistrictField';
-export { useCity, useCurrentCity, useSetCurrentCity } from './hooks';
+export { useCity, useCurrentCity, useDistrictSearch, useSetCurrentCity } from './hooks';
 export { CityPickerScreen } from './screens/CityPickerScreen';
 export { WelcomeScreen } from './screens/WelcomeScreen';

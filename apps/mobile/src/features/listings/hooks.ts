@@ -2,6 +2,7 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import type {
   Listing,
   ListingCount,
+  ListingKind,
   ListingLifecycle,
   ListingQuery,
   ListingSearch,
@@ -11,7 +12,7 @@ import type {
 import { router } from 'expo-router';
 
 import { usePagedQuery, type PagedQuery, type ScopedQueryKey } from '@/api';
-import { useCurrentUser } from '@/auth';
+import { useCurrentUser, useWriteGuard } from '@/auth';
 import { hrefs, useCurrentTime } from '@/lib';
 import { useApi } from '@/runtime';
 
@@ -112,4 +113,12 @@ export function useMyListingCounts(businessId?: string): UseQueryResult<MyListin
     queryFn: () => fetchMyListingCounts(api, businessId),
     enabled: useCurrentUser() !== null,
   });
+}
+
+export function useOpenListingForm(): (preset: {
+  kind?: ListingKind;
+  businessId?: string;
+}) => void {
+  const guardWrite = useWriteGuard();
+  return (preset) => guardWrite(() => router.push(hrefs.newListing(preset)));
 }

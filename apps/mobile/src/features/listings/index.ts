@@ -1,5 +1,12 @@
+export { ListingResults } from './browse/ListingResults';
 export { BusinessListingsSection } from './components/BusinessListingsSection';
 export { ListingTile } from './cards/ListingCard';
 export { LISTING_TILE_WIDTH } from './components/ListingsSection';
 export { isListingExpired } from './expiry';
 export { useMyListingCounts } from './hooks';
+export { EditListingScreen } from './screens/EditListingScreen';
+export { ListingScreen } from './screens/ListingScreen';
+export { MarketScreen } from './screens/MarketScreen';
+export { MyListingsScreen } from './screens/MyListingsScreen';
+export { NewListingScreen } from './screens/NewListingScreen';
+export { SellerListingsScreen } from './screens/SellerListingsScreen';

@@ -13,14 +13,20 @@ export function getListingTitle(listing: Pick<Listing, 'title'>): string {
   return listing.title || 'Untitled draft';
 }
 
+export function getSellerName({ business, seller }: Listing): string {
+  return business?.name ?? seller.displayName;
+}
+
 export function formatPlace({ district, cityName }: Listing): string {
   return district ? `${district}, ${cityName}` : cityName;
 }
 
 /** A card's last line: the district, then the age or the distance. */
 export function formatCaption(listing: Listing, showsDistance: boolean): [string, string] {
-  const detail = showsDistance
-    ? `~${formatDistance(listing.distanceMeters)}`
-    : formatTimeAgo(listing.publishedAt ?? listing.createdAt).replace(' ago', '');
+  const hasKnownArea = listing.locationSource !== 'city';
+  const detail =
+    showsDistance && hasKnownArea
+      ? `~${formatDistance(listing.distanceMeters)}`
+      : formatTimeAgo(listing.publishedAt ?? listing.createdAt).replace(' ago', '');
   return [listing.district ?? listing.cityName, detail];
 }

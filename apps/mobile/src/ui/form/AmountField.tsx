@@ -1,5 +1,5 @@
 import type { ParsedAmount } from '@townlane/contract';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 
@@ -41,6 +41,11 @@ export function AmountField<Values extends FieldValues, Output>({
   const valueText = hasAmount ? formatText(value) : '';
   // A value that was set by the form, as on a reset, replaces the typed text.
   const text = Object.is(getFieldValue(result), value) ? typedText : valueText;
+
+  // Unreadable text is gone after a remount, and may become readable in another currency.
+  useEffect(() => {
+    if (Number.isNaN(value) && result.isValid) onChange(result.amount);
+  });
 
   function handleChangeText(newText: string): void {
     setTypedText(newText);

@@ -15,12 +15,7 @@ interface PriceFieldProps<Values extends FieldValues, Output> extends FieldProps
 }
 
 /** The same number of major units in another currency, or null if it has no such amount. */
-export function rescalePrice(
-  price: number | null,
-  fromCurrency: string,
-  toCurrency: string,
-): number | null {
-  if (price === null || Number.isNaN(price)) return null;
+function rescalePrice(price: number, fromCurrency: string, toCurrency: string): number | null {
   const text = formatAmountInput(price, getCurrencyExponent(fromCurrency), '.');
   // The leading zero keeps "1.250" from being read as a grouped integer.
   const result = parsePrice(`0${text}`, toCurrency, '.');
@@ -38,7 +33,7 @@ export function PriceField<Values extends FieldValues, Output>({
 
   useEffect(() => {
     if (currencyRef.current === currency) return;
-    onChange(rescalePrice(value, currencyRef.current, currency));
+    if (value) onChange(rescalePrice(value, currencyRef.current, currency));
     currencyRef.current = currency;
   }, [currency, value, onChange]);
 

@@ -36,6 +36,8 @@ export interface FormFlow {
   /** Increases with each validation failure, which scrolls to the first invalid field. */
   failureCount: number;
   goToStep: (stepIndex: number) => void;
+  /** Goes to the first field that has an error set on it. */
+  revealErrors: () => void;
   /** Validates the step and moves on, or submits on the last one. */
   submitStep: () => Promise<void>;
   /** Runs a save that skips validation, such as a draft's, with the same error handling. */
@@ -67,6 +69,10 @@ export function useFormFlow<Values extends FieldValues, Output>({
     setFailureCount((count) => count + 1);
   }
 
+  function revealErrors(): void {
+    revealFirstError((name) => form.getFieldState(name).invalid);
+  }
+
   function showFailure(failure: unknown): void {
     if (!(failure instanceof RequestError)) crashReporter.captureError(failure);
 
@@ -78,7 +84,7 @@ export function useFormFlow<Values extends FieldValues, Output>({
     }
     for (const [name, message] of fieldErrors)
       form.setError(name as FieldPath<Values>, { message });
-    revealFirstError((name) => form.getFieldState(name).invalid);
+    revealErrors();
   }
 
   async function runSubmission(save: (idempotencyKey: string) => Promise<unknown>): Promise<void> {
@@ -122,6 +128,7 @@ export function useFormFlow<Values extends FieldValues, Output>({
     error,
     failureCount,
     goToStep: setStepIndex,
+    revealErrors,
     submitStep,
     runSubmission,
   };

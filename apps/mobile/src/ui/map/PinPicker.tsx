@@ -8,8 +8,13 @@ import { MapPlaceholder } from './MapPlaceholder';
 import { useMaps } from './useMaps';
 import { usePositionRequest } from './useDevicePosition';
 
+interface PinPickerProps extends PinMapProps {
+  /** More actions under the map. */
+  children?: ReactNode;
+}
+
 /** A map with a draggable pin. "Use my location" also works where the map cannot show. */
-export function PinPicker(props: PinMapProps): ReactNode {
+export function PinPicker({ children, ...props }: PinPickerProps): ReactNode {
   const maps = useMaps();
   const { isLocating, requestPosition } = usePositionRequest();
   return (
@@ -21,15 +26,17 @@ export function PinPicker(props: PinMapProps): ReactNode {
           <MapPlaceholder message="You can still set the pin from your location." />
         )}
       </View>
-      <Button
-        variant="tinted"
-        size="small"
-        icon="navigate"
-        label="Use my location"
-        isLoading={isLocating}
-        onPress={() => requestPosition(props.onPositionChange)}
-        className="self-start"
-      />
+      <View className="flex-row flex-wrap justify-between">
+        <Button
+          variant="tinted"
+          size="small"
+          icon="navigate"
+          label="Use my location"
+          isLoading={isLocating}
+          onPress={() => requestPosition(props.onPositionChange)}
+        />
+        {children}
+      </View>
     </View>
   );
 }

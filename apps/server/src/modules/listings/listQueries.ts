@@ -3,7 +3,7 @@ import type { Listing, ListingLifecycle } from '@townlane/contract';
 import { queryRows, SqlParameters, type Database } from '../../db/query';
 import { buildPublicCondition } from './conditions';
 import { buildLifecycleSql } from './queries';
-import type { TimeKeyset } from './searchQueries';
+import type { NewestKeyset } from './searchQueries';
 
 const SIMILAR_CANDIDATES_PER_SIDE = 50;
 
@@ -33,9 +33,9 @@ function buildSellerCondition(criteria: SellerCriteria, parameters: SqlParameter
 export function listSellerKeysets(
   db: Database,
   criteria: SellerCriteria,
-  after: TimeKeyset | null,
+  after: NewestKeyset | null,
   limit: number,
-): Promise<TimeKeyset[]> {
+): Promise<NewestKeyset[]> {
   const parameters = new SqlParameters();
   const conditions = [buildSellerCondition(criteria, parameters)];
   if (after)

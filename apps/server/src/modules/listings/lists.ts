@@ -10,7 +10,7 @@ import {
   type SellerCriteria,
 } from './listQueries';
 import { selectListings } from './queries';
-import { timeKeysetSchema } from './searchQueries';
+import { newestKeysetSchema } from './searchQueries';
 import { getListing } from './service';
 
 const SIMILAR_LISTING_COUNT = 8;
@@ -44,7 +44,7 @@ export async function listSellerListings(
   seller: Omit<SellerCriteria, 'now'>,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Listing>> {
-  const after = parseCursor(cursor, timeKeysetSchema);
+  const after = parseCursor(cursor, newestKeysetSchema);
   const keysets = await listSellerKeysets(db, { ...seller, now }, after, limit + 1);
   const page = createPage(keysets, limit, (keyset) => keyset);
   const ids = page.items.map((keyset) => keyset.id);

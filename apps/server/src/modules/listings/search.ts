@@ -21,7 +21,7 @@ import {
   listKeysetsByNewest,
   listKeysetsByPrice,
   priceKeysetSchema,
-  timeKeysetSchema,
+  newestKeysetSchema,
 } from './searchQueries';
 
 /** Runs `listRows` for `search`, and again with corrected text if that finds nothing. */
@@ -44,7 +44,7 @@ function listKeysets(
   { sort = 'newest', cursor, limit }: ListingQuery,
 ): Promise<{ id: string }[]> {
   if (sort === 'newest')
-    return listKeysetsByNewest(db, criteria, parseCursor(cursor, timeKeysetSchema), limit + 1);
+    return listKeysetsByNewest(db, criteria, parseCursor(cursor, newestKeysetSchema), limit + 1);
   if (sort === 'distance') {
     const after = parseCursor(cursor, distanceKeysetSchema);
     return listKeysetsByDistance(db, criteria, origin, after, limit + 1);

@@ -12,8 +12,8 @@ import { queryRow, queryRows, SqlParameters, type Database } from '../../db/quer
 import { buildListingConditions, type ListingCriteria } from './conditions';
 
 // Each query returns only its keyset, which the indexes hold.
-export const timeKeysetSchema = z.object({ time: timestampSchema, id: uuidSchema });
-export type TimeKeyset = z.infer<typeof timeKeysetSchema>;
+export const newestKeysetSchema = z.object({ time: timestampSchema.endsWith('Z'), id: uuidSchema });
+export type NewestKeyset = z.infer<typeof newestKeysetSchema>;
 
 export const priceKeysetSchema = z.object({
   currency: currencySchema,
@@ -28,9 +28,9 @@ type DistanceKeyset = z.infer<typeof distanceKeysetSchema>;
 export function listKeysetsByNewest(
   db: Database,
   criteria: ListingCriteria,
-  after: TimeKeyset | null,
+  after: NewestKeyset | null,
   limit: number,
-): Promise<TimeKeyset[]> {
+): Promise<NewestKeyset[]> {
   const parameters = new SqlParameters();
   const conditions = buildListingConditions(criteria, parameters);
   if (after)

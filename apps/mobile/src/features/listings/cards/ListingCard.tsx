@@ -8,7 +8,7 @@ import { Touchable } from '@/ui';
 
 import { useOpenListing } from '../hooks';
 import type { CardLayout } from '../kinds';
-import { formatCaption } from '../listingText';
+import { formatCaption, getSellerName } from '../listingText';
 import { JobBody } from './JobBody';
 import { PhotoBody } from './PhotoBody';
 import { TileBody } from './TileBody';
@@ -38,6 +38,7 @@ export function ListingCard({
     <View className="grow">
       <Touchable
         onPress={() => openListing(listing)}
+        fillsHeight
         containerClassName="grow"
         className={`bg-card ${isTile ? 'rounded-md' : 'rounded-lg'}`}
         style={SHADOWS.card}
@@ -45,7 +46,7 @@ export function ListingCard({
         <Body
           listing={listing}
           caption={formatCaption(listing, showsDistance)}
-          sellerName={listing.business?.name ?? listing.seller.displayName}
+          sellerName={getSellerName(listing)}
           logoUrl={listing.business?.logoUrl}
         />
       </Touchable>

@@ -1,0 +1,1 @@
+export { SellerListingsScreen as default } from '@/features/listings';

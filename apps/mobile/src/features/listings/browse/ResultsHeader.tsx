@@ -1,0 +1,66 @@
+import type { ListingSearch, ListingSort } from '@townlane/contract';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useCurrentCity } from '@/features/cities';
+import { formatCappedCount, useDisclosure } from '@/lib';
+import { Icon, OptionSheet, Text, Touchable, useDevicePosition, usePositionRequest } from '@/ui';
+
+import { listOptions } from '../attributes';
+import { getSortLabels } from './filters';
+
+function CityCentreNote(): ReactNode {
+  const city = useCurrentCity();
+  const { requestPosition } = usePositionRequest();
+  return (
+    <Touchable onPress={() => requestPosition()} className="min-h-11 justify-center pb-2">
+      <Text variant="meta" color="secondary">
+        Distances are from the center of {city.name}.{' '}
+        <Text weight="semibold" color="primary">
+          Use my location
+        </Text>
+      </Text>
+    </Touchable>
+  );
+}
+
+interface ResultsHeaderProps {
+  search: ListingSearch;
+  count: number | undefined;
+  onSortChange: (sort: ListingSort) => void;
+}
+
+export function ResultsHeader({ search, count, onSortChange }: ResultsHeaderProps): ReactNode {
+  const position = useDevicePosition();
+  const sortSheet = useDisclosure();
+  const { kind, sort = 'newest' } = search;
+  const sortLabels = getSortLabels(kind);
+
+  return (
+    <View className="-mb-3 -mt-1.5 px-1">
+      <View className="flex-row items-center gap-3">
+        <Text variant="detail" color="secondary" className="flex-1">
+          {count === undefined ? 'Listings' : formatCappedCount(count, 'listing')}
+        </Text>
+        <Touchable
+          aria-label={`Sort: ${sortLabels[sort]}`}
+          onPress={sortSheet.onOpen}
+          className="min-h-11 flex-row items-center gap-1"
+        >
+          <Icon name="swap-vertical" size={16} color="primary" />
+          <Text variant="detail" weight="semibold" color="primary">
+            {sortLabels[sort]}
+          </Text>
+        </Touchable>
+      </View>
+      {sort === 'distance' && !position ? <CityCentreNote /> : null}
+      <OptionSheet
+        {...sortSheet}
+        title="Sort by"
+        options={listOptions(sortLabels)}
+        value={sort}
+        onChange={onSortChange}
+      />
+    </View>
+  );
+}

@@ -1,0 +1,106 @@
+import { getDepositAdvice, type Listing } from '@townlane/contract';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useCurrentUser } from '@/auth';
+import { FavouriteButton } from '@/features/favourites';
+import { navigateBack, useCurrentTime } from '@/lib';
+import {
+  DetailScreen,
+  ExpandableText,
+  Header,
+  LISTING_ILLUSTRATIONS,
+  NotFoundState,
+  Notice,
+  OverflowMenu,
+  Screen,
+  ScreenQueryBoundary,
+  Text,
+} from '@/ui';
+
+import { AttributeTable } from '../detail/AttributeTable';
+import { OwnerFooter, VisitorFooter } from '../detail/DetailFooter';
+import { LocationSection } from '../detail/LocationSection';
+import { QuoteSuggestion } from '../detail/QuoteSuggestion';
+import { RelatedSections } from '../detail/RelatedSections';
+import { SellerSection } from '../detail/SellerSection';
+import { SummarySection } from '../detail/SummarySection';
+import { isListingExpired } from '../expiry';
+import { useListing } from '../hooks';
+import { getListingTitle } from '../listingText';
+import { useOwnerActions } from '../useOwnerActions';
+
+interface ListingDetailProps {
+  listing: Listing;
+  onRefresh: () => Promise<unknown>;
+}
+
+function ListingDetail({ listing, onRefresh }: ListingDetailProps): ReactNode {
+  const isOwner = useCurrentUser()?.id === listing.ownerId;
+  const ownerActions = useOwnerActions(listing, navigateBack);
+  const now = useCurrentTime();
+  const advice = getDepositAdvice(listing.kind);
+
+  const isPublic = listing.status === 'active' && !isListingExpired(listing, now);
+  if (!isPublic && !isOwner) {
+    return (
+      <Screen background="card" header={<Header />}>
+        <NotFoundState />
+      </Screen>
+    );
+  }
+
+  return (
+    <DetailScreen
+      title={getListingTitle(listing)}
+      hero={{
+        urls: listing.photoUrls,
+        illustration: LISTING_ILLUSTRATIONS[listing.kind],
+        gradientKey: listing.title,
+      }}
+      renderActions={(variant) => (
+        <>
+          {isPublic ? (
+            <FavouriteButton targetType="listing" targetId={listing.id} variant={variant} />
+          ) : null}
+          <OverflowMenu
+            title="Listing options"
+            actions={isOwner ? ownerActions.all : []}
+            variant={variant}
+          />
+        </>
+      )}
+      footer={isOwner ? <OwnerFooter {...ownerActions} /> : <VisitorFooter listing={listing} />}
+      onRefresh={onRefresh}
+    >
+      <SummarySection listing={listing} isOwner={isOwner} />
+      <AttributeTable attrs={listing.attrs} />
+      {listing.description ? (
+        <View className="gap-2 px-4">
+          <Text role="heading" variant="heading">
+            Description
+          </Text>
+          <ExpandableText text={listing.description} />
+        </View>
+      ) : null}
+      <SellerSection listing={listing} />
+      {advice && !isOwner ? (
+        <Notice tone="warning" icon="shield-checkmark" message={advice} className="mx-4" />
+      ) : null}
+      <LocationSection listing={listing} />
+      {isOwner ? null : <QuoteSuggestion listing={listing} />}
+      <RelatedSections listing={listing} />
+    </DetailScreen>
+  );
+}
+
+export function ListingScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const query = useListing(id);
+  return (
+    <ScreenQueryBoundary query={query} layout="detail">
+      {(listing) => <ListingDetail listing={listing} onRefresh={query.refetch} />}
+    </ScreenQueryBoundary>
+  );
+}
