@@ -1,13 +1,7 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
-
-import { parse } from 'csv-parse/sync';
 import { z } from 'zod';
 
-import { ROOT_DIRECTORY } from '../../paths';
+import { readDemoRows } from '../readDemoRows';
 import { scheduleNameSchema } from './schedules';
-
-const DATA_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev/demo/businesses');
 
 const businessRowSchema = z.object({
   name: z.string(),
@@ -31,15 +25,10 @@ const reviewRowSchema = z.object({
 });
 export type ReviewRow = z.infer<typeof reviewRowSchema>;
 
-function readRows<Row>(fileName: string, rowSchema: z.ZodType<Row>): Row[] {
-  const text = readFileSync(path.join(DATA_DIRECTORY, fileName));
-  return z.array(rowSchema).parse(parse(text, { columns: true, delimiter: '|' }));
-}
-
 export function readBusinessRows(): BusinessRow[] {
-  return readRows('businesses.csv', businessRowSchema);
+  return readDemoRows('businesses/businesses.csv', businessRowSchema);
 }
 
 export function readReviewRows(): ReviewRow[] {
-  return readRows('reviews.csv', reviewRowSchema);
+  return readDemoRows('businesses/reviews.csv', reviewRowSchema);
 }

@@ -1,5 +1,4 @@
 import { ACCOUNT_ERRORS } from './accounts';
-import { BUSINESS_ERRORS } from './businesses';
 import { CHAT_ERRORS } from './chat';
 import { CLAIM_ERRORS } from './claims';
 import { COMMON_ERRORS } from './common';
@@ -16,7 +15,6 @@ import { UPLOAD_ERRORS } from './uploads';
 /** Every error code of the API, with its HTTP status and default message. */
 export const ERROR_CATALOGUE = {
   ...ACCOUNT_ERRORS,
-  ...BUSINESS_ERRORS,
   ...CHAT_ERRORS,
   ...CLAIM_ERRORS,
   ...COMMON_ERRORS,

@@ -93,6 +93,7 @@ export { HiddenNotice } from './state/HiddenNotice';
 export { InvitationCard } from './state/InvitationCard';
 export { NotFoundState } from './state/NotFoundState';
 export { getDisplayData, QueryBoundary, QueryFallback } from './state/QueryBoundary';
+export { RefusalScreen } from './state/RefusalScreen';
 export { ScreenQueryBoundary } from './state/ScreenQueryBoundary';
 export { SignInGate } from './state/SignInGate';
 export { RowsSkeleton, Skeleton, SkeletonBlock } from './state/Skeleton';

@@ -1,3 +1,1 @@
-export * from './errors';
 export * from './schemas';
-export * from './website';

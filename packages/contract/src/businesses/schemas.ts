@@ -72,7 +72,7 @@ export const businessSchema = z
   .meta({ id: 'Business' });
 export type Business = z.infer<typeof businessSchema>;
 
-export const businessNameSchema = createTextSchema(BUSINESS_NAME_LIMITS);
+const businessNameSchema = createTextSchema(BUSINESS_NAME_LIMITS);
 
 export const businessFieldsSchema = z.object({
   name: businessNameSchema,

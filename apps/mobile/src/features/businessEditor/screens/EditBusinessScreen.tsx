@@ -7,10 +7,8 @@ import { hrefs, navigateBack, showToast } from '@/lib';
 import { usePreference } from '@/runtime';
 import {
   Button,
-  EmptyState,
   FormScreen,
-  Header,
-  Screen,
+  RefusalScreen,
   ScreenQueryBoundary,
   SectionHeader,
   SignInGate,
@@ -84,14 +82,11 @@ function BusinessLoader(): ReactNode {
 
   if (query.data && query.data.ownerId !== userId) {
     return (
-      <Screen background="card" header={<Header variant="modal" />}>
-        <EmptyState
-          illustration="lock"
-          title="This isn’t your business"
-          message="Only its owner can make changes."
-          action={{ label: 'Go back', onPress: navigateBack }}
-        />
-      </Screen>
+      <RefusalScreen
+        illustration="lock"
+        title="This isn’t your business"
+        message="Only its owner can make changes."
+      />
     );
   }
   return (

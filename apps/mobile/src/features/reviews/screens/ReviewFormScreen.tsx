@@ -3,8 +3,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useBusiness, useIsBusinessOwner } from '@/features/businesses';
-import { navigateBack } from '@/lib';
-import { EmptyState, Header, Screen, ScreenQueryBoundary, SignInGate } from '@/ui';
+import { RefusalScreen, ScreenQueryBoundary, SignInGate } from '@/ui';
 
 import { ReviewForm } from '../components/ReviewForm';
 import { useReviewSummary } from '../hooks';
@@ -14,14 +13,11 @@ function OwnReviewLoader({ business }: { business: Business }): ReactNode {
   // A guest who asked to write a review can turn out to be the owner.
   if (useIsBusinessOwner(business)) {
     return (
-      <Screen background="card" header={<Header variant="modal" />}>
-        <EmptyState
-          illustration="store"
-          title="This is your business"
-          message="You can’t review it, but you can reply to your customers’ reviews."
-          action={{ label: 'Go back', onPress: navigateBack }}
-        />
-      </Screen>
+      <RefusalScreen
+        illustration="store"
+        title="This is your business"
+        message="You can’t review it, but you can reply to your customers’ reviews."
+      />
     );
   }
   return (
