@@ -14,7 +14,11 @@ export function ScrollContent({ onRefresh, children }: ScrollContentProps): Reac
   const paddingBottom = useBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" refreshControl={refreshControl}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      keyboardDismissMode="on-drag"
+      refreshControl={refreshControl}
+    >
       <View className="gap-4 px-4 pt-2" style={{ paddingBottom }}>
         {children}
       </View>
