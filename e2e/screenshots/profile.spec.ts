@@ -39,7 +39,7 @@ test('Favourites', async ({ page, backend }) => {
     await user.put(`/favourites/listing/${id}`);
   await user.delete(`/listings/${deletedListing.id}`);
   await page.reload();
-  await expect(page.getByLabel('Remove from favourites').first()).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Remove from favourites' }).first()).toBeVisible();
   await captureScreen(page, 'favourites-businesses');
 
   await page.getByRole('tab', { name: 'Listings' }).click();

@@ -4,7 +4,7 @@ import { createTestUser } from '@townlane/dev/testing/factories/users';
 
 import { backend } from '../support/backend';
 import { pressControl, setOnline, signInByCode } from '../support/interactions';
-import { failRequests } from '../support/network';
+import { failRequests, suspendRequests } from '../support/network';
 import { renderApp, restartApp } from '../support/renderApp';
 
 describe('Home', () => {
@@ -68,7 +68,7 @@ describe('the favourite button', () => {
     const { city, business } = await createTestPublisher(backend);
     await renderApp({ city, user: await createTestUser(backend) });
     await screen.findByText(business.name);
-    jest.spyOn(globalThis, 'fetch').mockReturnValue(new Promise(() => {}));
+    suspendRequests();
 
     await pressControl('Add to favourites');
 

@@ -1,6 +1,9 @@
 const realFetch = globalThis.fetch;
+const suspendedRequests = [];
 
 afterEach(() => {
+  for (const rejectRequest of suspendedRequests.splice(0))
+    rejectRequest(new Error('The test ended'));
   globalThis.fetch = realFetch;
 });
 
@@ -16,4 +19,9 @@ export function failRequests(pattern: RegExp, status = 503) {
   return () => {
     globalThis.fetch = realFetch;
   };
+}
+
+/** Leaves the app's requests unanswered until the test ends. */
+export function suspendRequests() {
+  globalThis.fetch = () => new Promise((_resolve, reject) => suspendedRequests.push(reject));
 }

@@ -20,7 +20,13 @@ const FAR_BUILDINGS: Building[] = [
 const NEAR_BUILDINGS: Building[] = [
   [0, 26, 56], [28, 30, 38], [60, 24, 48], [86, 32, 34], [120, 26, 52], [148, 22, 44],
   [172, 22, 70], [196, 30, 62], [228, 22, 80], [252, 20, 76], [274, 22, 102], [298, 24, 114],
-  [324, 20, 100], [346, 22, 110], [370, 20, 92], [0, WIDTH, 30], [172, 218, 56],
+  [324, 20, 100], [346, 22, 110], [370, 20, 92],
+];
+
+// Unlit blocks that keep the sunset from showing between the near buildings.
+const BASE_BLOCKS: Building[] = [
+  [0, WIDTH, 30],
+  [172, 218, 56],
 ];
 
 function buildOutlinePath([left, width, height]: Building): string {
@@ -39,7 +45,7 @@ function buildWindowsPath([left, width, height]: Building): string {
 }
 
 const FAR_PATH = FAR_BUILDINGS.map(buildOutlinePath).join('');
-const NEAR_PATH = NEAR_BUILDINGS.map(buildOutlinePath).join('');
+const NEAR_PATH = [...BASE_BLOCKS, ...NEAR_BUILDINGS].map(buildOutlinePath).join('');
 const WINDOWS_PATH = NEAR_BUILDINGS.map(buildWindowsPath).join('');
 
 /** The dusk backdrop of a hero. Fills its parent. */
