@@ -10,6 +10,7 @@ import { renderApp } from '../support/renderApp';
 jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+jest.mock('@react-native-community/datetimepicker', () => ({}));
 jest.mock('@rnmapbox/maps', () => ({}));
 jest.mock('@sentry/react-native', () => ({}));
 jest.mock('@/native/readSettings');
