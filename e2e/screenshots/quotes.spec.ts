@@ -112,7 +112,7 @@ test('request form', async ({ page, backend }) => {
 test('inbox and offer form', async ({ page, backend }) => {
   await openQuotesTab(page, backend, DEMO_ACCOUNTS.owner);
   await page.getByRole('tab', { name: /^Inbox/ }).click();
-  await pressButton(page, /^Switch business/);
+  await pressButton(page, /^Northside/);
   await captureScreen(page, 'quotes-inbox-businesses');
 
   await page.getByRole('radio', { name: /^Northside/ }).click();

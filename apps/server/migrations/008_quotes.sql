@@ -69,6 +69,9 @@ CREATE TABLE quote_request_dismissals (
 );
 CREATE INDEX quote_request_dismissals_request_idx ON quote_request_dismissals (request_id);
 
+CREATE INDEX businesses_matching_idx ON businesses (city_id, category_id, owner_id)
+  WHERE is_visible AND owner_id IS NOT NULL;
+
 -- The businesses that receive a customer's request. An unclaimed one has no owner to answer it.
 -- The planner inlines this function, so conditions on its result reach the indexes.
 CREATE FUNCTION list_matching_businesses(

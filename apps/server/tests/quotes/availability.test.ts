@@ -88,6 +88,20 @@ describe('a business that changes its category', () => {
   });
 });
 
+describe('a winner whose account row is deleted', () => {
+  it('leaves the customer an awarded request without an offer', async () => {
+    const { customer, owner, request } = await createQuoteScenario(server);
+    await acceptTestOffer(customer, (await sendTestOffer(owner, request)).id);
+
+    await server.dependencies.pool.query('DELETE FROM users WHERE id = $1', [owner.id]);
+
+    expect(await fetchRequest(customer, request)).toMatchObject({
+      status: 'awarded',
+      acceptedOffer: null,
+    });
+  });
+});
+
 describe('closeUserQuotes', () => {
   function closeQuotes(userId: string) {
     return runInTransaction(createContext(server.dependencies), (context) =>

@@ -2,14 +2,14 @@ import type { QuoteErrorCode } from './errors';
 import type { Offer, OfferStatus } from './offerSchemas';
 import type { CustomerQuoteRequest, QuoteRequest, QuoteRequestStatus } from './requestSchemas';
 
-export const QUOTE_REQUEST_TRANSITIONS: Record<QuoteRequestStatus, QuoteRequestStatus[]> = {
+const QUOTE_REQUEST_TRANSITIONS: Record<QuoteRequestStatus, QuoteRequestStatus[]> = {
   open: ['awarded', 'cancelled', 'expired'],
   awarded: [],
   cancelled: [],
   expired: [],
 };
 
-export const OFFER_TRANSITIONS: Record<OfferStatus, OfferStatus[]> = {
+const OFFER_TRANSITIONS: Record<OfferStatus, OfferStatus[]> = {
   sent: ['withdrawn', 'accepted', 'rejected'],
   withdrawn: [],
   accepted: [],

@@ -17,8 +17,8 @@ const CLOSED_REQUEST_BADGES = {
   expired: { label: 'Expired', tone: 'warning' },
 } satisfies Record<string, BadgeProps>;
 
-export function formatTimeLeft(request: QuoteRequest, now: Date): string {
-  const hours = differenceInHours(request.expiresAt, now);
+export function formatTimeLeft(expiresAt: string, now: Date): string {
+  const hours = differenceInHours(expiresAt, now);
   if (hours < 1) return 'Under an hour left';
   if (hours < 24) return `${formatCount(hours, 'hour')} left`;
   return `${formatCount(Math.round(hours / 24), 'day')} left`;
@@ -43,7 +43,7 @@ export function getRequestBadge(request: CustomerQuoteRequest, now: Date): Badge
   const status = getQuoteRequestStatus(request, now);
   if (status !== 'open') return CLOSED_REQUEST_BADGES[status];
   if (request.hiddenReason !== null) return { label: 'Hidden', tone: 'warning', icon: 'eye-off' };
-  return { label: `Open · ${formatTimeLeft(request, now)}`, tone: 'success' };
+  return { label: `Open · ${formatTimeLeft(request.expiresAt, now)}`, tone: 'success' };
 }
 
 export function getInboxBadge(request: InboxRequest, now: Date): BadgeProps {
@@ -53,7 +53,7 @@ export function getInboxBadge(request: InboxRequest, now: Date): BadgeProps {
   if (status === 'awarded') return { label: offer ? 'Not chosen' : 'Closed', tone: 'neutral' };
   if (status !== 'open') return CLOSED_REQUEST_BADGES[status];
 
-  if (!offer) return { label: formatTimeLeft(request, now), tone: 'success' };
+  if (!offer) return { label: formatTimeLeft(request.expiresAt, now), tone: 'success' };
   if (isOfferLapsed(request, offer, now)) return { label: 'Offer expired', tone: 'warning' };
   return { label: 'Offer sent', tone: 'primary' };
 }

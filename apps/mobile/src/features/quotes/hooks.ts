@@ -10,7 +10,7 @@ import {
   type QuoteSummary,
 } from '@townlane/contract';
 
-import { usePagedQuery, type PagedQuery } from '@/api';
+import { usePagedQuery, type PagedQuery, type ScopedQueryKey } from '@/api';
 import { useCurrentUser } from '@/auth';
 import { useApi } from '@/runtime';
 import { useRefetchOnFocus } from '@/ui';
@@ -28,6 +28,14 @@ import {
 // The other party can change a request at any time, so each visit fetches it again.
 const DETAIL_STALE_TIME_MS = 0;
 
+export function getRequestQueryKey(requestId: string): ScopedQueryKey {
+  return ['quotes', 'detail', requestId];
+}
+
+export function getInboxRequestQueryKey(businessId: string, requestId: string): ScopedQueryKey {
+  return ['quotes', 'inboxRequest', businessId, requestId];
+}
+
 export function useMyRequests(): PagedQuery<CustomerQuoteRequest> {
   const api = useApi();
   return usePagedQuery({
@@ -42,7 +50,7 @@ export function useQuoteRequest(
 ): UseQueryResult<CustomerQuoteRequest | InboxRequest> {
   const api = useApi();
   return useQuery({
-    queryKey: ['quotes', 'detail', requestId],
+    queryKey: getRequestQueryKey(requestId),
     queryFn: () => fetchQuoteRequest(api, requestId),
     enabled: useCurrentUser() !== null,
     staleTime: DETAIL_STALE_TIME_MS,
@@ -111,7 +119,7 @@ export function useInboxRequest(
 ): UseQueryResult<InboxRequest> {
   const api = useApi();
   return useQuery({
-    queryKey: ['quotes', 'inboxRequest', businessId, requestId],
+    queryKey: getInboxRequestQueryKey(businessId, requestId),
     queryFn: () => fetchInboxRequest(api, businessId, requestId),
     enabled: useCurrentUser() !== null,
     staleTime: DETAIL_STALE_TIME_MS,

@@ -8,7 +8,6 @@ import {
 
 import { queryOptionalRow, queryRow, queryRows, type Database } from '../../db/query';
 import {
-  buildOfferStatusSql,
   buildOpenRequestSql,
   buildPhotoAccessSql,
   buildRequestColumnsSql,
@@ -35,12 +34,16 @@ const IS_MATCH_SQL = `EXISTS (
   WHERE business_id = business.id
 )`;
 
-const IS_DISMISSED_SQL = `EXISTS (
-  SELECT FROM quote_request_dismissals WHERE business_id = business.id AND request_id = request.id
-)`;
-
 const IS_CURRENT_OFFER_SQL = `offer.request_id = request.id AND offer.business_id = business.id
   AND offer.status <> 'withdrawn'`;
+
+// These two are scalar subqueries, which make one index lookup per request. With NOT EXISTS, the
+// planner assumes an average business and scans all of a busy one's rows for each request.
+const HAS_OFFER_SQL = `(SELECT true FROM offers offer WHERE ${IS_CURRENT_OFFER_SQL}) IS TRUE`;
+const IS_DISMISSED_SQL = `(
+  SELECT true FROM quote_request_dismissals
+  WHERE business_id = business.id AND request_id = request.id
+) IS TRUE`;
 
 /** An offer keeps its request in view after the business stops matching it. */
 const IS_KEPT_BY_OFFER_SQL = `request.is_visible AND offer.id IS NOT NULL
@@ -70,13 +73,13 @@ const ANSWERED_ENTRIES_SQL = `
 
 /** Subqueries for the `request_id` and `sort_time` of the requests that `business` has in a state. */
 const ENTRIES_SQL: Record<InboxState, string> = {
-  new: `${OPEN_ENTRIES_SQL}
-    AND NOT EXISTS (SELECT FROM offers offer WHERE ${IS_CURRENT_OFFER_SQL})`,
+  new: `${OPEN_ENTRIES_SQL} AND NOT ${HAS_OFFER_SQL}`,
   // An open request has no older offer, so created_at bounds the index scan.
   offered: `${ANSWERED_ENTRIES_SQL} AND offer.status = 'sent' AND ${buildOpenRequestSql('$2')}
     AND offer.created_at > $2::timestamptz - interval '${QUOTE_REQUEST_TTL_DAYS * 24} hours'`,
   won: `${ANSWERED_ENTRIES_SQL} AND offer.status = 'accepted'`,
-  lost: `${ANSWERED_ENTRIES_SQL} AND ${buildOfferStatusSql('offer', 'request', '$2')} = 'rejected'`,
+  lost: `${ANSWERED_ENTRIES_SQL}
+    AND (offer.status = 'rejected' OR (offer.status = 'sent' AND request.expires_at <= $2))`,
 };
 
 /** The request as a business sees it, for each business that matches it or has offered on it. */
@@ -87,7 +90,7 @@ const SELECT_READABLE_REQUEST_SQL = `
   ${REQUEST_JOINS_SQL}
   LEFT JOIN offers offer ON ${IS_CURRENT_OFFER_SQL}
   WHERE business.deleted_at IS NULL
-    AND (request.is_visible AND ${IS_MATCH_SQL} OR ${IS_KEPT_BY_OFFER_SQL})`;
+    AND ((request.is_visible AND ${IS_MATCH_SQL}) OR (${IS_KEPT_BY_OFFER_SQL}))`;
 
 const SELECT_SUMMARIES_SQL = `
   SELECT business.id AS "businessId", count(entry.request_id) AS "newRequestCount",

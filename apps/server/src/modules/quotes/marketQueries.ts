@@ -4,6 +4,7 @@ import { queryOptionalRow, queryRow, type Database } from '../../db/query';
 import { buildOpenRequestSql } from './sql';
 
 const MIN_PRICE_SAMPLE_OFFERS = 5;
+const MAX_PRICE_SAMPLE_OFFERS = 1000;
 const MIN_PRICE_SAMPLE_BUSINESSES = 3;
 
 export async function countMatchingBusinesses(
@@ -36,7 +37,7 @@ export async function countOpenCityRequests(
   return row.count;
 }
 
-/** The first and third quartiles of the prices accepted after `since`; null for a small sample. */
+/** The first and third quartiles of the latest prices accepted after `since`, if there are enough. */
 export function findPriceQuartiles(
   db: Database,
   { cityId, categoryId }: QuoteMarketQuery,
@@ -45,14 +46,26 @@ export function findPriceQuartiles(
   // An offer is accepted before its request expires, so expires_at bounds the index scan.
   return queryOptionalRow(
     db,
-    `SELECT percentile_cont(0.25) WITHIN GROUP (ORDER BY offer.price) AS first,
-       percentile_cont(0.75) WITHIN GROUP (ORDER BY offer.price) AS third
-     FROM quote_requests request
+    `SELECT percentile_cont(0.25) WITHIN GROUP (ORDER BY price) AS first,
+       percentile_cont(0.75) WITHIN GROUP (ORDER BY price) AS third
+     FROM (
+       SELECT accepted_offer_id
+       FROM quote_requests
+       WHERE city_id = $1 AND category_id = $2
+         AND status = 'awarded' AND is_visible AND expires_at > $3
+       ORDER BY expires_at DESC
+       LIMIT $4
+     ) request
      JOIN offers offer ON offer.id = request.accepted_offer_id
-     WHERE request.city_id = $1 AND request.category_id = $2
-       AND request.status = 'awarded' AND request.is_visible AND request.expires_at > $3
-       AND offer.accepted_at > $3
-     HAVING count(*) >= $4 AND count(DISTINCT offer.business_id) >= $5`,
-    [cityId, categoryId, since, MIN_PRICE_SAMPLE_OFFERS, MIN_PRICE_SAMPLE_BUSINESSES],
+     WHERE offer.accepted_at > $3
+     HAVING count(*) >= $5 AND count(DISTINCT business_id) >= $6`,
+    [
+      cityId,
+      categoryId,
+      since,
+      MAX_PRICE_SAMPLE_OFFERS,
+      MIN_PRICE_SAMPLE_OFFERS,
+      MIN_PRICE_SAMPLE_BUSINESSES,
+    ],
   );
 }

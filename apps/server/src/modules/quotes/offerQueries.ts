@@ -67,10 +67,7 @@ export function listRequestOffers(
     `offer.request_id = ${parameters.addValue(requestId)}`,
     ownerId ? `business.owner_id = ${parameters.addValue(ownerId)}` : IS_OFFER_SHOWN_SQL,
   ];
-  if (after) {
-    const keysetSql = after.map((value) => parameters.addValue(value)).join(', ');
-    conditions.push(`(offer.price, offer.id) > (${keysetSql})`);
-  }
+  if (after) conditions.push(`(offer.price, offer.id) > (${parameters.addValues(after)})`);
   return queryRows(
     db,
     `${buildSelectOffersSql(parameters.addValue(now))}

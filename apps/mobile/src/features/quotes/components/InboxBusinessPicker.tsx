@@ -63,7 +63,7 @@ export function InboxBusinessPicker({
   return (
     <View>
       <Touchable
-        aria-label={`Switch business: ${selectedBusiness.name}`}
+        accessibilityHint="Switches to another of your businesses"
         onPress={sheet.onOpen}
         className={HEADING_CLASS_NAME}
       >

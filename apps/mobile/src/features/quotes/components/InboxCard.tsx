@@ -1,12 +1,12 @@
 import type { InboxRequest } from '@townlane/contract';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatCount, formatDate, formatPrice, hrefs } from '@/lib';
-import { Icon, Text, TouchableCard, type IconName } from '@/ui';
+import { formatDate, formatPrice } from '@/lib';
+import { Cover, Icon, Text, TouchableCard, type IconName } from '@/ui';
 
 import { formatOfferTerms } from '../formatQuotes';
+import { useOpenInboxRequest } from '../navigationHooks';
 import { CustomerLine } from './CustomerLine';
 
 interface Fact {
@@ -15,33 +15,39 @@ interface Fact {
 }
 
 function listFacts(request: InboxRequest): Fact[] {
-  const { district, cityName, neededBy, budget, currency, photoUrls } = request;
+  const { district, cityName, neededBy, budget, currency } = request;
   const facts: Fact[] = [{ icon: 'location-outline', text: district ?? cityName }];
   if (neededBy) facts.push({ icon: 'calendar-outline', text: `By ${formatDate(neededBy)}` });
   if (budget !== null) {
     facts.push({ icon: 'wallet-outline', text: `Budget ${formatPrice(budget, currency)}` });
   }
-  if (photoUrls.length > 0) {
-    facts.push({ icon: 'image-outline', text: formatCount(photoUrls.length, 'photo') });
-  }
   return facts;
 }
 
 export function InboxCard({ request, now }: { request: InboxRequest; now: Date }): ReactNode {
+  const openRequest = useOpenInboxRequest();
+  const [coverUrl] = request.photoUrls;
   return (
-    <TouchableCard
-      onPress={() => router.push(hrefs.inboxRequest(request.businessId, request.id))}
-      className="gap-2.5 p-4"
-    >
+    <TouchableCard onPress={() => openRequest(request)} className="gap-2.5 p-4">
       <CustomerLine request={request} now={now} />
-      <View>
-        <Text weight="semibold" numberOfLines={2}>
-          {request.title}
-        </Text>
-        {request.description ? (
-          <Text variant="detail" color="secondary" numberOfLines={2}>
-            {request.description}
+      <View className="flex-row gap-3">
+        <View className="flex-1">
+          <Text weight="semibold" numberOfLines={2}>
+            {request.title}
           </Text>
+          {request.description ? (
+            <Text variant="detail" color="secondary" numberOfLines={2}>
+              {request.description}
+            </Text>
+          ) : null}
+        </View>
+        {coverUrl ? (
+          <Cover
+            url={coverUrl}
+            illustration="camera"
+            gradientKey={request.id}
+            className="size-16 rounded-md"
+          />
         ) : null}
       </View>
       <View className="flex-row flex-wrap gap-x-3 gap-y-1">

@@ -1,12 +1,12 @@
 import { isQuoteRequestOpen, type CustomerQuoteRequest } from '@townlane/contract';
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatCount, formatPrice, formatTimeAgo, hrefs } from '@/lib';
+import { formatCount, formatPrice, formatTimeAgo } from '@/lib';
 import { Icon, Text, TouchableCard, type IconName } from '@/ui';
 
 import { getRequestBadge } from '../formatQuotes';
+import { useOpenRequest } from '../navigationHooks';
 import { RequestSummary } from './RequestSummary';
 
 function describeOffers(
@@ -35,13 +35,14 @@ interface MyRequestCardProps {
 }
 
 export function MyRequestCard({ request, now }: MyRequestCardProps): ReactNode {
+  const openRequest = useOpenRequest();
   const isOpen = isQuoteRequestOpen(request, now);
   const { icon, text } = describeOffers(request, isOpen);
   const needsDecision = isOpen && request.lowestPrice !== null;
   const color = needsDecision ? 'primary' : 'secondary';
 
   return (
-    <TouchableCard onPress={() => router.push(hrefs.quoteRequest(request.id))} className="p-3">
+    <TouchableCard onPress={() => openRequest(request)} className="p-3">
       <RequestSummary request={request} badge={getRequestBadge(request, now)} />
       <View className="mt-3 flex-row items-center gap-2 border-t border-divider px-1 pt-3">
         <Icon name={icon} size={16} color={color} />

@@ -4,7 +4,7 @@ import { useCurrentTime } from '@/lib';
 import { EmptyState, PagedList } from '@/ui';
 
 import { useMyRequests } from '../hooks';
-import { useOpenRequestForm } from '../useOpenRequestForm';
+import { useOpenRequestForm } from '../navigationHooks';
 import { MyRequestCard } from './MyRequestCard';
 import { RequestCardsSkeleton } from './RequestCardsSkeleton';
 

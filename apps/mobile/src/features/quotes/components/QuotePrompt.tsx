@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { Icon, Text, Touchable } from '@/ui';
 
-import { useOpenRequestForm } from '../useOpenRequestForm';
+import { useOpenRequestForm } from '../navigationHooks';
 
 /** Home's invitation to request quotes. `className` places it in its parent. */
 export function QuotePrompt({ className }: { className?: string }): ReactNode {

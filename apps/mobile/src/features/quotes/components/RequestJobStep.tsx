@@ -37,6 +37,7 @@ export function RequestJobStep({ form, city, category }: RequestStepProps): Reac
         form={form}
         name="description"
         label="Description"
+        isOptional
         multiline
         placeholder="More detail gets you firmer prices"
         hint={category?.quoteHint}
@@ -47,7 +48,7 @@ export function RequestJobStep({ form, city, category }: RequestStepProps): Reac
         name="photoUrls"
         label="Photos"
         isOptional
-        hint="Only businesses that receive your request see them."
+        hint="Only the receiving businesses see them."
         maxCount={MAX_QUOTE_REQUEST_PHOTOS}
       />
     </>

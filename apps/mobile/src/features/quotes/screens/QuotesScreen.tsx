@@ -16,7 +16,7 @@ import { Inbox } from '../components/Inbox';
 import { MyRequestList } from '../components/MyRequestList';
 import { appendCount, countNewRequests } from '../countNewRequests';
 import { useQuoteSummary } from '../hooks';
-import { useOpenRequestForm } from '../useOpenRequestForm';
+import { useOpenRequestForm } from '../navigationHooks';
 
 type Segment = 'requests' | 'inbox';
 
