@@ -5,7 +5,6 @@ import {
   type CustomerQuoteRequest,
   type InboxRequest,
   type InboxState,
-  type InboxSummary,
   type QuoteMarket,
   type QuoteSummary,
 } from '@townlane/contract';
@@ -86,11 +85,6 @@ export function useQuoteSummary(): UseQueryResult<QuoteSummary> {
   });
   useRefetchOnFocus(query);
   return query;
-}
-
-/** The count and latest time of a business's new requests. */
-export function useInboxSummary(businessId: string): InboxSummary | undefined {
-  return useQuoteSummary().data?.inboxes.find((inbox) => inbox.businessId === businessId);
 }
 
 export function useInbox(

@@ -1,5 +1,4 @@
 export { QuotePrompt } from './components/QuotePrompt';
-export { useInboxSummary } from './hooks';
 export { InboxRequestScreen } from './screens/InboxRequestScreen';
 export { InboxScreen } from './screens/InboxScreen';
 export { NewRequestScreen } from './screens/NewRequestScreen';
