@@ -9,7 +9,7 @@ import {
   REQUEST_JOINS_SQL,
 } from './sql';
 
-export type CustomerRequestRow = Omit<CustomerQuoteRequest, 'acceptedOffer'>;
+type CustomerRequestRow = Omit<CustomerQuoteRequest, 'acceptedOffer'>;
 
 export type LockedRequest = Pick<
   CustomerQuoteRequest,
