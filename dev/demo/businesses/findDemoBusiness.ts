@@ -3,7 +3,7 @@ import { queryRow } from '@townlane/server/db/query';
 
 import { CHICAGO_ID } from '../../testing/cityIds';
 
-export interface DemoBusiness {
+interface DemoBusiness {
   id: string;
   ownerId: string;
 }

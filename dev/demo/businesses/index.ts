@@ -1,2 +1,2 @@
-export { findDemoBusiness, type DemoBusiness } from './findDemoBusiness';
+export { findDemoBusiness } from './findDemoBusiness';
 export { seedBusinesses } from './seedBusinesses';

@@ -1,3 +1,2 @@
 export { reviewRoutes } from './routes';
-export { createReview } from './service';
 export { recomputeRatings } from './writeQueries';

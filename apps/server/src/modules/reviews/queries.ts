@@ -13,7 +13,8 @@ const SELECT_REVIEWS_SQL = `
     EXISTS (
       SELECT FROM quote_requests request
       JOIN offers offer ON offer.id = request.accepted_offer_id
-      WHERE request.customer_id = review.author_id AND offer.business_id = review.business_id
+      WHERE request.customer_id = review.author_id AND request.is_visible
+        AND offer.business_id = review.business_id
     ) AS "isVerifiedHire",
     CASE WHEN review.reply_text IS NOT NULL THEN json_build_object(
       'text', review.reply_text,
