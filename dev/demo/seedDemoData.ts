@@ -5,6 +5,7 @@ import type { Dependencies } from '@townlane/server/dependencies';
 import { DEMO_ACCOUNTS, upsertDemoUser } from './accounts';
 import { seedBusinesses } from './businesses';
 import { seedListings } from './listings';
+import { seedChats } from './chat';
 import { publishDemoPromotions, seedViews } from './promotions';
 import { seedQuotes } from './quotes';
 import { shiftContext } from './shiftContext';
@@ -20,6 +21,7 @@ async function seedChicago(context: Context): Promise<void> {
   await seedListings(context);
   await seedViews(context);
   await seedQuotes(context);
+  await seedChats(context);
 }
 
 /** Fills an empty database with the demo city. A later run only renews expired promotions. */

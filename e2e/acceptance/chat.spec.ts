@@ -1,13 +1,10 @@
 import type { Page } from '@playwright/test';
 import { createTestChat } from '@townlane/dev/testing/factories/chat';
+import { openTestSocket } from '@townlane/dev/testing/TestSocket';
 
 import { expect, test } from '../support/fixtures';
 import { openApp } from '../support/openApp';
-
-async function sendText(page: Page, text: string) {
-  await page.getByRole('textbox', { name: 'Message' }).fill(text);
-  await page.getByRole('button', { name: 'Send', exact: true }).click();
-}
+import { sendText } from '../support/sendText';
 
 /** A phone launches its app without a network, so only the preview's own files load here. */
 async function restartOffline(page: Page, apiUrl: string) {
@@ -57,3 +54,24 @@ for (const { title, restartsApp } of [
     await ownerPage.close();
   });
 }
+
+test('scrolling up loads earlier messages, and a button returns to the latest', async ({
+  page,
+  backend,
+}) => {
+  const { customer, owner, conversationId } = await createTestChat(backend);
+  const socket = await openTestSocket(backend.apiUrl, owner.session.token);
+  for (let number = 1; number <= 100; number++)
+    await socket.sendMessage(conversationId, { text: `Message ${number}.` });
+  await socket.closeSocket();
+  await openApp(page, backend, { user: customer, path: `/conversations/${conversationId}` });
+  await page.getByText('Message 100.').hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, -1500);
+    await expect(page.getByText('Message 1.')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [100] });
+  await page.getByRole('button', { name: 'Go to the latest message' }).click();
+
+  await expect(page.getByText('Message 100.')).toBeInViewport();
+});

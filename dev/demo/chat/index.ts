@@ -1,0 +1,1 @@
+export { seedChats } from './seedChats';
