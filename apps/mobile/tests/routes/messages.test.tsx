@@ -111,6 +111,16 @@ describe('a message that is queued when the session ends', () => {
   });
 });
 
+it('opens a guest’s conversation with a business after sign-in', async () => {
+  const { customer, business } = await createTestChat(backend);
+  await renderApp({ path: `/businesses/${business.id}` });
+
+  await pressControl('Message');
+  await signInByCode(customer.email);
+
+  expect(await screen.findByText('Say hello')).toBeOnTheScreen();
+});
+
 it('unblocks a user from the block list', async () => {
   const { customer, owner } = await createTestChat(backend);
   await customer.put(`/blocks/${owner.id}`);

@@ -20,7 +20,7 @@ const conversationBusinessSchema = z.object({
   id: uuidSchema,
   name: z.string(),
   categoryIcon: z.string(),
-  logoUrl: z.string().nullable(),
+  imageUrl: z.string().nullable(),
   phone: z.string().nullable(),
   medianReplySeconds: z.int().nullable(),
   isAvailable: z.boolean(),

@@ -16,8 +16,9 @@ export function useReadReceipt(conversation: Conversation, sequenceNumber: numbe
   const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
 
   useEffect(() => {
-    const { unreadCount, lastReadSequenceNumber, lastMessage } = conversation;
-    const hasUnread = unreadCount > 0 && sequenceNumber > lastReadSequenceNumber;
+    const { unreadCount, lastReadSequenceNumber, lastMessage, peer } = conversation;
+    const hasPeerMessage = unreadCount > 0 || lastMessage?.senderId === peer?.id;
+    const hasUnread = hasPeerMessage && sequenceNumber > lastReadSequenceNumber;
     const isHistoryCurrent = sequenceNumber >= (lastMessage?.sequenceNumber ?? 0);
     if (!hasUnread || !isHistoryCurrent || !isScreenFocused || !isAppActive) return;
     queue.enqueueReadPosition(conversation.id, sequenceNumber);

@@ -1,20 +1,20 @@
 import type { Conversation } from '@townlane/contract';
 
-import { queryRows, type Database } from '../../db/query';
+import { queryOptionalRow, queryRows, type Database } from '../../db/query';
 import { buildConversationSql } from './conversationSql';
 
 export type ConversationRow = Omit<Conversation, 'lastMessage' | 'depositAdvice'>;
 
-/** Returns no row when `userId` is not a member. */
-export function listConversationsById(
+/** Returns null when `userId` is not a member. */
+export function findConversation(
   db: Database,
   userId: string,
   conversationId: string,
   now: Date,
-): Promise<ConversationRow[]> {
+): Promise<ConversationRow | null> {
   const membersSql =
     'SELECT * FROM conversation_members WHERE user_id = $1 AND conversation_id = $3';
-  return queryRows(db, buildConversationSql(membersSql), [userId, now, conversationId]);
+  return queryOptionalRow(db, buildConversationSql(membersSql), [userId, now, conversationId]);
 }
 
 export function listConversations(
@@ -23,10 +23,12 @@ export function listConversations(
   page: { keyset: [lastActivityAt: string, id: string] | null; limit: number },
   now: Date,
 ): Promise<ConversationRow[]> {
+  const rangeCondition = page.keyset
+    ? '(last_activity_at, conversation_id) < ($4, $5)'
+    : 'last_activity_at IS NOT NULL';
   const membersSql = `
     SELECT * FROM conversation_members
-    WHERE user_id = $1
-      AND ${page.keyset ? '(last_activity_at, conversation_id) < ($4, $5)' : 'last_activity_at IS NOT NULL'}
+    WHERE user_id = $1 AND ${rangeCondition}
     ORDER BY last_activity_at DESC, conversation_id DESC
     LIMIT $3`;
   return queryRows(db, buildConversationSql(membersSql), [

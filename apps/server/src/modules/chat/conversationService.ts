@@ -2,6 +2,7 @@ import {
   getDepositAdvice,
   type Conversation,
   type ConversationSubject,
+  type Message,
   type Page,
   type PageQuery,
 } from '@townlane/contract';
@@ -13,11 +14,7 @@ import type { Database } from '../../db/query';
 import { consumeDailyCap } from '../../rateLimits';
 import { isBlockedPair } from '../blocks';
 import { publishFrame } from '../realtime';
-import {
-  listConversations,
-  listConversationsById,
-  type ConversationRow,
-} from './conversationQueries';
+import { findConversation, listConversations, type ConversationRow } from './conversationQueries';
 import { initializeLastActivity, listMemberIds } from './memberQueries';
 import { listLastMessages } from './messageQueries';
 import {
@@ -27,19 +24,13 @@ import {
   type ResolvedSubject,
 } from './subjectQueries';
 
-async function completeConversations(
-  db: Database,
-  userId: string,
-  rows: ConversationRow[],
-): Promise<Conversation[]> {
-  const conversationIds = rows.map((row) => row.id);
-  const lastMessages = await listLastMessages(db, userId, conversationIds);
-  return rows.map((row) => ({
+function completeConversation(row: ConversationRow, lastMessages: Message[]): Conversation {
+  const { id, role, listing } = row;
+  return {
     ...row,
-    depositAdvice:
-      row.role === 'customer' && row.listing ? getDepositAdvice(row.listing.kind) : null,
-    lastMessage: lastMessages.find((message) => message.conversationId === row.id) ?? null,
-  }));
+    depositAdvice: role === 'customer' && listing ? getDepositAdvice(listing.kind) : null,
+    lastMessage: lastMessages.find((message) => message.conversationId === id) ?? null,
+  };
 }
 
 export async function getConversation(
@@ -47,10 +38,9 @@ export async function getConversation(
   userId: string,
   conversationId: string,
 ): Promise<Conversation> {
-  const rows = await listConversationsById(db, userId, conversationId, now);
-  const [conversation] = await completeConversations(db, userId, rows);
-  if (!conversation) throw new ApiError('not_found');
-  return conversation;
+  const row = await findConversation(db, userId, conversationId, now);
+  if (!row) throw new ApiError('not_found');
+  return completeConversation(row, await listLastMessages(db, userId, [conversationId]));
 }
 
 export async function getConversationPage(
@@ -61,7 +51,9 @@ export async function getConversationPage(
   const keyset = parseCursor(cursor, timeKeysetSchema);
   const rows = await listConversations(db, userId, { keyset, limit: limit + 1 }, now);
   const page = createPage(rows, limit, (row) => [row.lastActivityAt, row.id]);
-  return { ...page, items: await completeConversations(db, userId, page.items) };
+  const conversationIds = page.items.map((row) => row.id);
+  const lastMessages = await listLastMessages(db, userId, conversationIds);
+  return { ...page, items: page.items.map((row) => completeConversation(row, lastMessages)) };
 }
 
 async function createConversation(

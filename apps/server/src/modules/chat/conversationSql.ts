@@ -8,7 +8,8 @@ const BUSINESS_SQL = `
     'id', business.id,
     'name', business.name,
     'categoryIcon', (SELECT icon FROM categories WHERE id = business.category_id),
-    'logoUrl', CASE WHEN business.is_visible THEN business.logo_url END,
+    'imageUrl',
+      CASE WHEN business.is_visible THEN coalesce(business.logo_url, business.photo_urls[1]) END,
     'phone', CASE WHEN business.is_visible THEN business.phone END,
     'medianReplySeconds', CASE WHEN business.is_visible THEN business.median_reply_seconds END,
     'isAvailable', business.is_visible

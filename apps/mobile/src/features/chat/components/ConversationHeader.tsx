@@ -1,12 +1,13 @@
 import type { Conversation } from '@townlane/contract';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useIsOnline } from '@/api';
 import { useExternalApps } from '@/device';
-import { formatReplyTime, navigateBack } from '@/lib';
+import { formatReplyTime, hrefs, navigateBack } from '@/lib';
 import { useIsSocketConnected } from '@/socket';
-import { IconButton, Text } from '@/ui';
+import { IconButton, Text, Touchable } from '@/ui';
 
 import { getOwnBusiness, getPeerBusiness, getPeerName } from '../formatConversation';
 import { ConversationMenu } from './ConversationMenu';
@@ -27,11 +28,11 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
   const isOnline = useIsOnline();
   const isConnected = useIsSocketConnected();
   const subtitle = isOnline && !isConnected ? 'Connecting…' : getSubtitle(conversation);
-  const phone = getPeerBusiness(conversation)?.phone;
+  const business = getPeerBusiness(conversation);
+  const phone = business?.phone;
 
-  return (
-    <View className="min-h-14 flex-row items-center border-b border-divider pl-1 pr-2">
-      <IconButton icon="chevron-back" label="Back" onPress={navigateBack} />
+  const identity = (
+    <View className="min-h-11 flex-row items-center">
       <PeerAvatar conversation={conversation} size={40} />
       <View className="flex-1 pl-2.5">
         <Text role="heading" weight="semibold" numberOfLines={1} maxFontSizeMultiplier={1.3}>
@@ -49,6 +50,22 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
           </Text>
         ) : null}
       </View>
+    </View>
+  );
+
+  return (
+    <View className="min-h-14 flex-row items-center border-b border-divider pl-1 pr-2">
+      <IconButton icon="chevron-back" label="Back" onPress={navigateBack} />
+      {business?.isAvailable ? (
+        <Touchable
+          onPress={() => router.push(hrefs.business(business.id))}
+          containerClassName="flex-1"
+        >
+          {identity}
+        </Touchable>
+      ) : (
+        <View className="flex-1">{identity}</View>
+      )}
       {phone ? (
         <IconButton icon="call-outline" label="Call" onPress={() => callPhone(phone)} />
       ) : null}

@@ -23,6 +23,11 @@ export interface MessageCallbacks {
   onOpenImage: (url: string) => void;
 }
 
+function getAccessibilityLabel({ id, text, status, createdAt }: TimelineMessage): string {
+  const time = id ? [formatTimestamp(createdAt, 'time')] : [];
+  return [text ?? 'Photo', ...time, DELIVERY_LABELS[status]].join(', ');
+}
+
 function MessageMeta({
   message,
   color,
@@ -47,7 +52,7 @@ export function MessageBubble({
   onOpenImage,
 }: MessageCallbacks & { message: TimelineMessage }): ReactNode {
   const { files } = useDeviceServices();
-  const { status, text, imageKey, createdAt } = message;
+  const { status, text, imageKey } = message;
   const imageUrl = imageKey ? files.getDurableImageUri(imageKey) : message.imageUrl;
   const isReceived = status === 'received';
   const appearance = APPEARANCES[isReceived || status === 'failed' ? status : 'own'];
@@ -60,7 +65,7 @@ export function MessageBubble({
 
   return (
     <Touchable
-      aria-label={`${text ?? 'Photo'}, ${formatTimestamp(createdAt, 'time')}, ${DELIVERY_LABELS[status]}`}
+      aria-label={getAccessibilityLabel(message)}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={openOptions}
       onLongPress={openOptions}

@@ -23,7 +23,7 @@ export function PeerAvatar({
     >
       {business ? (
         <Cover
-          url={business.logoUrl}
+          url={business.imageUrl}
           illustration={getIllustrationName(business.categoryIcon)}
           gradientKey={business.id}
           className="size-full rounded-full"

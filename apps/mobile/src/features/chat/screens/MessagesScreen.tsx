@@ -18,7 +18,7 @@ function ConversationList(): ReactNode {
       skeleton={<RowsSkeleton imageClassName="size-[52px] rounded-full" />}
       emptyState={
         <EmptyState
-          illustration="speechBubble"
+          illustration="inbox"
           title="No messages yet"
           message="Ask a business or a seller a question, and the chat will show up here."
           action={{ label: 'Find a business', onPress: () => router.push(hrefs.search()) }}
@@ -39,7 +39,7 @@ export function MessagesScreen(): ReactNode {
         <ConversationList />
       ) : (
         <GuestState
-          illustration="speechBubble"
+          illustration="wavingHand"
           title="Chat with businesses and sellers"
           message="Ask questions, share photos and agree on the details, without giving out your number."
         />
