@@ -111,6 +111,27 @@ describe('a message that is queued when the session ends', () => {
   });
 });
 
+it('keeps no conversation, unsent message or draft after sign-out', async () => {
+  const { customer } = await createTestChat(backend);
+  const services = await renderApp({ path, user: customer });
+  const { cache, drafts, messageQueue } = services.storage;
+  await pressControl(/Northside Pipe Works/);
+  await setOnline(services, false);
+  await fillInput('Message', 'Unsent text');
+  await pressControl('Send');
+  await fillInput('Message', 'Draft text');
+  await pressControl('Back');
+
+  await pressControl('Profile', 'tab');
+  await pressControl('Sign out');
+  await screen.findByText(/1 message hasn’t been sent/);
+  await pressControl('Sign out');
+
+  await waitFor(() => expect(cache.getItem('queries')).not.toContain('Northside'));
+  expect(messageQueue.getItem('queue')).not.toContain('Unsent text');
+  expect(drafts.getItem('messageDrafts')).not.toContain('Draft text');
+});
+
 it('opens a guest’s conversation with a business after sign-in', async () => {
   const { customer, business } = await createTestChat(backend);
   await renderApp({ path: `/businesses/${business.id}` });

@@ -103,6 +103,23 @@ describe('a conversation about a listing', () => {
     });
   });
 
+  it('outlives the purge of a seller who posted it as a business', async () => {
+    const { customer, owner, business } = await createTestChat(server);
+    const listing = await createTestListing(owner, { businessId: business.id });
+    const { id } = await createTestConversation(customer, { listingId: listing.id });
+    await sendTestMessage(server, customer, id, 'Is it available?');
+    await sendTestMessage(server, owner, id, 'Yes');
+
+    await server.dependencies.pool.query('DELETE FROM users WHERE id = $1', [owner.id]);
+
+    expect(await fetchConversation(customer, id)).toMatchObject({
+      memberIds: [customer.id],
+      business: null,
+      listing: null,
+      lastMessage: { text: 'Is it available?' },
+    });
+  });
+
   it('shows the seller their closed listing', async () => {
     const { seller, listing, conversation } = await createListingChat();
 

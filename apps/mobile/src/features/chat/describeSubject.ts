@@ -17,7 +17,7 @@ import {
   type IllustrationName,
 } from '@/ui';
 
-export interface SubjectSummary {
+interface SubjectSummary {
   id: string;
   title: string;
   detail: string;

@@ -20,7 +20,6 @@ import {
   fetchUnreadCount,
   setUserBlocked,
 } from './api';
-import { findListedConversation } from './cache/cacheUpdates';
 import { addLiveMessages, type History } from './cache/history';
 
 /** Applying a frame marks a query fresh even if earlier frames were missed, hence no stale time. */
@@ -44,12 +43,11 @@ export function useConversations(): PagedQuery<Conversation> {
 }
 
 export function useConversation(id: string): UseQueryResult<Conversation> {
-  const { api, queryClient } = useRuntime();
+  const api = useApi();
   return useQuery({
     ...useLiveQueryOptions(),
     queryKey: chatKeys.conversation(id),
     queryFn: () => fetchConversation(api, id),
-    initialData: () => findListedConversation(queryClient, id),
   });
 }
 

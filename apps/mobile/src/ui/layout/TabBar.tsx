@@ -48,10 +48,7 @@ export function TabBar({ items, selectedName, onSelect }: TabBarProps): ReactNod
             containerClassName="grow"
             className={`min-w-12 items-center justify-center rounded-full ${isSelected ? 'bg-primaryTint' : 'bg-card'}`}
           >
-            <View>
-              <Icon name={isSelected ? selectedIcon : icon} size={22} color={color} />
-              <CountBadge count={badgeCount} className="absolute -top-1.5 left-3.5" />
-            </View>
+            <Icon name={isSelected ? selectedIcon : icon} size={22} color={color} />
             <Text
               variant="caption"
               weight={isSelected ? 'semibold' : 'medium'}
@@ -60,6 +57,7 @@ export function TabBar({ items, selectedName, onSelect }: TabBarProps): ReactNod
             >
               {label}
             </Text>
+            <CountBadge count={badgeCount} className="absolute left-1/2 top-px ml-[3px]" />
           </Touchable>
         );
       })}

@@ -1,3 +1,2 @@
 export { isBlockedPair } from './queries';
 export { blockRoutes } from './routes';
-export { blockUser } from './service';

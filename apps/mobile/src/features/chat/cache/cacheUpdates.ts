@@ -21,10 +21,7 @@ export async function refreshQuery(
   await queryClient.invalidateQueries({ queryKey }, options);
 }
 
-export function findListedConversation(
-  queryClient: QueryClient,
-  id: string,
-): Conversation | undefined {
+function findListedConversation(queryClient: QueryClient, id: string): Conversation | undefined {
   const data = queryClient.getQueryData<ConversationPages>(chatKeys.conversationList);
   return getPagedItems(data).find((conversation) => conversation.id === id);
 }

@@ -4,8 +4,10 @@ import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { hrefs } from '@/lib';
+import { useRuntime } from '@/runtime';
 import { Badge, CountBadge, Cover, Text, TouchableCard } from '@/ui';
 
+import { chatKeys } from '../api';
 import { describeSubject } from '../describeSubject';
 import { formatActivityTime, getOwnBusiness, getPeerName } from '../formatConversation';
 import { ConversationPreview } from './ConversationPreview';
@@ -20,25 +22,29 @@ export const ConversationRow = memo(function ConversationRow({
   conversation,
   now,
 }: ConversationRowProps): ReactNode {
+  const { queryClient } = useRuntime();
   const { id, unreadCount, lastActivityAt } = conversation;
   const subject = describeSubject(conversation, now);
   const ownBusiness = getOwnBusiness(conversation);
   const isUnread = unreadCount > 0;
 
+  function showConversation(): void {
+    // Not `initialData`, which the cache reset on sign-out would restore.
+    queryClient.setQueryData(chatKeys.conversation(id), conversation);
+    router.navigate(hrefs.conversation(id));
+  }
+
   return (
-    <TouchableCard
-      onPress={() => router.navigate(hrefs.conversation(id))}
-      className="flex-row items-center gap-3 p-3 pr-4"
-    >
+    <TouchableCard onPress={showConversation} className="flex-row items-center gap-3 p-3 pr-4">
       <View>
         <PeerAvatar conversation={conversation} size={52} />
         {subject ? (
-          <View className="absolute -bottom-1.5 -right-1.5 rounded-sm bg-card p-0.5">
+          <View className="absolute -bottom-2 -right-1.5 rounded-sm bg-card p-0.5">
             <Cover
               url={subject.imageUrl}
               illustration={subject.illustration}
               gradientKey={subject.id}
-              className="size-[26px] rounded-[8px]"
+              className="size-[22px] rounded-[8px]"
             />
           </View>
         ) : null}

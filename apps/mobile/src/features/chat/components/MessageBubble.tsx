@@ -10,9 +10,9 @@ import type { TimelineMessage } from '../buildTimeline';
 import { DELIVERY_LABELS, DeliveryIcon } from './DeliveryIcon';
 
 const APPEARANCES = {
-  received: { className: 'rounded-bl-xs bg-card', textColor: 'main', metaColor: 'subtle' },
-  own: { className: 'rounded-br-xs bg-primary', textColor: 'onPrimary', metaColor: 'onPrimary' },
-  failed: { className: 'rounded-br-xs bg-errorTint', textColor: 'main', metaColor: 'error' },
+  received: { className: 'bg-card', textColor: 'main', metaColor: 'subtle' },
+  own: { className: 'bg-primary', textColor: 'onPrimary', metaColor: 'onPrimary' },
+  failed: { className: 'bg-errorTint', textColor: 'main', metaColor: 'error' },
 } as const;
 
 // A screen reader has no long press, so the options are also a named action.
@@ -71,7 +71,7 @@ export function MessageBubble({
       onLongPress={openOptions}
       onPress={handlePress}
       containerClassName={`max-w-[82%] ${isReceived ? 'self-start' : 'self-end'}`}
-      className={`overflow-hidden rounded-lg ${appearance.className}`}
+      className={`overflow-hidden rounded-lg ${isReceived ? 'rounded-bl-xs' : 'rounded-br-xs'}`}
     >
       {imageUrl ? (
         <Cover
@@ -85,7 +85,7 @@ export function MessageBubble({
           </View>
         </Cover>
       ) : (
-        <View className="px-3.5 pb-1.5 pt-2">
+        <View className={`px-3.5 pb-1.5 pt-2 ${appearance.className}`}>
           <Text color={appearance.textColor}>{text}</Text>
           <MessageMeta message={message} color={appearance.metaColor} />
         </View>
