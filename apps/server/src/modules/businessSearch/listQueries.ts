@@ -32,7 +32,7 @@ function buildRatingSql(
   parameters: SqlParameters,
 ): string {
   const keysetSql = after
-    ? `AND (rating_rank, id) < (${parameters.addValue(after.sortValue)}, ${parameters.addValue(after.id)})`
+    ? `AND (rating_rank, id) < (${parameters.addValues([after.sortValue, after.id])})`
     : '';
   return `SELECT id, rating_rank AS "sortValue"
     FROM businesses
@@ -71,7 +71,7 @@ function buildNewestSql(
   parameters: SqlParameters,
 ): string {
   const keysetSql = after
-    ? `AND (created_at, id) < (${parameters.addValue(new Date(after.sortValue))}, ${parameters.addValue(after.id)})`
+    ? `AND (created_at, id) < (${parameters.addValues([new Date(after.sortValue), after.id])})`
     : '';
   return `SELECT id, extract(epoch FROM created_at) * 1000 AS "sortValue"
     FROM businesses
@@ -82,9 +82,9 @@ function buildNewestSql(
 
 function buildDistanceSql(options: ListOptions, parameters: SqlParameters): string {
   const { filter, origin, after, offset = 0, rowCount } = options;
-  const chordSql = `point <-> to_unit_vector(${parameters.addValue(origin.lat)}, ${parameters.addValue(origin.lng)})`;
+  const chordSql = `point <-> to_unit_vector(${parameters.addValues([origin.lat, origin.lng])})`;
   const keysetSql = after
-    ? `AND (${chordSql}, id) > (${parameters.addValue(after.sortValue)}, ${parameters.addValue(after.id)})`
+    ? `AND (${chordSql}, id) > (${parameters.addValues([after.sortValue, after.id])})`
     : '';
   const rowCountSql = parameters.addValue(rowCount);
   const sortsAllMatches = filter.tsquery !== undefined && offset >= MAX_TEXT_SCAN_OFFSET;
