@@ -64,6 +64,16 @@ describe('paging', () => {
     expect(listedNames.sort()).toEqual(names.sort());
   });
 
+  it('keeps the distance order of a text search past its 100th row', async () => {
+    const { addBusiness, listNames } = await createSearchCity(server);
+    const names = Array.from({ length: 103 }, (_, index) => `Shop ${index}`);
+    for (const [index, name] of names.entries()) {
+      await addBusiness({ name, offset: [index / 1000, 0] });
+    }
+
+    expect(await listNames({ q: 'shop', sort: 'distance', limit: 50 })).toEqual(names);
+  });
+
   it('continues the newest order when a business registers between pages', async () => {
     const { addBusiness, fetchPage, listNames } = await createSearchCity(server);
     for (const name of ['First', 'Second', 'Third']) await addBusiness({ name });
