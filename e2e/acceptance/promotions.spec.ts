@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { HOME_STORY_GROUP_COUNT } from '@townlane/contract';
 import { createTestBusiness } from '@townlane/dev/testing/factories/businesses';
 import {
   createTestCampaign,
@@ -19,7 +20,7 @@ function locateStoryButton(page: Page, businessName: string) {
   return page.getByRole('button', { name: new RegExp(`^${businessName}, (new|seen) stories`) });
 }
 
-async function swipe(page: Page, from: [number, number], to: [number, number]) {
+async function dragPointer(page: Page, from: [number, number], to: [number, number]) {
   await page.mouse.move(...from);
   await page.mouse.down();
   await page.mouse.move(...to, { steps: 8 });
@@ -74,6 +75,20 @@ test('an expired story and campaign do not show from the cache', async ({ page, 
 
   await expect(page.getByText('No stories today')).toBeVisible();
   await expect(page.getByText('No campaigns yet')).toBeVisible();
+});
+
+test('the strip loads more businesses at its end', async ({ page, backend }) => {
+  const { owner, business, city } = await createTestPublisher(backend);
+  await createTestStory(owner, business);
+  for (let index = 0; index < HOME_STORY_GROUP_COUNT; index++) {
+    const shop = await createTestBusiness(owner, { cityId: city.id, name: `Shop ${index}` });
+    await createTestStory(owner, shop);
+  }
+  await openApp(page, backend, { cityId: city.id });
+
+  await locateStoryButton(page, 'Shop 0').scrollIntoViewIfNeeded();
+
+  await expect(locateStoryButton(page, business.name)).toBeAttached();
 });
 
 test.describe('the story viewer', () => {
@@ -145,7 +160,7 @@ test.describe('the story viewer', () => {
   test('skips to the next business on a swipe left', async ({ page, backend }) => {
     await openViewer(page, backend);
 
-    await swipe(page, [340, 400], [60, 400]);
+    await dragPointer(page, [340, 400], [60, 400]);
 
     await expect(page.getByText('Fresh bread')).toBeVisible({ timeout: 4_000 });
   });
@@ -153,7 +168,7 @@ test.describe('the story viewer', () => {
   test('closes on a swipe down', async ({ page, backend }) => {
     await openViewer(page, backend);
 
-    await swipe(page, [200, 250], [200, 550]);
+    await dragPointer(page, [200, 250], [200, 550]);
 
     await expect(page.getByRole('button', { name: 'Close stories' })).toBeHidden({
       timeout: 4_000,

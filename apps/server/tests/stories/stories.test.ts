@@ -105,6 +105,21 @@ describe('story groups', () => {
     expect(groups.map((group) => group.stories)).toEqual([[first, third], [second]]);
   });
 
+  it('pages by business', async () => {
+    const { owner, business, city } = await createTestPublisher(server);
+    const earlierStories = await createTestStories(owner, business, 2);
+    await createTestStories(owner, await createTestBusiness(owner, { cityId: city.id }), 2);
+    const query = { cityId: city.id, limit: 1 };
+    const { body: firstPage } = await server.guest.get('/story-groups', query);
+
+    const response = await server.guest.get('/story-groups', {
+      ...query,
+      cursor: firstPage.nextCursor,
+    });
+
+    expect(response.body).toMatchObject({ items: [{ stories: earlierStories }], nextCursor: null });
+  });
+
   it('shows a hidden story to its owner alone', async () => {
     const { owner, business } = await createTestPublisher(server);
     const story = await createTestStory(owner, business);

@@ -6,6 +6,8 @@ import { mediaUrlSchema } from '../uploads';
 
 export const MAX_ACTIVE_STORIES = 10;
 export const STORY_LIFETIME_HOURS = 24;
+/** Home carries this many groups, and `GET /story-groups` pages through all of them. */
+export const HOME_STORY_GROUP_COUNT = 20;
 export const STORY_CAPTION_LIMITS: TextLimits = { min: 0, max: 200 };
 
 export const storySchema = z

@@ -51,13 +51,19 @@ const FEATURED_CAMPAIGNS_SQL = `${SELECT_CAMPAIGNS_SQL}
   LIMIT $3`;
 
 /** Each business's running campaign that ends first. */
-export function listFirstCampaignPerBusiness(
+export async function listFirstCampaignPerBusiness(
   db: Database,
   cityId: number,
   rowCount: number,
   now: Date,
 ): Promise<Campaign[]> {
-  return queryRows(db, FEATURED_CAMPAIGNS_SQL, [cityId, now, rowCount]);
+  // Named, because planning this statement costs more than running it.
+  const result = await db.query({
+    name: 'list_featured_campaigns',
+    text: FEATURED_CAMPAIGNS_SQL,
+    values: [cityId, now, rowCount],
+  });
+  return result.rows;
 }
 
 export type CampaignFilter =

@@ -1,4 +1,4 @@
-import type { City, EmptyCity, Home } from '@townlane/contract';
+import { HOME_STORY_GROUP_COUNT, type City, type EmptyCity, type Home } from '@townlane/contract';
 
 import type { Context } from '../../context';
 import { listTopRatedBusinesses } from '../businessSearch';
@@ -10,7 +10,13 @@ import { countOpenRequests } from '../quotes';
 import { listStoryGroups } from '../stories';
 import { listTopLevelCategories } from './queries';
 
-const SECTION_SIZES = { storyGroups: 20, campaigns: 6, businesses: 6, events: 4, listings: 8 };
+const SECTION_SIZES = {
+  storyGroups: HOME_STORY_GROUP_COUNT,
+  campaigns: 6,
+  businesses: 6,
+  events: 4,
+  listings: 8,
+};
 
 async function describeEmptyCity(context: Context, city: City): Promise<EmptyCity> {
   const [openRequestCount, nearbyCities] = await Promise.all([

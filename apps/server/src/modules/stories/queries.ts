@@ -51,6 +51,8 @@ export function listCityStories(
   );
 }
 
+const FIRST_PAGE_KEYSET: TimeKeyset = ['infinity', '00000000-0000-0000-0000-000000000000'];
+
 const LATEST_PUBLISHERS_STORIES_SQL = `
   SELECT latest.business, ${STORY_COLUMNS_SQL}
   FROM (
@@ -58,6 +60,7 @@ const LATEST_PUBLISHERS_STORIES_SQL = `
       ${buildPublisherSql('story.business_id')} AS business
     FROM stories story
     WHERE story.city_id = $2 AND story.is_visible AND story.expires_at > $1
+      AND (story.expires_at, story.id) < ($4, $5)
       AND NOT EXISTS (
         SELECT FROM stories newer
         WHERE newer.business_id = story.business_id AND newer.is_visible
@@ -72,13 +75,20 @@ const LATEST_PUBLISHERS_STORIES_SQL = `
   ORDER BY latest.expires_at DESC, latest.id DESC, story.expires_at, story.id`;
 
 /** The active stories of the `businessCount` businesses that posted last, business by business. */
-export function listLatestPublishersStories(
+export async function listLatestPublishersStories(
   db: Database,
   cityId: number,
+  after: TimeKeyset | null,
   businessCount: number,
   now: Date,
 ): Promise<(Story & { business: Publisher })[]> {
-  return queryRows(db, LATEST_PUBLISHERS_STORIES_SQL, [now, cityId, businessCount]);
+  // Named, because planning this statement costs as much as running it.
+  const result = await db.query({
+    name: 'list_story_groups',
+    text: LATEST_PUBLISHERS_STORIES_SQL,
+    values: [now, cityId, businessCount, ...(after ?? FIRST_PAGE_KEYSET)],
+  });
+  return result.rows;
 }
 
 /** A visible business, or a hidden one that `viewerId` owns. */

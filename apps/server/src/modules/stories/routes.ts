@@ -8,7 +8,13 @@ import {
 } from '@townlane/contract';
 
 import { defineRoute, type Route } from '../../http/route';
-import { createStory, deleteStory, getStoryGroup, getStoryPage } from './service';
+import {
+  createStory,
+  deleteStory,
+  getStoryGroup,
+  getStoryGroupPage,
+  getStoryPage,
+} from './service';
 
 export const storyRoutes: Route[] = [
   defineRoute({
@@ -19,6 +25,15 @@ export const storyRoutes: Route[] = [
     query: cityPromotionsQuerySchema,
     response: createPageSchema(storySchema),
     handle: ({ context, query }) => getStoryPage(context, query),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/story-groups',
+    summary: 'List a city’s active stories by business, latest first',
+    access: 'public',
+    query: cityPromotionsQuerySchema,
+    response: createPageSchema(storyGroupSchema),
+    handle: ({ context, query }) => getStoryGroupPage(context, query),
   }),
   defineRoute({
     method: 'get',

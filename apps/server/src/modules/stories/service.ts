@@ -11,7 +11,7 @@ import { addHours } from 'date-fns';
 
 import { ApiError, createFieldError } from '../../ApiError';
 import type { Context } from '../../context';
-import { createPage, parseCursor, timeKeysetSchema } from '../../db/pagination';
+import { createPage, parseCursor, timeKeysetSchema, type TimeKeyset } from '../../db/pagination';
 import { consumeDailyCap } from '../../rateLimits';
 import { getOwnedBusiness, lockBusinesses } from '../businesses';
 import { deleteAttachments, replaceAttachments } from '../uploads';
@@ -41,8 +41,9 @@ export async function listStoryGroups(
   context: Context,
   cityId: number,
   limit: number,
+  after: TimeKeyset | null = null,
 ): Promise<StoryGroup[]> {
-  const rows = await listLatestPublishersStories(context.db, cityId, limit, context.now);
+  const rows = await listLatestPublishersStories(context.db, cityId, after, limit, context.now);
   const groups: StoryGroup[] = [];
   for (const { business, ...story } of rows) {
     const lastGroup = groups.at(-1);
@@ -50,6 +51,18 @@ export async function listStoryGroups(
     else groups.push({ business, stories: [story] });
   }
   return groups;
+}
+
+export async function getStoryGroupPage(
+  context: Context,
+  { cityId, cursor, limit }: CityPromotionsQuery,
+): Promise<Page<StoryGroup>> {
+  const after = parseCursor(cursor, timeKeysetSchema);
+  const groups = await listStoryGroups(context, cityId, limit + 1, after);
+  return createPage(groups, limit, ({ stories }) => {
+    const latestStory = stories.at(-1);
+    return [latestStory?.expiresAt, latestStory?.id];
+  });
 }
 
 export async function getStoryGroup(

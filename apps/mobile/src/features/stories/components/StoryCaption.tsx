@@ -1,11 +1,17 @@
 import type { Story } from '@townlane/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { hrefs, useCurrentTime } from '@/lib';
 import { LightThemeScope } from '@/theme';
 import { HiddenNotice, Icon, IconCircle, Text, TouchableCard } from '@/ui';
+
+// Touches beside the campaign link go to the gesture area underneath.
+const styles = StyleSheet.create({
+  overlay: { pointerEvents: 'box-none' },
+  caption: { pointerEvents: 'none' },
+});
 
 /** The caption and the campaign link at the foot of a story. */
 export function StoryCaption({ story }: { story: Story }): ReactNode {
@@ -14,11 +20,17 @@ export function StoryCaption({ story }: { story: Story }): ReactNode {
   const isCampaignRunning = campaignEndsAt !== null && new Date(campaignEndsAt) > now;
 
   return (
-    <View className="absolute inset-x-3 bottom-3 gap-2">
+    <View className="absolute inset-x-3 bottom-3 gap-2" style={styles.overlay}>
       <HiddenNotice reason={story.hiddenReason} />
       {story.caption ? (
-        <View className="self-center rounded-md bg-scrim px-4 py-2.5">
-          <Text weight="medium" color="white" maxFontSizeMultiplier={1.5} className="text-center">
+        <View className="self-center rounded-md bg-scrim px-4 py-2.5" style={styles.caption}>
+          <Text
+            weight="medium"
+            color="white"
+            numberOfLines={10}
+            maxFontSizeMultiplier={1.5}
+            className="text-center"
+          >
             {story.caption}
           </Text>
         </View>

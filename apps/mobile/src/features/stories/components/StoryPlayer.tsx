@@ -18,7 +18,7 @@ import { StoryHeader } from './StoryHeader';
 import { StoryImage } from './StoryImage';
 import { StoryProgress } from './StoryProgress';
 
-const SCRIM_STYLE = { position: 'absolute', top: 0, left: 0, right: 0, height: 130 } as const;
+const SCRIM_STYLE = { position: 'absolute', top: 0, left: 0, right: 0, height: 240 } as const;
 
 interface Playback {
   storyId: string | undefined;

@@ -3,19 +3,19 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { FlatList } from 'react-native';
 
-import { hrefs, useCurrentTime } from '@/lib';
+import { hrefs } from '@/lib';
 import { usePreference } from '@/runtime';
 import { InvitationCard, Text, Touchable } from '@/ui';
 
 import { useOpenStoryViewer } from '../hooks';
-import { findUnseenStory, orderStoryGroups } from '../storyGroups';
+import { findUnseenStory } from '../storyGroups';
+import { useStripGroups } from '../useStripGroups';
 import { StoryRing } from './StoryRing';
 
 export function StoryStrip({ groups }: { groups: StoryGroup[] }): ReactNode {
-  const now = useCurrentTime();
   const seenStoryExpiries = usePreference('seenStoryExpiries');
   const openStoryViewer = useOpenStoryViewer();
-  const orderedGroups = orderStoryGroups(groups, seenStoryExpiries, now);
+  const { orderedGroups, loadMore } = useStripGroups(groups);
 
   if (orderedGroups.length === 0) {
     return (
@@ -35,6 +35,8 @@ export function StoryStrip({ groups }: { groups: StoryGroup[] }): ReactNode {
       keyExtractor={(group) => group.business.id}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={{ paddingHorizontal: 10 }}
+      onEndReached={loadMore}
+      onEndReachedThreshold={1}
       renderItem={({ item: group }) => {
         const { business } = group;
         const isUnseen = findUnseenStory(group, seenStoryExpiries) !== undefined;
