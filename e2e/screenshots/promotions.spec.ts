@@ -34,6 +34,19 @@ test('story viewer', async ({ page, backend }) => {
   await captureScreen(page, 'story-viewer');
 });
 
+test('promotions on Home and a business’s page', async ({ page, backend }) => {
+  await openApp(page, backend);
+  await page
+    .getByRole('button', { name: /thin-crust/ })
+    .evaluate((card) => card.scrollIntoView({ block: 'center' }));
+  await captureScreen(page, 'home-campaigns');
+
+  await clickButton(page, 'Rye & Co, new stories');
+  await clickButton(page, 'View business');
+  await page.getByText('Watch 3 stories').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'business-stories');
+});
+
 test('campaigns', async ({ page, backend }) => {
   await openApp(page, backend, { path: '/campaigns' });
   await expect(page.getByRole('button', { name: /thin-crust/ })).toBeVisible();
@@ -95,9 +108,6 @@ test('event form', async ({ page, backend }) => {
   await clickButton(page, 'New event');
   await page.getByRole('textbox', { name: 'Title' }).fill('Winter pipe clinic');
   await captureScreen(page, 'event-form-details');
-
-  await clickButton(page, 'Next');
-  await captureScreen(page, 'event-form-time');
 
   await clickButton(page, 'Next');
   await captureScreen(page, 'event-form-venue');

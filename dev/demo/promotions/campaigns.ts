@@ -25,7 +25,7 @@ export const DEMO_CAMPAIGNS: DemoCampaign[] = [
     badge: 'Free check',
     body: 'While we’re there, we’ll test every supply line, shut-off valve and toilet in your home, and leave you a written report. It normally costs $89.\n\nMention Townlane when you book. One check per household.',
     days: [-9, 2],
-    emojis: '🚰 🔧 💧',
+    emojis: '🧰 🔧 💧',
     palette: 'teal',
   },
   {
@@ -44,7 +44,7 @@ export const DEMO_CAMPAIGNS: DemoCampaign[] = [
     body: 'Any drip coffee with a butter, almond or chocolate croissant, every morning until 10.',
     days: [-6, 8],
     emojis: '🥐 ☕ 🧈',
-    palette: 'amber',
+    palette: 'teal',
   },
   {
     businessName: 'Stem Shop',

@@ -45,7 +45,7 @@ export const DEMO_EVENTS: DemoEvent[] = [
     durationHours: 2.5,
     interestedCount: 27,
     emojis: '🍞 🌾 🥖',
-    palette: 'amber',
+    palette: 'teal',
   },
   {
     businessName: 'Spoke',

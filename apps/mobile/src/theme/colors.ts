@@ -88,7 +88,14 @@ export const COVER_GRADIENTS = [
 export const STORY_RING_GRADIENT = ['#F2A41B', '#E8552B'] as const;
 
 /** Keeps white text readable over the top of a photo. */
-export const SCRIM_GRADIENT = ['#000000B3', '#00000080', '#00000000'] as const;
+export const SCRIM_GRADIENT = [
+  '#000000A6',
+  '#0000008C',
+  '#00000052',
+  '#0000001F',
+  '#00000008',
+  '#00000000',
+] as const;
 
 export const SKYLINE_COLORS = {
   skyTop: '#06292F',

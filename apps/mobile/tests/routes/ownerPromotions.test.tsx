@@ -156,7 +156,6 @@ describe('an owner’s events', () => {
     await renderAsOwner(`/events/new?businessId=${business.id}`);
 
     await fillInput('Title', 'Open house');
-    await pressControl('Next');
     await pickValue(/^Start date/, '2040-05-10');
     await pickValue(/^Start time/, '19:00');
     await pressControl('Next');
@@ -172,7 +171,6 @@ describe('an owner’s events', () => {
     await renderAsOwner(`/events/${event.id}`);
 
     await pressControl('Edit event');
-    await pressControl('Next');
     await pressControl('Next');
     await fillInput('Venue', 'The courtyard');
     await pressControl('Save changes');

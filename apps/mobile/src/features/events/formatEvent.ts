@@ -9,18 +9,19 @@ export function isEventUpcoming(event: CityEvent, now: Date): boolean {
   return event.cancelledAt === null && getPeriodStatus(event, now) !== 'ended';
 }
 
+export function isEventInProgress(event: CityEvent, now: Date): boolean {
+  return event.cancelledAt === null && getPeriodStatus(event, now) === 'running';
+}
+
 export function getEventStatusBadge(event: CityEvent, now: Date): BadgeProps | null {
   if (event.hiddenReason !== null) return { label: 'Hidden', tone: 'error' };
   if (event.cancelledAt) return { label: 'Cancelled', tone: 'error' };
-
-  const status = getPeriodStatus(event, now);
-  if (status === 'running') return { label: 'Happening now', tone: 'success' };
-  return status === 'ended' ? { label: 'Ended' } : null;
+  return getPeriodStatus(event, now) === 'ended' ? { label: 'Ended' } : null;
 }
 
 /** "Tomorrow · 7:00 PM", or "Until Sunday · 6:00 PM" for an event in progress. */
 export function formatEventTiming(event: CityEvent, now: Date): string {
-  const isInProgress = getPeriodStatus(event, now) === 'running';
+  const isInProgress = isEventInProgress(event, now);
   const timestamp = isInProgress ? event.endsAt : event.startsAt;
   const day = formatRelativeDay(timestamp, event.timeZone, now);
   const dayLabel = isInProgress ? `Until ${day}` : day.charAt(0).toUpperCase() + day.slice(1);

@@ -82,7 +82,7 @@ export function CampaignForm({ business, campaign }: CampaignFormProps): ReactNo
         form={form}
         name="badge"
         label="Badge"
-        hint="A few words over the image, like “20% off” or “2 for 1”."
+        hint="A few words over the image, like “20% off”."
         isOptional
         characterLimit={CAMPAIGN_BADGE_LIMITS.max}
       />

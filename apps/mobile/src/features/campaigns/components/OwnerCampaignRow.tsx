@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { Badge, Cover, Text, TouchableCard } from '@/ui';
 
-import { formatCampaignTiming, getCampaignStatusBadge } from '../formatCampaign';
+import { formatCampaignDates, getCampaignStatusBadge } from '../formatCampaign';
 import { useOpenCampaign } from '../hooks';
 
 export function OwnerCampaignRow({ campaign, now }: { campaign: Campaign; now: Date }): ReactNode {
@@ -27,7 +27,7 @@ export function OwnerCampaignRow({ campaign, now }: { campaign: Campaign; now: D
         <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <Badge {...getCampaignStatusBadge(campaign, now)} />
           <Text variant="meta" color="subtle">
-            {formatCampaignTiming(campaign, now)}
+            {formatCampaignDates(campaign)}
           </Text>
         </View>
       </View>

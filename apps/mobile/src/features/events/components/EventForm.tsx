@@ -17,8 +17,10 @@ import { eventFormSchema, type EventFormValues } from '../eventFormValues';
 import { useSaveEvent } from '../hooks';
 
 const STEPS: FormStep<EventFormValues>[] = [
-  { title: 'What’s happening?', fields: ['imageUrl', 'title', 'description'] },
-  { title: 'When is it?', fields: ['startsAt', 'endsAt'] },
+  {
+    title: 'What’s happening?',
+    fields: ['imageUrl', 'title', 'description', 'startsAt', 'endsAt'],
+  },
   { title: 'Where is it?', fields: ['venueName', 'address', 'pin'] },
 ];
 
@@ -63,6 +65,7 @@ export function EventForm({ eventId, businessId, city, defaultValues }: EventFor
             placeholder="A class, a tasting, a launch party"
             characterLimit={TITLE_LIMITS.max}
           />
+          <PeriodFields form={form} cityName={cityName} timeZone={timeZone} />
           <TextField
             form={form}
             name="description"
@@ -82,9 +85,6 @@ export function EventForm({ eventId, businessId, city, defaultValues }: EventFor
         </>
       ) : null}
       {flow.stepIndex === 1 ? (
-        <PeriodFields form={form} cityName={cityName} timeZone={timeZone} />
-      ) : null}
-      {flow.stepIndex === 2 ? (
         <>
           <TextField
             form={form}

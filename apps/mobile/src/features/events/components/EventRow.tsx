@@ -6,7 +6,7 @@ import { formatInteger, formatTimestamp } from '@/lib';
 import { SHADOWS } from '@/theme';
 import { Badge, Cover, RowsSkeleton, Text, Touchable } from '@/ui';
 
-import { formatEventTiming, getEventStatusBadge } from '../formatEvent';
+import { formatEventTiming, getEventStatusBadge, isEventInProgress } from '../formatEvent';
 import { useOpenEvent } from '../hooks';
 
 interface EventRowProps {
@@ -19,6 +19,7 @@ interface EventRowProps {
 export function EventRow({ event, now, background = 'page' }: EventRowProps): ReactNode {
   const openEvent = useOpenEvent();
   const statusBadge = getEventStatusBadge(event, now);
+  const isInProgress = isEventInProgress(event, now);
   const isOnPage = background === 'page';
   return (
     <Touchable
@@ -33,8 +34,13 @@ export function EventRow({ event, now, background = 'page' }: EventRowProps): Re
         className="size-24 rounded-md"
       >
         <View className="absolute left-1.5 top-1.5 rounded-xs bg-card px-1.5 py-0.5">
-          <Text variant="caption" weight="bold" allowFontScaling={false}>
-            {formatTimestamp(event.startsAt, 'monthDay', event.timeZone)}
+          <Text
+            variant="caption"
+            weight="bold"
+            color={isInProgress ? 'success' : 'main'}
+            allowFontScaling={false}
+          >
+            {isInProgress ? 'Now' : formatTimestamp(event.startsAt, 'monthDay', event.timeZone)}
           </Text>
         </View>
       </Cover>

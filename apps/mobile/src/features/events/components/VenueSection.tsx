@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useExternalApps } from '@/device';
-import { MapThumbnail, SectionHeader, Text, Touchable } from '@/ui';
+import { MapThumbnail, SectionHeader, Text } from '@/ui';
 
 export function VenueSection({ event }: { event: CityEvent }): ReactNode {
   const { openDirections } = useExternalApps();
@@ -15,13 +15,11 @@ export function VenueSection({ event }: { event: CityEvent }): ReactNode {
         actionLabel="Directions"
         onAction={() => openDirections(event)}
       />
-      <Touchable aria-label="Open in maps" onPress={() => openDirections(event)}>
-        <MapThumbnail
-          position={{ lat: event.lat, lng: event.lng }}
-          isApproximate={isApproximate}
-          className="h-40"
-        />
-      </Touchable>
+      <MapThumbnail
+        position={{ lat: event.lat, lng: event.lng }}
+        isApproximate={isApproximate}
+        className="h-40"
+      />
       {isApproximate ? (
         <Text variant="meta" color="subtle" className="mt-2">
           The map shows the approximate area.

@@ -21,7 +21,12 @@ import {
 import { EventMenu } from '../components/EventMenu';
 import { InterestFooter } from '../components/InterestFooter';
 import { VenueSection } from '../components/VenueSection';
-import { formatEventSchedule, getEventStatusBadge, isEventUpcoming } from '../formatEvent';
+import {
+  formatEventSchedule,
+  getEventStatusBadge,
+  isEventInProgress,
+  isEventUpcoming,
+} from '../formatEvent';
 import { useEvent } from '../hooks';
 
 function EventBody({ event, now }: { event: EventDetail; now: Date }): ReactNode {
@@ -32,16 +37,10 @@ function EventBody({ event, now }: { event: EventDetail; now: Date }): ReactNode
       <HiddenNotice reason={event.hiddenReason} />
       <View className="gap-2">
         {statusBadge ? <Badge {...statusBadge} /> : null}
+        {isEventInProgress(event, now) ? <Badge tone="success" label="Happening now" /> : null}
         <Text role="heading" variant="title" weight="bold">
           {event.title}
         </Text>
-        {isCountInFooter ? null : (
-          <Badge
-            tone="primary"
-            icon="star"
-            label={`${formatInteger(event.interestedCount)} interested`}
-          />
-        )}
       </View>
       {event.cancelledAt ? (
         <Notice tone="error" icon="close-circle" message="The organiser cancelled this event." />
@@ -52,6 +51,13 @@ function EventBody({ event, now }: { event: EventDetail; now: Date }): ReactNode
         title={event.venueName}
         detail={[event.address, event.cityName].filter(Boolean).join(', ')}
       />
+      {isCountInFooter ? null : (
+        <FactRow
+          icon="star-outline"
+          title={`${formatInteger(event.interestedCount)} interested`}
+          detail="On Townlane"
+        />
+      )}
       {event.description ? (
         <View>
           <SectionHeader title="About" />

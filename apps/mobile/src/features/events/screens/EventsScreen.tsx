@@ -61,6 +61,7 @@ export function EventsScreen(): ReactNode {
       <DateFilterChips filter={filter} today={today} onChange={setFilter} />
       <PagedList
         query={query}
+        scrollResetKey={JSON.stringify(filter)}
         renderItem={(event) => <EventRow event={event} now={now} />}
         skeleton={<EventRowsSkeleton />}
         emptyState={emptyState}
