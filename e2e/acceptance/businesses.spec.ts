@@ -59,7 +59,7 @@ test('reviews of 4 and 2 stars show as 3.0 from 2 reviews', async ({ page, backe
     await expect(page.getByRole('button', { name: 'Edit review' })).toBeVisible();
   }
 
-  await expect(page.getByText('3.0 (2)')).toBeVisible();
+  await expect(page.getByText('3.0 (2)').filter({ visible: true })).toBeVisible();
   await expect(page.getByText('2 reviews')).toBeVisible();
 });
 
