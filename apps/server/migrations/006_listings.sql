@@ -75,9 +75,10 @@ CREATE INDEX listings_price_idx ON listings (
   city_id, currency, comparable_price, id, deal_type, expires_at
 ) INCLUDE (published_at, point) WHERE is_visible;
 
-CREATE INDEX listings_kind_distance_idx ON listings USING gist (city_id, kind, point)
-  INCLUDE (id, deal_type, currency, comparable_price, rooms, year, mileage_km, job_type, expires_at)
-  WHERE is_visible;
+-- A GiST scan can skip the kind, so the distance sort needs only one index.
+CREATE INDEX listings_distance_idx ON listings USING gist (
+  city_id, kind, point, deal_type, comparable_price, rooms, year, mileage_km
+) INCLUDE (id, currency, job_type, expires_at) WHERE is_visible;
 
 CREATE INDEX listings_search_idx ON listings USING gin (city_id, kind, search_vector)
   WITH (fastupdate = off) WHERE is_visible;
