@@ -21,3 +21,8 @@ div:has(+ input[role='switch']) {
 textarea {
   field-sizing: content;
 }
+
+/* The browser's own image drag would cancel a swipe that starts on a photo. */
+img {
+  -webkit-user-drag: none;
+}
