@@ -1,3 +1,5 @@
+import { createTestListing } from '@townlane/dev/testing/factories/listings';
+import { uploadTestImage } from '@townlane/dev/testing/factories/uploads';
 import { createTestUser } from '@townlane/dev/testing/factories/users';
 
 import { expect, test } from '../support/fixtures';
@@ -35,4 +37,22 @@ test('a car published for rent shows under Cars with Rent and not with Sale', as
   await page.getByRole('tab', { name: 'Sale' }).click();
   await expect(page.getByText('No listings match')).toBeVisible();
   await expect(card).toBeHidden();
+});
+
+test('a swipe shows the next photo of a listing', async ({ page, backend }) => {
+  const seller = await createTestUser(backend);
+  const photoUrls = [await uploadTestImage(seller), await uploadTestImage(seller)];
+  const listing = await createTestListing(seller, { photoUrls });
+  await openApp(page, backend, { path: `/listings/${listing.id}` });
+  await expect(page.getByText('1 / 2')).toBeVisible();
+
+  await page.getByRole('button', { name: 'Open photo 1 of 2' }).hover();
+  await page.mouse.move(340, 180);
+  await page.mouse.down();
+  await page.mouse.move(40, 180, { steps: 12 });
+  await expect(page.getByLabel('Open photo 2 of 2')).toBeInViewport({ ratio: 0.6 });
+  await page.mouse.up();
+
+  await expect(page.getByText('2 / 2')).toBeVisible();
+  await expect(page.getByText('1 / 2')).toBeHidden();
 });

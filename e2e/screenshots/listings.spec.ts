@@ -45,6 +45,13 @@ test('market filters', async ({ page, backend }) => {
   await captureScreen(page, 'market-price-sheet');
 });
 
+test('listing search', async ({ page, backend }) => {
+  await openApp(page, backend, { path: '/search?tab=listings' });
+  await page.getByRole('searchbox').fill('camra');
+  await expect(page.getByText('Showing results for')).toBeVisible();
+  await captureScreen(page, 'market-search');
+});
+
 test('empty market', async ({ page, backend }) => {
   await openApp(page, backend, { path: '/market', cityId: EVANSTON_ID });
   await expect(page.getByText('No products in Evanston yet')).toBeVisible();

@@ -11,12 +11,9 @@ import { shiftContext } from '../shiftContext';
 import { storeListingPhoto } from './listingPhotos';
 import { readListingRows, type ListingRow } from './listingRows';
 
-const RESIDENT_SELLER_COUNT = 19;
-
 async function findSeller(
   context: Context,
-  name: string,
-  index: number,
+  { seller: name, district }: ListingRow,
 ): Promise<{ ownerId: string; businessId: string | null }> {
   if (name === 'customer')
     return { ownerId: await upsertDemoUser(context, DEMO_ACCOUNTS.customer), businessId: null };
@@ -24,8 +21,9 @@ async function findSeller(
     const business = await findDemoBusiness(context, name);
     return { ownerId: business.ownerId, businessId: business.id };
   }
-  const residentIndex = index % RESIDENT_SELLER_COUNT;
-  const joinContext = shiftContext(context, { months: -4 - residentIndex });
+  // One resident sells in each district, so that their other listings are nearby.
+  const residentIndex = Buffer.from(district).reduce((sum, byte) => sum + byte, 0);
+  const joinContext = shiftContext(context, { months: -4 - (residentIndex % 20) });
   return {
     ownerId: await upsertDemoResident(joinContext, getResidentName(residentIndex)),
     businessId: null,
@@ -38,7 +36,7 @@ async function seedListing(
   row: ListingRow,
   index: number,
 ): Promise<void> {
-  const { ownerId, businessId } = await findSeller(context, row.seller, index);
+  const { ownerId, businessId } = await findSeller(context, row);
   const photoUrls: string[] = [];
   for (const [imageIndex, image] of row.images.entries())
     photoUrls.push(await storeListingPhoto(context, ownerId, image, index + imageIndex));

@@ -7,14 +7,10 @@ afterEach(() => {
   globalThis.fetch = realFetch;
 });
 
-/**
- * Makes the app's requests whose "METHOD /path" matches `pattern` fail with `status`, until the
- * returned function is called or the test ends.
- */
-export function failRequests(pattern: RegExp, status = 503) {
+function interceptRequests(pattern: RegExp, handleRequest: typeof fetch) {
   globalThis.fetch = async (request: Request, options) => {
     const isMatch = pattern.test(`${request.method} ${new URL(request.url).pathname}`);
-    return isMatch ? new Response('', { status }) : realFetch(request, options);
+    return isMatch ? handleRequest(request, options) : realFetch(request, options);
   };
   return () => {
     globalThis.fetch = realFetch;
@@ -24,4 +20,20 @@ export function failRequests(pattern: RegExp, status = 503) {
 /** Leaves the app's requests unanswered until the test ends. */
 export function suspendRequests() {
   globalThis.fetch = () => new Promise((_resolve, reject) => suspendedRequests.push(reject));
+}
+
+/**
+ * Makes the app's requests whose "METHOD /path" matches `pattern` fail with `status`, until the
+ * returned function is called or the test ends.
+ */
+export function failRequests(pattern: RegExp, status = 503) {
+  return interceptRequests(pattern, async () => new Response('', { status }));
+}
+
+/** As `failRequests`, but the server handles each request before its response is lost. */
+export function failResponses(pattern: RegExp) {
+  return interceptRequests(pattern, async (request, options) => {
+    await realFetch(request, options);
+    return new Response('', { status: 504 });
+  });
 }

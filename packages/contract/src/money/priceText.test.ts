@@ -48,6 +48,7 @@ describe('parsePrice', () => {
   it.each([
     ['-5', 'USD', 'The amount can’t be negative.'],
     ['5k', 'USD', 'Enter a number, such as 1500.'],
+    ['50¢', 'USD', 'Enter a number, such as 1500.'],
     ['1e5', 'USD', 'Enter a number, such as 1500.'],
     ['10-20', 'USD', 'Enter a number, such as 1500.'],
     ['1.234.56', 'USD', 'Enter a number, such as 1500.'],

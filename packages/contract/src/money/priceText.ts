@@ -5,7 +5,7 @@ import { MAX_PRICE, PRICE_MESSAGES } from './schemas';
 export type ParsedAmount =
   { isValid: true; amount: number | null } | { isValid: false; message: string };
 
-const CURRENCY_SYMBOL_PATTERN = /^[A-Z]{0,2}[$¢-¥֏؋৳฿៛₠-⃀]|[$¢-¥֏؋৳฿៛₠-⃀]$/;
+const CURRENCY_SYMBOL_PATTERN = /^[A-Z]{0,2}[$£-¥֏؋৳฿៛₠-⃀]|[$£-¥֏؋৳฿៛₠-⃀]$/;
 // "100,-" is a whole amount in much of Europe.
 const DASH_FRACTION_PATTERN = /[.,][-–—]$/;
 const ARABIC_DIGIT_PATTERN = /[٠-٩۰-۹]/g;

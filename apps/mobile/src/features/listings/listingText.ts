@@ -26,7 +26,7 @@ export function formatCaption(listing: Listing, showsDistance: boolean): [string
   const hasKnownArea = listing.locationSource !== 'city';
   const detail =
     showsDistance && hasKnownArea
-      ? `~${formatDistance(listing.distanceMeters)}`
+      ? `≈ ${formatDistance(listing.distanceMeters)}`
       : formatTimeAgo(listing.publishedAt ?? listing.createdAt).replace(' ago', '');
   return [listing.district ?? listing.cityName, detail];
 }

@@ -20,7 +20,7 @@ import {
 import { getListingQueryKey } from './hooks';
 
 const TRANSITION_MESSAGES: Record<ListingTransition, string> = {
-  publish: 'Your listing is live again',
+  publish: `Relisted for ${LISTING_LIFETIME_DAYS} days`,
   close: 'Closed. Only you can see it now.',
   renew: `Renewed for ${LISTING_LIFETIME_DAYS} days`,
 };

@@ -2,10 +2,11 @@ import { hasDealType, type Listing, type ListingLifecycle } from '@townlane/cont
 import { router } from 'expo-router';
 
 import { useWriteGuard } from '@/auth';
-import { hrefs } from '@/lib';
+import { hrefs, useCurrentTime } from '@/lib';
 import { useConfirmation, type IconName, type SheetAction } from '@/ui';
 
 import type { ListingTransition } from './api';
+import { isRenewalDue } from './expiry';
 import { useDeleteListing, useTransitionListing } from './mutations';
 
 type ActionName = 'edit' | 'finish' | 'close' | 'renew' | 'relist' | 'remove';
@@ -31,6 +32,7 @@ function getCloseLabel({ kind, dealType }: Listing): string {
 }
 
 export function useOwnerActions(listing: Listing, onDeleted?: () => void): OwnerActions {
+  const now = useCurrentTime();
   const guardWrite = useWriteGuard();
   const requestConfirmation = useConfirmation();
   const transitionMutation = useTransitionListing();
@@ -71,7 +73,7 @@ export function useOwnerActions(listing: Listing, onDeleted?: () => void): Owner
     relist: createAction('Relist', 'refresh', () => runTransition('publish')),
     remove: { ...createAction('Delete', 'trash-outline', confirmDelete), isDestructive: true },
   };
-  const names = ACTION_NAMES[listing.lifecycle];
+  const names = ACTION_NAMES[isRenewalDue(listing, now) ? 'expired' : listing.lifecycle];
   return {
     primary: actions[names[0]],
     secondary: actions[names[1]],

@@ -11,6 +11,8 @@ interface PriceFieldProps<Values extends FieldValues, Output> extends FieldProps
   currency: string;
   /** Follows the formatted amount, as in "per month". */
   periodLabel?: string;
+  /** False where a currency picker is beside the field. */
+  showsCurrency?: boolean;
   placeholder?: string;
 }
 
@@ -26,6 +28,7 @@ function rescalePrice(price: number, fromCurrency: string, toCurrency: string): 
 export function PriceField<Values extends FieldValues, Output>({
   currency,
   periodLabel = '',
+  showsCurrency = true,
   ...props
 }: PriceFieldProps<Values, Output>): ReactNode {
   const { value, onChange } = useField<number | null, Values, Output>(props);
@@ -41,7 +44,7 @@ export function PriceField<Values extends FieldValues, Output>({
     <AmountField
       {...props}
       inputMode="decimal"
-      suffix={currency}
+      suffix={showsCurrency ? currency : undefined}
       parseText={(text) => parsePrice(text, currency, DECIMAL_SEPARATOR)}
       formatText={(price) =>
         formatAmountInput(price, getCurrencyExponent(currency), DECIMAL_SEPARATOR)

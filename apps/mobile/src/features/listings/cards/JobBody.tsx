@@ -19,7 +19,7 @@ export function JobBody({ listing, caption, sellerName, logoUrl }: CardBodyProps
           className="size-14 rounded-md"
         />
         <View className="flex-1">
-          <Text weight="semibold" numberOfLines={2}>
+          <Text weight="semibold" numberOfLines={3}>
             {listing.title}
           </Text>
           <Text variant="meta" color="secondary" numberOfLines={1}>

@@ -25,9 +25,9 @@ export function TileBody({ listing, caption }: CardBodyProps): ReactNode {
           />
         ) : null}
       </Cover>
-      <View className="gap-0.5 px-3 pb-3 pt-2.5">
+      <View className="grow gap-0.5 px-3 pb-3 pt-2.5">
         <ListingPrice listing={listing} variant="heading" />
-        <Text variant="detail" numberOfLines={1}>
+        <Text variant="detail" numberOfLines={2} className="mb-auto">
           {listing.title}
         </Text>
         <CardCaption caption={caption} />

@@ -11,7 +11,13 @@ interface ListingPriceProps {
 
 export function ListingPrice({ listing, variant }: ListingPriceProps): ReactNode {
   return (
-    <Text variant={variant} weight="bold" color={listing.price === null ? 'subtle' : 'main'}>
+    <Text
+      variant={variant}
+      weight="bold"
+      numberOfLines={1}
+      adjustsFontSizeToFit
+      color={listing.price === null ? 'subtle' : 'main'}
+    >
       {formatListingAmount(listing)}
       <Text variant={variant === 'display' ? 'body' : 'meta'} weight="regular" color="subtle">
         {formatListingPeriod(listing)}

@@ -4,9 +4,7 @@ import type { ReactNode } from 'react';
 import { formatCount, useCurrentTime } from '@/lib';
 import { Badge, type BadgeProps } from '@/ui';
 
-import { countDaysLeft, isListingExpired } from '../expiry';
-
-const EXPIRY_WARNING_DAYS = 7;
+import { countDaysLeft, isListingExpired, isRenewalDue } from '../expiry';
 
 function getStatusBadge(listing: Listing, now: Date): BadgeProps {
   if (listing.status === 'hidden') return { label: 'Hidden', tone: 'error' };
@@ -18,7 +16,7 @@ function getStatusBadge(listing: Listing, now: Date): BadgeProps {
   const daysLeft = countDaysLeft(listing, now);
   return {
     label: `Active · ${daysLeft === 0 ? 'last day' : `${formatCount(daysLeft, 'day')} left`}`,
-    tone: daysLeft <= EXPIRY_WARNING_DAYS ? 'warning' : 'success',
+    tone: isRenewalDue(listing, now) ? 'warning' : 'success',
   };
 }
 

@@ -33,6 +33,7 @@ export function PriceFields({ form }: ListingFormProps): ReactNode {
             label={terms.dealType === 'rent' ? `Rent per ${terms.pricePeriod}` : amountLabel}
             hint={hasDealType(kind) ? 'Enter 0 if it’s free.' : 'Enter 0 to show “Ask”.'}
             currency={currency}
+            showsCurrency={false}
             periodLabel={terms.pricePeriod ? `per ${terms.pricePeriod}` : undefined}
           />
         </View>
