@@ -18,6 +18,7 @@ const DAILY_CAPS = {
   claims: 10,
   conversations: 100,
   events: 30,
+  exports: 10,
   listings: 50,
   offers: 300,
   quoteRequests: 30,
@@ -74,4 +75,9 @@ export async function consumeDailyCap(
     durationSeconds: DAY_SECONDS,
   });
   await consumePoint(limiter, userId, 'daily_cap');
+}
+
+/** Deletes the counters that any shared limiter holds for `key`. */
+export async function deleteRateLimits(db: Database, key: string): Promise<void> {
+  await db.query(`DELETE FROM rate_limits WHERE split_part(key, ':', 2) = $1`, [key]);
 }

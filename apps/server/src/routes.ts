@@ -14,12 +14,16 @@ import { favouriteRoutes } from './modules/favourites';
 import { geocodingRoutes } from './modules/geocoding';
 import { healthRoutes } from './modules/health';
 import { homeRoutes } from './modules/home';
+import { legalRoutes } from './modules/legal';
 import { listingRoutes } from './modules/listings';
 import { mediaRoutes } from './modules/media';
+import { moderationRoutes, reportRoutes } from './modules/moderation';
+import { deletionPageRoutes, privacyRoutes } from './modules/privacy';
 import { quoteRoutes } from './modules/quotes';
 import { reviewRoutes } from './modules/reviews';
 import { storyRoutes } from './modules/stories';
 import { uploadRoutes } from './modules/uploads';
+import { webRoutes } from './modules/web';
 
 export const ROUTES: Route[] = [
   ...accountRoutes,
@@ -33,15 +37,21 @@ export const ROUTES: Route[] = [
   ...chatRoutes,
   ...cityRoutes,
   ...dashboardRoutes,
+  ...deletionPageRoutes,
   ...eventRoutes,
   ...favouriteRoutes,
   ...geocodingRoutes,
   ...healthRoutes,
   ...homeRoutes,
+  ...legalRoutes,
   ...listingRoutes,
   ...mediaRoutes,
+  ...moderationRoutes,
+  ...privacyRoutes,
   ...quoteRoutes,
+  ...reportRoutes,
   ...reviewRoutes,
   ...storyRoutes,
   ...uploadRoutes,
+  ...webRoutes,
 ];

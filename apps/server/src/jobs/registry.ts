@@ -1,5 +1,7 @@
 import { replyTimeJob } from '../modules/chat';
+import { cleanupPeriodicJobs } from '../modules/cleanup';
 import { dashboardPeriodicJobs } from '../modules/dashboard';
+import { purgeAccountsJob } from '../modules/privacy';
 import { storyPeriodicJobs } from '../modules/stories';
 import { pruneSearchWordsJob } from '../modules/textSearch';
 import { uploadJobHandlers } from '../modules/uploads';
@@ -16,4 +18,6 @@ export const PERIODIC_JOBS: PeriodicJob[] = [
   ...dashboardPeriodicJobs,
   ...storyPeriodicJobs,
   pruneSearchWordsJob,
+  purgeAccountsJob,
+  ...cleanupPeriodicJobs,
 ];

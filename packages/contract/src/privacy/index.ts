@@ -1,1 +1,2 @@
-export {};
+export * from './deletion';
+export * from './legal';

@@ -5,6 +5,7 @@ export {
   generateToken,
   hashToken,
   revokeUserSessions,
+  SESSION_IDLE_DAYS,
 } from './sessions';
-export { consumeSignInCode, sendSignInCode } from './signInCodes';
+export { consumeSignInCode, deleteSignInRecords, sendSignInCode } from './signInCodes';
 export { authenticateSocketToken } from './socketTokens';

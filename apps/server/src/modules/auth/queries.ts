@@ -53,13 +53,14 @@ export function upsertUser(
   db: Database,
   email: string,
   now: Date,
-): Promise<{ id: string; isSuspended: boolean }> {
+): Promise<{ id: string; isSuspended: boolean; suspensionReason: string | null }> {
   return queryRow(
     db,
     `INSERT INTO users (email, terms_accepted_at, created_at)
      VALUES ($1, $2, $2)
      ON CONFLICT (email) DO UPDATE SET terms_accepted_at = $2
-     RETURNING id, suspended_at IS NOT NULL AS "isSuspended"`,
+     RETURNING id, suspended_at IS NOT NULL AS "isSuspended",
+       suspension_reason AS "suspensionReason"`,
     [email, now],
   );
 }

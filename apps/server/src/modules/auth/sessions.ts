@@ -18,7 +18,8 @@ import {
 } from './queries';
 
 const TOKEN_BYTES = 32;
-const SESSION_IDLE_HOURS = 90 * 24;
+export const SESSION_IDLE_DAYS = 90;
+const SESSION_IDLE_HOURS = SESSION_IDLE_DAYS * 24;
 
 export function generateToken(): string {
   return randomBytes(TOKEN_BYTES).toString('base64url');
@@ -28,10 +29,17 @@ export function hashToken(token: string): Buffer {
   return createHash('sha256').update(token).digest();
 }
 
+function createSuspensionError({ config }: Context, reason: string | null): ApiError {
+  if (!reason) return new ApiError('account_suspended');
+  const contact = config.supportEmail ?? 'support';
+  const message = `This account is suspended: “${reason}” To appeal, contact ${contact}.`;
+  return new ApiError('account_suspended', { message });
+}
+
 /** Starts a session for a verified `email`, and creates its account on the first sign-in. */
 export async function createSession(context: Context, email: string): Promise<Session> {
   const account = await upsertUser(context.db, email, context.now);
-  if (account.isSuspended) throw new ApiError('account_suspended');
+  if (account.isSuspended) throw createSuspensionError(context, account.suspensionReason);
 
   const token = generateToken();
   await insertSession(context.db, {

@@ -10,7 +10,12 @@ import { addMinutes } from 'date-fns';
 
 import { ApiError } from '../../ApiError';
 import { runInTransaction, type Context } from '../../context';
-import { consumePoint, createSharedLimiter, type RateLimit } from '../../rateLimits';
+import {
+  consumePoint,
+  createSharedLimiter,
+  deleteRateLimits,
+  type RateLimit,
+} from '../../rateLimits';
 import {
   deleteSignInCode,
   incrementAttemptCount,
@@ -114,4 +119,10 @@ export async function consumeSignInCode(context: Context, input: VerifyCodeInput
   );
   if (isCorrect) return;
   throw new ApiError('invalid_code', { fields: { code: ERROR_CATALOGUE.invalid_code.message } });
+}
+
+/** Deletes the pending code and the attempt counters of `email`. */
+export async function deleteSignInRecords(context: Context, email: string): Promise<void> {
+  await deleteSignInCode(context.db, email);
+  await deleteRateLimits(context.db, getEmailKey(context, email));
 }

@@ -1,2 +1,2 @@
 export { campaignRoutes } from './routes';
-export { createCampaign, listFeaturedCampaigns } from './service';
+export { createCampaign, getCampaign, listFeaturedCampaigns } from './service';

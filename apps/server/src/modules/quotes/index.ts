@@ -2,6 +2,11 @@ export { listHiredBusinessIds, recomputeHireCounts } from './hireQueries';
 export { getInboxSummary } from './inboxService';
 export { countOpenRequests } from './marketService';
 export { acceptOffer, sendOffer } from './offerService';
-export { cancelQuoteRequest, closeUserQuotes, createQuoteRequest } from './requestService';
+export {
+  cancelQuoteRequest,
+  closeUserQuotes,
+  createQuoteRequest,
+  getQuoteRequest,
+} from './requestService';
 export { quoteRoutes } from './routes';
 export { buildOfferStatusSql, buildPhotoAccessSql, buildRequestStatusSql } from './sql';

@@ -1,0 +1,2 @@
+export { lockAccountStatus, type AccountStatus } from './queries';
+export { saveAccountStatus } from './service';

@@ -1,0 +1,63 @@
+import type { ReportTargetType } from '@townlane/contract';
+
+import { queryOptionalRow, type Database } from '../../db/query';
+
+/** An account is suspended instead. */
+export type HideableType = Exclude<ReportTargetType, 'user'>;
+
+const TABLE_NAMES: Record<HideableType, string> = {
+  review: 'reviews',
+  listing: 'listings',
+  story: 'stories',
+  business: 'businesses',
+  campaign: 'campaigns',
+  event: 'events',
+  quote_request: 'quote_requests',
+  message: 'messages',
+};
+
+export async function updateHiddenReason(
+  db: Database,
+  type: HideableType,
+  id: string,
+  reason: string | null,
+): Promise<void> {
+  await db.query(`UPDATE ${TABLE_NAMES[type]} SET hidden_reason = $2 WHERE id = $1`, [id, reason]);
+}
+
+export async function isStoryUnexpired(db: Database, storyId: string, now: Date): Promise<boolean> {
+  const result = await db.query('SELECT FROM stories WHERE id = $1 AND expires_at > $2', [
+    storyId,
+    now,
+  ]);
+  return result.rowCount === 1;
+}
+
+/** The images of an inactive sender are not served, so they do not count as readable. */
+export async function canReadMessage(
+  db: Database,
+  userId: string,
+  messageId: string,
+): Promise<boolean> {
+  const result = await db.query(
+    `SELECT FROM messages message
+     JOIN conversation_members member USING (conversation_id)
+     JOIN users sender ON sender.id = message.sender_id
+     WHERE message.id = $1 AND member.user_id = $2
+       AND (message.image_url IS NULL OR sender.is_active)`,
+    [messageId, userId],
+  );
+  return result.rowCount === 1;
+}
+
+export async function findMessageConversationId(
+  db: Database,
+  messageId: string,
+): Promise<string | null> {
+  const row = await queryOptionalRow<{ id: string }>(
+    db,
+    'SELECT conversation_id AS id FROM messages WHERE id = $1',
+    [messageId],
+  );
+  return row?.id ?? null;
+}

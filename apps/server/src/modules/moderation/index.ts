@@ -1,0 +1,7 @@
+export { updateUserRole } from './accountQueries';
+export { suspendAccount } from './accountService';
+export { createReport } from './createReport';
+export { dismissReport, hideReportedContent } from './queueService';
+export { reportRoutes } from './reportRoutes';
+export { moderationRoutes } from './routes';
+export { addWatchedTerm } from './termService';

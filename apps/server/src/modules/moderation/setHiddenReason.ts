@@ -1,0 +1,28 @@
+import type { Database } from '../../db/query';
+import { lockBusinesses } from '../businesses';
+import { publishConversationChange } from '../chat';
+import { listHiredBusinessIds, recomputeHireCounts } from '../quotes';
+import type { ReportableContent } from '../reports';
+import { recomputeRatings } from '../reviews';
+import { findMessageConversationId, updateHiddenReason, type HideableType } from './contentQueries';
+
+/** Hides a record, or restores it for a null `reason`, and updates what derives from it. */
+export async function setHiddenReason(
+  db: Database,
+  type: HideableType,
+  { targetId, authorId, businessId }: ReportableContent,
+  reason: string | null,
+): Promise<void> {
+  // Every write to a review locks its business first.
+  if (type === 'review' && businessId) await lockBusinesses(db, [businessId]);
+  await updateHiddenReason(db, type, targetId, reason);
+
+  if (type === 'review' && businessId) await recomputeRatings(db, [businessId]);
+  if (type === 'quote_request' && authorId) {
+    await recomputeHireCounts(db, await listHiredBusinessIds(db, authorId));
+  }
+  if (type === 'message') {
+    const conversationId = await findMessageConversationId(db, targetId);
+    if (conversationId) await publishConversationChange(db, conversationId);
+  }
+}

@@ -1,0 +1,5 @@
+export { requestDeletion } from './deletionService';
+export { purgeAccountsJob } from './jobs';
+export { deletionPageRoutes } from './pageRoutes';
+export { purgeAccount } from './purgeService';
+export { privacyRoutes } from './routes';

@@ -1,0 +1,54 @@
+import { queryRows, type Database } from '../../db/query';
+
+// An account with years of activity cascades to more rows than a request may take time for.
+const PURGE_STATEMENT_TIMEOUT = '5min';
+
+/**
+ * What no foreign key removes with the `users` row. $1 is the user's id. A table that refers to an
+ * account or its content without ON DELETE CASCADE needs a statement here.
+ */
+const PURGE_STATEMENTS = [
+  // Other users' favourites.
+  `DELETE FROM favourites
+   WHERE target_id IN (
+     SELECT id FROM businesses WHERE owner_id = $1
+     UNION ALL
+     SELECT id FROM listings WHERE owner_id = $1
+   )`,
+  // Other users' stored responses, such as a conversation that names the user or their business.
+  `DELETE FROM idempotency_keys
+   WHERE response::text LIKE ANY (ARRAY(
+     SELECT '%' || id || '%' FROM businesses WHERE owner_id = $1
+     UNION ALL
+     SELECT '%' || $1 || '%'
+   ))`,
+  // Other users' images that this user's reports retain.
+  `DELETE FROM upload_attachments
+   WHERE target_type = 'report' AND target_id IN (SELECT id FROM reports WHERE reporter_id = $1)`,
+  // A community event outlives the moderator who uploaded its image.
+  `UPDATE events SET image_url = NULL
+   WHERE business_id IS NULL AND image_url IN (SELECT url FROM uploads WHERE uploader_id = $1)`,
+  // The other member's unread messages are all this user's.
+  `UPDATE conversation_members SET unread_count = 0
+   WHERE conversation_id IN (SELECT conversation_id FROM conversation_members WHERE user_id = $1)`,
+  // Conversations whose other member is already purged.
+  `DELETE FROM conversations
+   WHERE (customer_id = $1 AND provider_id IS NULL) OR (provider_id = $1 AND customer_id IS NULL)`,
+  `DELETE FROM business_viewers WHERE viewer_id = $1`,
+];
+
+export async function listUploadUrls(db: Database, userId: string): Promise<string[]> {
+  const rows = await queryRows<{ url: string }>(
+    db,
+    'SELECT url FROM uploads WHERE uploader_id = $1',
+    [userId],
+  );
+  return rows.map((row) => row.url);
+}
+
+/** `db` must be a transaction. */
+export async function deleteUserRows(db: Database, userId: string): Promise<void> {
+  await db.query(`SET LOCAL statement_timeout = '${PURGE_STATEMENT_TIMEOUT}'`);
+  for (const statement of PURGE_STATEMENTS) await db.query(statement, [userId]);
+  await db.query('DELETE FROM users WHERE id = $1', [userId]);
+}

@@ -1,0 +1,2 @@
+export { formatPageDate, sendPage } from './pages';
+export { webRoutes } from './routes';
