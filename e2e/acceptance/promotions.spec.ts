@@ -106,6 +106,17 @@ test.describe('the story viewer', () => {
     expect(Date.now() - releasedAtMs).toBeGreaterThan(4_900);
   });
 
+  test('plays a story whose image failed after Retry', async ({ page, backend }) => {
+    await page.route('**/media/*', (route) => route.abort());
+    await openViewer(page, backend);
+    await expect(page.getByText('This story didn’t load.')).toBeVisible();
+    await page.unroute('**/media/*');
+
+    await page.getByRole('button', { name: 'Retry' }).click();
+
+    await expect(page.getByText('Story 2')).toBeVisible();
+  });
+
   test('goes on to the next business with taps on the right', async ({ page, backend }) => {
     await openViewer(page, backend);
 

@@ -188,3 +188,16 @@ it.each(['/campaigns/abc', '/events/abc', '/stories/abc'])(
     expect(await screen.findByText(/That didn’t load|No longer available/)).toBeOnTheScreen();
   },
 );
+
+it('lists a community event that a moderator posts', async () => {
+  await renderApp({ path: '/events', user: await createTestUser(backend, { role: 'moderator' }) });
+
+  await pressControl('New community event');
+  await fillInput('Title', 'Park cleanup');
+  await pressControl('Next');
+  await fillInput('Venue', 'Central Park');
+  await fillInput('Address', '100 Main St');
+  await pressControl('Publish event');
+
+  expect(await screen.findByRole('button', { name: /Park cleanup/ })).toBeOnTheScreen();
+});
