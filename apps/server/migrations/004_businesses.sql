@@ -30,8 +30,6 @@ CREATE TABLE businesses (
   -- NULL until the business has enough answered conversations.
   median_reply_seconds integer,
   verified_at timestamptz(3),
-  -- Identifies the source row of an imported business.
-  import_key text,
   attribution text,
   search_vector tsvector NOT NULL,
   created_at timestamptz(3) NOT NULL,
@@ -48,5 +46,3 @@ CREATE TABLE businesses (
   UNIQUE (id, is_visible)
 );
 CREATE INDEX businesses_owner_idx ON businesses (owner_id, created_at, id);
-CREATE UNIQUE INDEX businesses_import_key_idx ON businesses (city_id, import_key)
-  WHERE import_key IS NOT NULL;

@@ -8,6 +8,7 @@ import { campaignRoutes } from './modules/campaigns';
 import { categoryRoutes } from './modules/categories';
 import { chatRoutes } from './modules/chat';
 import { cityRoutes } from './modules/cities';
+import { claimRoutes } from './modules/claims';
 import { dashboardRoutes } from './modules/dashboard';
 import { eventRoutes } from './modules/events';
 import { favouriteRoutes } from './modules/favourites';
@@ -36,6 +37,7 @@ export const ROUTES: Route[] = [
   ...categoryRoutes,
   ...chatRoutes,
   ...cityRoutes,
+  ...claimRoutes,
   ...dashboardRoutes,
   ...deletionPageRoutes,
   ...eventRoutes,

@@ -4,6 +4,7 @@ export interface JobPayloads {
   /** `actionId` names a `moderation_actions` row, which holds the author and the reason. */
   notify_content_hidden: { actionId: string };
   notify_reports_resolved: { reportIds: string[] };
+  notify_claim_decided: { claimId: string };
   notify_quote_request_created: { requestId: string };
   notify_offer_sent: { offerId: string };
   /** For offers that became accepted or rejected. */

@@ -3,7 +3,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { createContext } from '../../src/context';
-import { importAddresses, ImportReport } from '../../src/modules/imports';
+import { importAddresses, importBusinesses, ImportReport } from '../../src/modules/imports';
 
 /** Writes a file that is deleted when `server` stops, and returns its path. */
 export async function writeTestFile(server, content: string | Buffer): Promise<string> {
@@ -12,12 +12,21 @@ export async function writeTestFile(server, content: string | Buffer): Promise<s
   return filePath;
 }
 
-/** Imports `content` as an address file, and returns the text of the report. */
-export async function importTestAddresses(server, city, content: string | Buffer): Promise<string> {
+async function runTestImport(importFile, server, city, content, options?): Promise<string> {
   const report = new ImportReport();
   const filePath = await writeTestFile(server, content);
-  await importAddresses(createContext(server.dependencies), city, filePath, report);
+  await importFile(createContext(server.dependencies), city, filePath, report, options);
   return [...report.formatLines()].join('');
+}
+
+/** Imports `content` as an address file, and returns the text of the report. */
+export function importTestAddresses(server, city, content: string | Buffer): Promise<string> {
+  return runTestImport(importAddresses, server, city, content);
+}
+
+/** Imports `content` as a business file, and returns the text of the report. */
+export function importTestBusinesses(server, city, content, options = {}): Promise<string> {
+  return runTestImport(importBusinesses, server, city, content, options);
 }
 
 export async function fetchGeocode(server, cityId: number, address: string) {

@@ -1,6 +1,6 @@
 export { buildBusinessColumnsSql, BUSINESS_JOINS_SQL } from './businessColumns';
 export { locateBusiness } from './location';
-export { parsePhone } from './phone';
+export { parsePhone, parsePhoneField } from './phone';
 export { businessRoutes } from './routes';
 export { createBusiness } from './saveBusiness';
 export { createBusinessDocument } from './searchDocument';

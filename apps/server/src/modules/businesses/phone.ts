@@ -1,6 +1,9 @@
+import type { City } from '@townlane/contract';
 import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
 
-export interface ParsedPhone {
+import { createFieldError } from '../../ApiError';
+
+interface ParsedPhone {
   /** E.164. */
   phone: string;
   formattedPhone: string;
@@ -22,4 +25,11 @@ export function parsePhone(text: string, countryCode: string): ParsedPhone | nul
     phone: number.number,
     formattedPhone: isDomestic ? nationalText : number.formatInternational(),
   };
+}
+
+/** Like `parsePhone`, but an invalid number is an error of the field `phone`. */
+export function parsePhoneField(text: string, city: City): ParsedPhone {
+  const phone = parsePhone(text, city.countryCode);
+  if (!phone) throw createFieldError('phone', 'Enter the full phone number, with its area code.');
+  return phone;
 }

@@ -1,12 +1,10 @@
 import type {
   Business,
-  City,
   Coordinates,
   CreateBusinessInput,
   UpdateBusinessInput,
 } from '@townlane/contract';
 
-import { createFieldError } from '../../ApiError';
 import type { Context } from '../../context';
 import { consumeDailyCap } from '../../rateLimits';
 import { getLeafCategory } from '../categories';
@@ -14,7 +12,7 @@ import { getCity } from '../cities';
 import { buildSearchVector, recordSearchWords } from '../textSearch';
 import { deleteAttachments, replaceAttachments } from '../uploads';
 import { locateBusiness, relocateBusiness } from './location';
-import { parsePhone, type ParsedPhone } from './phone';
+import { parsePhoneField } from './phone';
 import { createBusinessDocument } from './searchDocument';
 import { getOwnedBusiness } from './service';
 import {
@@ -32,12 +30,6 @@ const OPTIONAL_FIELD_DEFAULTS = {
   logoUrl: null,
   photoUrls: [],
 };
-
-function parsePhoneField(text: string, city: City): ParsedPhone {
-  const phone = parsePhone(text, city.countryCode);
-  if (!phone) throw createFieldError('phone', 'Enter the full phone number, with its area code.');
-  return phone;
-}
 
 function getPin({ lat, lng }: UpdateBusinessInput): Coordinates | null {
   return typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;

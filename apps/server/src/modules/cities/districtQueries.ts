@@ -22,21 +22,24 @@ export function findDistrictByName(
   );
 }
 
+/** Selects the `District` nearest to `pointSql`, a cube expression, in the city $1. */
+export function buildNearestDistrictSql(pointSql: string): string {
+  return `
+    SELECT district.name, district.lat, district.lng
+    FROM districts district,
+      convert_chord_to_meters(to_unit_vector(district.lat, district.lng) <-> ${pointSql}) meters
+    WHERE district.city_id = $1 AND meters <= ${MAX_DISTRICT_DISTANCE_METERS}
+    ORDER BY meters, district.folded_name
+    LIMIT 1`;
+}
+
 export function findNearestDistrict(
   db: Database,
   cityId: number,
   point: Coordinates,
 ): Promise<District | null> {
-  return queryOptionalRow(
-    db,
-    `SELECT name, lat, lng
-     FROM districts,
-       convert_chord_to_meters(to_unit_vector(lat, lng) <-> to_unit_vector($2, $3)) distance_meters
-     WHERE city_id = $1 AND distance_meters <= ${MAX_DISTRICT_DISTANCE_METERS}
-     ORDER BY distance_meters, folded_name
-     LIMIT 1`,
-    [cityId, point.lat, point.lng],
-  );
+  const sql = buildNearestDistrictSql('to_unit_vector($2, $3)');
+  return queryOptionalRow(db, sql, [cityId, point.lat, point.lng]);
 }
 
 /** Lists the districts that have a word starting with `text`. */

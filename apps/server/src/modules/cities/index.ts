@@ -1,4 +1,8 @@
-export { findDistrictByName, findNearestDistrict } from './districtQueries';
+export {
+  buildNearestDistrictSql,
+  findDistrictByName,
+  findNearestDistrict,
+} from './districtQueries';
 export { foldName, splitFoldedWords } from './foldName';
 export { findCityById, listCityNames, listNearbyCities } from './queries';
 export { cityRoutes } from './routes';

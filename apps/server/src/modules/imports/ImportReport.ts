@@ -10,7 +10,7 @@ export interface Rejection {
   value?: string;
 }
 
-function formatCount(count: number): string {
+export function formatCount(count: number): string {
   return count.toLocaleString('en-US');
 }
 
@@ -50,6 +50,7 @@ export class ImportReport {
   /** Yields a line for each skipped row, and then the summary. */
   *formatLines(): Generator<string> {
     const countsByReason = new Map<string, number>();
+    this.skippedRows.sort((first, second) => first.lineNumber - second.lineNumber);
     for (const { lineNumber, reason, value } of this.skippedRows) {
       countsByReason.set(reason, (countsByReason.get(reason) ?? 0) + 1);
       // JSON escapes control characters, which a terminal would interpret.

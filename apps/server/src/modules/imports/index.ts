@@ -1,2 +1,3 @@
 export { importAddresses } from './importAddresses';
+export { importBusinesses, type BusinessImportOptions } from './importBusinesses';
 export { ImportReport } from './ImportReport';

@@ -11,6 +11,9 @@ export const EXPORT_QUERIES: Record<string, string> = {
     SELECT id, name, category_id, description, phone, website, address, district, city_id, lat, lng,
       travels_to_customers, hours, logo_url, photo_urls, hidden_reason, created_at, deleted_at
     FROM businesses WHERE owner_id = $1 ORDER BY created_at`,
+  businessClaims: `
+    SELECT id, business_id, phone, proof, photo_urls, status, rejection_reason, created_at
+    FROM business_claims WHERE claimant_id = $1 ORDER BY created_at`,
   reviews: `
     SELECT id, business_id, stars, text, hidden_reason, created_at, updated_at, deleted_at
     FROM reviews WHERE author_id = $1 ORDER BY created_at`,

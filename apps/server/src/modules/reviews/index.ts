@@ -1,2 +1,3 @@
+export { findReviewByAuthor } from './queries';
 export { reviewRoutes } from './routes';
-export { recomputeRatings } from './writeQueries';
+export { markReviewDeleted, recomputeRatings } from './writeQueries';

@@ -1,0 +1,3 @@
+export { transferBusiness } from './ownership';
+export { claimRoutes } from './routes';
+export { createClaim } from './service';

@@ -1,0 +1,79 @@
+import type { Context } from '../../context';
+import type { Database } from '../../db/query';
+import { findReviewByAuthor, markReviewDeleted, recomputeRatings } from '../reviews';
+import { deleteAttachments } from '../uploads';
+import { decideClaim } from './decideClaim';
+import {
+  clearOwnerDetails,
+  deletePromotions,
+  detachConversations,
+  detachListings,
+  lockActiveUser,
+  lockOwnership,
+  updateOwner,
+  withdrawSentOffers,
+  type Ownership,
+} from './ownershipQueries';
+import { listPendingClaimRecords, type ClaimDecision } from './queries';
+
+const COMPETING_CLAIM_DECISION: ClaimDecision = {
+  status: 'rejected',
+  reason: 'We confirmed someone else as the owner.',
+};
+
+/**
+ * Makes `ownerId` the verified owner, and decides every pending claim on the business. The caller
+ * holds the locks of the user and the business.
+ */
+export async function assignOwner(
+  { db, now }: Context,
+  businessId: string,
+  ownerId: string,
+): Promise<void> {
+  await updateOwner(db, businessId, ownerId, now);
+
+  // An owner cannot review their own business.
+  const ownReview = await findReviewByAuthor(db, businessId, ownerId);
+  if (ownReview) {
+    await markReviewDeleted(db, ownReview.id, now);
+    await recomputeRatings(db, [businessId]);
+  }
+
+  for (const { id, claimantId } of await listPendingClaimRecords(db, businessId)) {
+    const isOwner = claimantId === ownerId;
+    await decideClaim(db, id, isOwner ? { status: 'approved' } : COMPETING_CLAIM_DECISION);
+  }
+}
+
+/** Nothing that a mistaken owner published or promised may stay in the business's name. */
+async function removeOwner(db: Database, businessId: string, now: Date): Promise<void> {
+  await withdrawSentOffers(db, businessId, now);
+  await detachListings(db, businessId);
+  await detachConversations(db, businessId);
+  await deletePromotions(db, businessId);
+  await clearOwnerDetails(db, businessId);
+  await deleteAttachments(db, { type: 'business', id: businessId });
+  await updateOwner(db, businessId, null, now);
+}
+
+/**
+ * Gives a business to `ownerId`, or makes it unclaimed when that is null. Returns the previous
+ * ownership. `context.db` must be a transaction.
+ */
+export async function transferBusiness(
+  context: Context,
+  businessId: string,
+  ownerId: string | null,
+): Promise<Ownership> {
+  const { db, now } = context;
+  if (ownerId !== null && !(await lockActiveUser(db, ownerId))) {
+    throw new Error('The new owner’s account is suspended or awaiting deletion.');
+  }
+  const previous = await lockOwnership(db, businessId);
+  if (!previous) throw new Error(`No business has the id "${businessId}".`);
+  if (previous.ownerId === ownerId) return previous;
+
+  if (previous.ownerId !== null) await removeOwner(db, businessId, now);
+  if (ownerId !== null) await assignOwner(context, businessId, ownerId);
+  return previous;
+}
