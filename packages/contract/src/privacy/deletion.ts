@@ -26,17 +26,17 @@ export type DataExport = z.infer<typeof dataExportSchema>;
 /** What the app and the web page tell a user before a deletion. */
 export const DELETION_EFFECTS = {
   immediate: {
-    title: 'Hidden right away',
+    label: 'Hidden right away',
     description:
       'Your businesses, listings, reviews and other posts leave view. Open quote requests and offers close, and you’re signed out everywhere.',
   },
   purge: {
-    title: `Erased within ${PURGE_DELAY_DAYS} days`,
+    label: `Erased within ${PURGE_DELAY_DAYS} days`,
     description:
       'Your account, posts, messages and photos are removed for good. People you chatted with see “Deleted user”.',
   },
   cancellation: {
-    title: 'You can change your mind',
+    label: 'You can change your mind',
     description:
       'Sign in before your data is erased to get your account back. Closed requests and offers stay closed.',
   },

@@ -2,6 +2,7 @@ import type { UpdateUserInput, User } from '@townlane/contract';
 
 import type { Context } from '../../context';
 import { getCity } from '../cities';
+import { screenContent } from '../reports';
 import { replaceAttachments } from '../uploads';
 import { getUser, updateUser } from './queries';
 
@@ -22,5 +23,6 @@ export async function updateProfile(
       { avatarUrl: changes.avatarUrl },
     );
   }
+  if (changes.displayName) await screenContent(context, 'user', userId);
   return getUser(context.db, userId);
 }

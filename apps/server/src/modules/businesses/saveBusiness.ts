@@ -9,6 +9,7 @@ import type { Context } from '../../context';
 import { consumeDailyCap } from '../../rateLimits';
 import { getLeafCategory } from '../categories';
 import { getCity } from '../cities';
+import { screenContent } from '../reports';
 import { buildSearchVector, recordSearchWords } from '../textSearch';
 import { deleteAttachments, replaceAttachments } from '../uploads';
 import { locateBusiness, relocateBusiness } from './location';
@@ -49,6 +50,7 @@ async function saveProfile(
   const id = await writeRow(buildSearchVector(document));
   await recordSearchWords(db, { table: 'businesses', cityId }, [{ id, document }]);
   await replaceAttachments(db, ownerId, { type: 'business', id }, { logoUrl, photoUrls });
+  await screenContent(context, 'business', id);
   return getOwnedBusiness(context, ownerId, id);
 }
 

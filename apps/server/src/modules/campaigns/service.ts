@@ -13,6 +13,7 @@ import { createPage, parseCursor, timeKeysetSchema } from '../../db/pagination';
 import { consumeDailyCap } from '../../rateLimits';
 import { getOwnedBusiness } from '../businesses';
 import { assertValidPeriod, getListScope } from '../promotions';
+import { screenContent } from '../reports';
 import { deleteAttachments, replaceAttachments } from '../uploads';
 import {
   deleteCampaignRow,
@@ -80,6 +81,7 @@ export async function createCampaign(
     { type: 'campaign', id },
     { imageUrl: input.imageUrl },
   );
+  await screenContent(context, 'campaign', id);
   return getCampaign(context, userId, id);
 }
 
@@ -106,6 +108,7 @@ export async function updateCampaign(
     { type: 'campaign', id },
     { imageUrl: fields.imageUrl },
   );
+  await screenContent(context, 'campaign', id);
   return getCampaign(context, userId, id);
 }
 

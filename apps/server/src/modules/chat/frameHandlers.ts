@@ -2,6 +2,7 @@ import type { ClientFrameOf, Message, ServerFrame } from '@townlane/contract';
 
 import { runInTransaction } from '../../context';
 import type { FrameContext, FrameHandler } from '../realtime';
+import { screenMessage } from '../reports';
 import {
   getDuplicateMessage,
   getMembership,
@@ -34,6 +35,7 @@ async function handleSend(
     conversationId: frame.conversationId,
     ...recipientReadState,
   });
+  await screenMessage(context, message);
   if (repliedBusinessId) await recomputeReplyTime(context.db, repliedBusinessId, context.now);
 }
 

@@ -15,6 +15,7 @@ import { consumeDailyCap } from '../../rateLimits';
 import { getOwnedBusiness } from '../businesses';
 import { getCity } from '../cities';
 import { assertValidPeriod } from '../promotions';
+import { screenContent } from '../reports';
 import { deleteAttachments, replaceAttachments } from '../uploads';
 import { getBusinessLocation, locateEvent, relocateEvent } from './location';
 import {
@@ -75,6 +76,7 @@ export async function createEvent(
 
   const id = await insertEvent(db, business, { ...input, ...location, cityId, venueName }, now);
   await replaceAttachments(db, user.id, { type: 'event', id }, { imageUrl: input.imageUrl });
+  await screenContent(context, 'event', id);
   return getEvent(context, user, id);
 }
 
@@ -100,6 +102,7 @@ export async function updateEvent(
   const location = await relocateEvent(db, await getCity(db, event.cityId), event, changes);
   await updateEventRow(db, id, { ...fields, ...location });
   await replaceAttachments(db, user.id, { type: 'event', id }, { imageUrl: fields.imageUrl });
+  await screenContent(context, 'event', id);
   return getEvent(context, user, id);
 }
 

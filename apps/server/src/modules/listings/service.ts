@@ -13,6 +13,7 @@ import { ApiError, parseInput } from '../../ApiError';
 import type { Context } from '../../context';
 import { consumeDailyCap } from '../../rateLimits';
 import { getCity } from '../cities';
+import { screenContent } from '../reports';
 import { recordSearchWords } from '../textSearch';
 import { deleteAttachments, replaceAttachments } from '../uploads';
 import { applyListingChanges, buildListingContent, type ListingContent } from './content';
@@ -83,6 +84,7 @@ export async function createListing(
   const listingId = await insertDraftListing(context.db, userId, content, context.now);
   await savePhotosAndWords(context, userId, listingId, content);
   if (status === 'active') await activateListing(context, listingId);
+  await screenContent(context, 'listing', listingId);
   return getListing(context, userId, listingId);
 }
 
@@ -102,6 +104,7 @@ export async function updateListing(
 
   await updateListingContent(context.db, listingId, content);
   await savePhotosAndWords(context, userId, listingId, content);
+  await screenContent(context, 'listing', listingId);
   return getListing(context, userId, listingId);
 }
 
@@ -116,6 +119,7 @@ export async function publishListing(
 
   assertPublishable(context, listing);
   await activateListing(context, listingId);
+  await screenContent(context, 'listing', listingId);
   return getListing(context, userId, listingId);
 }
 

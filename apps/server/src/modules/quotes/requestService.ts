@@ -19,6 +19,7 @@ import { enqueueJob } from '../../jobs/enqueueJob';
 import { consumeDailyCap } from '../../rateLimits';
 import { getLeafCategory } from '../categories';
 import { getCity } from '../cities';
+import { screenContent } from '../reports';
 import { replaceAttachments } from '../uploads';
 import { getOwnerInboxRequest } from './inboxService';
 import { getOffer, listOffersByIds, rejectSentOffers, withdrawOwnerOffers } from './offerQueries';
@@ -108,6 +109,7 @@ export async function createQuoteRequest(
     expiresAt: addHours(now, QUOTE_REQUEST_TTL_DAYS * 24),
   });
   await replaceAttachments(db, customerId, { type: 'quote_request', id: requestId }, { photoUrls });
+  await screenContent(context, 'quote_request', requestId);
   await enqueueJob(db, 'notify_quote_request_created', { requestId });
   return getOwnRequest(context, customerId, requestId);
 }

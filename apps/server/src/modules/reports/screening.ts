@@ -51,6 +51,11 @@ export async function screenContent(
 
 /** Screens a committed message. Without a match it runs no query, because the terms are cached. */
 export async function screenMessage(context: Context, { id, text }: Message): Promise<void> {
-  if (!text || !findMatchingTerm(await getCachedTerms(context), text)) return;
-  await runInTransaction(context, (transaction) => screenContent(transaction, 'message', id));
+  try {
+    if (!text || !findMatchingTerm(await getCachedTerms(context), text)) return;
+    await runInTransaction(context, (transaction) => screenContent(transaction, 'message', id));
+  } catch (error) {
+    // The message is already delivered, so its sender must not receive an error.
+    context.logger.error({ err: error }, 'Message screening failed');
+  }
 }

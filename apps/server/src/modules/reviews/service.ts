@@ -13,6 +13,7 @@ import { createPage, parseCursor, timeKeysetSchema } from '../../db/pagination';
 import { enqueueJob } from '../../jobs/enqueueJob';
 import { consumeDailyCap } from '../../rateLimits';
 import { getBusiness, getOwnedBusiness, lockBusinesses } from '../businesses';
+import { screenContent } from '../reports';
 import {
   findReviewByAuthor,
   findReviewById,
@@ -98,6 +99,7 @@ export async function createReview(
   const reviewId = await insertReview(context.db, { ...input, businessId, authorId }, context.now);
   if (!reviewId) throw new ApiError('review_exists');
   await recomputeRatings(context.db, [businessId]);
+  await screenContent(context, 'review', reviewId);
 
   const review = await getReview(context, authorId, reviewId);
   if (review.status === 'visible') {
@@ -118,6 +120,7 @@ export async function updateReview(
   if (business.ownerId === authorId) throw new ApiError('own_business');
 
   await updateReviewContent(context.db, reviewId, changes, context.now);
+  await screenContent(context, 'review', reviewId);
   await recomputeRatings(context.db, [review.businessId]);
   return getReview(context, authorId, reviewId);
 }

@@ -14,6 +14,7 @@ import type { Context } from '../../context';
 import { createPage, parseCursor, timeKeysetSchema, type TimeKeyset } from '../../db/pagination';
 import { consumeDailyCap } from '../../rateLimits';
 import { getOwnedBusiness, lockBusinesses } from '../businesses';
+import { screenContent } from '../reports';
 import { deleteAttachments, replaceAttachments } from '../uploads';
 import {
   deleteStoryRow,
@@ -99,6 +100,7 @@ export async function createStory(
   const expiresAt = addHours(now, STORY_LIFETIME_HOURS);
   const id = await insertStory(db, business, { ...input, createdAt: now, expiresAt });
   await replaceAttachments(db, userId, { type: 'story', id }, { mediaUrl: input.mediaUrl });
+  await screenContent(context, 'story', id);
   return getStory(db, id, now);
 }
 
