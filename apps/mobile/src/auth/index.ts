@@ -1,2 +1,8 @@
 export { useCurrentUser, useSessionToken, useWriteGuard } from './hooks';
-export { endSession, revokeSignedOutTokens, startSession, updateSessionUser } from './session';
+export {
+  discardSession,
+  endSession,
+  revokeSignedOutTokens,
+  startSession,
+  updateSessionUser,
+} from './session';

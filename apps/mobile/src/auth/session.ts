@@ -51,3 +51,12 @@ export function endSession(runtime: Runtime): void {
   runtime.preferencesStore.setState({ dataOwnerId: null });
   void revokeSignedOutTokens(runtime);
 }
+
+/** Revokes a session that was never started, and clears what the device kept of its account. */
+export function discardSession(runtime: Runtime, { token, user }: Session): void {
+  runtime.sessionStore.setState(({ unrevokedTokens }) => ({
+    unrevokedTokens: [...unrevokedTokens, token],
+  }));
+  if (runtime.preferencesStore.getState().dataOwnerId === user.id) endSession(runtime);
+  else void revokeSignedOutTokens(runtime);
+}

@@ -13,6 +13,7 @@ interface Destination extends Coordinates {
 
 interface ExternalApps {
   callPhone: (phone: string) => void;
+  composeEmail: (address: string) => void;
   openDirections: (destination: Destination) => void;
   openWebsite: (url: string) => void;
 }
@@ -29,7 +30,7 @@ function buildDirectionsUrl(destination: Destination): string {
     : `https://maps.apple.com/?daddr=${query}`;
 }
 
-/** Opens the phone's own dialer, maps app or browser, and says so when it has none. */
+/** Opens the phone's own dialer, mail app, maps app or browser, and says so when it has none. */
 export function useExternalApps(): ExternalApps {
   const { links } = useDeviceServices();
 
@@ -39,6 +40,8 @@ export function useExternalApps(): ExternalApps {
 
   return {
     callPhone: (phone) => openUrl(`tel:${phone}`, `This device can’t call ${phone}.`),
+    composeEmail: (address) =>
+      openUrl(`mailto:${address}`, `Write to ${address} from any mail app.`),
     openDirections: (destination) =>
       openUrl(buildDirectionsUrl(destination), 'Install a maps app to get directions.'),
     openWebsite: (url) => openUrl(url, 'We couldn’t open that website.'),

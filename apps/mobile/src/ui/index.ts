@@ -6,6 +6,7 @@ export { DateTimeInput } from './form/DateTimeInput';
 export { FieldFrame } from './form/FieldFrame';
 export { FormError } from './form/FormError';
 export { FormScreen } from './form/FormScreen';
+export { FormSheet } from './form/FormSheet';
 export { IntegerField } from './form/IntegerField';
 export { PhotoField } from './form/PhotoField';
 export { PhotoListField } from './form/PhotoListField';

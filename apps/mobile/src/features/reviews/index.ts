@@ -1,4 +1,5 @@
 export { ReviewsSection } from './components/ReviewsSection';
+export { StarRow } from './components/StarRow';
 export { ReplyFormScreen } from './screens/ReplyFormScreen';
 export { ReviewFormScreen } from './screens/ReviewFormScreen';
 export { ReviewsScreen } from './screens/ReviewsScreen';

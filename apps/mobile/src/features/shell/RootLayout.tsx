@@ -7,6 +7,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useDeviceServices } from '@/device';
 import { ChatProvider } from '@/features/chat';
 import { WelcomeScreen } from '@/features/cities';
+import { ReportProvider } from '@/features/reports';
 import { usePreference } from '@/runtime';
 import { SocketProvider } from '@/socket';
 import { FONT_ASSETS, ThemeProvider } from '@/theme';
@@ -36,7 +37,9 @@ export function RootLayout(): ReactNode {
           <ThemeProvider appearance={appearance}>
             <SocketProvider>
               <ChatProvider>
-                <OverlayProvider>{city ? <RootStack /> : <WelcomeScreen />}</OverlayProvider>
+                <OverlayProvider>
+                  <ReportProvider>{city ? <RootStack /> : <WelcomeScreen />}</ReportProvider>
+                </OverlayProvider>
               </ChatProvider>
             </SocketProvider>
           </ThemeProvider>

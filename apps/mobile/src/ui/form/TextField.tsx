@@ -1,17 +1,19 @@
 import { countCodePoints } from '@townlane/contract';
-import { useState, type ReactNode } from 'react';
+import { use, useState, type ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { View, type TextInputProps } from 'react-native';
 
 import { formatInteger } from '@/lib';
 
 import { Text } from '../primitives/Text';
-import { TextInput } from '../primitives/TextInput';
+import { IsInsideSheetContext, TextInput } from '../primitives/TextInput';
 import { FieldFrame, getInputClassName } from './FieldFrame';
 import { useField, type FieldProps } from './useField';
 
 const COUNTER_THRESHOLD = 0.8;
 const MULTILINE_STYLE = { minHeight: 128, maxHeight: 240 };
+// A sheet has to fit above the keyboard.
+const SHEET_MULTILINE_STYLE = { minHeight: 72, maxHeight: 112 };
 
 interface TextFieldProps<Values extends FieldValues, Output>
   extends FieldProps<Values, Output>, Omit<TextInputProps, 'value' | 'maxLength'> {
@@ -39,6 +41,7 @@ export function TextField<Values extends FieldValues, Output>({
 }: TextFieldProps<Values, Output>): ReactNode {
   const { value, errorMessage, onChange } = useField<string | null, Values, Output>({ form, name });
   const [isFocused, setIsFocused] = useState(false);
+  const multilineStyle = use(IsInsideSheetContext) ? SHEET_MULTILINE_STYLE : MULTILINE_STYLE;
   const text = value ?? '';
 
   return (
@@ -52,7 +55,7 @@ export function TextField<Values extends FieldValues, Output>({
       <View className={getInputClassName(Boolean(errorMessage), isFocused)}>
         <TextInput
           aria-label={label}
-          style={inputProps.multiline ? MULTILINE_STYLE : undefined}
+          style={inputProps.multiline ? multilineStyle : undefined}
           {...inputProps}
           value={text}
           onChangeText={(nextText) => {

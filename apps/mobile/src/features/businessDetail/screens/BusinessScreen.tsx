@@ -16,6 +16,7 @@ import { DetailScreen, getIllustrationName, HiddenNotice, ScreenQueryBoundary, T
 import { AboutSection } from '../components/AboutSection';
 import { ActionTiles } from '../components/ActionTiles';
 import { BusinessHeading } from '../components/BusinessHeading';
+import { BusinessMenu } from '../components/BusinessMenu';
 import { FooterActions } from '../components/FooterActions';
 import { LocationSection } from '../components/LocationSection';
 
@@ -36,7 +37,10 @@ function BusinessDetail({ business }: { business: Business }): ReactNode {
         gradientKey: business.id,
       }}
       renderActions={(variant) => (
-        <FavouriteButton targetType="business" targetId={business.id} variant={variant} />
+        <>
+          <FavouriteButton targetType="business" targetId={business.id} variant={variant} />
+          <BusinessMenu business={business} variant={variant} />
+        </>
       )}
       footer={business.ownerId ? <FooterActions business={business} /> : null}
       // Each section owns its query.

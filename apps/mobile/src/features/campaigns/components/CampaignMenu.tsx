@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useWriteGuard } from '@/auth';
+import { useReportActionFactory } from '@/features/reports';
 import { hrefs, navigateBack, showToast } from '@/lib';
 import { OverflowMenu, useConfirmation, type IconButtonVariant, type SheetAction } from '@/ui';
 
@@ -17,6 +18,7 @@ interface CampaignMenuProps {
 
 export function CampaignMenu({ campaign, isOwner, now, variant }: CampaignMenuProps): ReactNode {
   const guardWrite = useWriteGuard();
+  const createReportAction = useReportActionFactory();
   const requestConfirmation = useConfirmation();
   const { mutate: deleteCampaign } = useDeleteCampaign();
 
@@ -53,5 +55,6 @@ export function CampaignMenu({ campaign, isOwner, now, variant }: CampaignMenuPr
       onPress: () => guardWrite(confirmDeletion),
     });
   }
+  if (!isOwner) actions.push(createReportAction('campaign', campaign.id));
   return <OverflowMenu title="Campaign options" variant={variant} actions={actions} />;
 }

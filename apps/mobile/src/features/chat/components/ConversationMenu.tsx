@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useWriteGuard } from '@/auth';
+import { useReportActionFactory } from '@/features/reports';
 import { hrefs } from '@/lib';
 import { OverflowMenu, useConfirmation, type SheetAction } from '@/ui';
 
@@ -11,6 +12,7 @@ import { useSetUserBlocked } from '../hooks';
 
 export function ConversationMenu({ conversation }: { conversation: Conversation }): ReactNode {
   const guardWrite = useWriteGuard();
+  const createReportAction = useReportActionFactory();
   const requestConfirmation = useConfirmation();
   const setUserBlocked = useSetUserBlocked();
   const { peer, isPeerBlocked } = conversation;
@@ -36,6 +38,7 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
       onPress: () => router.push(hrefs.business(business.id)),
     });
   }
+  if (peer) actions.push({ ...createReportAction('user', peer.id), label: `Report ${name}` });
   if (peer && isPeerBlocked) {
     actions.push({
       label: `Unblock ${name}`,

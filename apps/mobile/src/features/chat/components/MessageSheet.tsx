@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useReportActionFactory } from '@/features/reports';
 import { formatTimestamp } from '@/lib';
 import { ActionSheet, Text, type SheetAction, type SheetProps } from '@/ui';
 
@@ -36,6 +37,7 @@ export function MessageSheet({
   ...sheetProps
 }: MessageSheetProps): ReactNode {
   const queue = useMessageQueue();
+  const createReportAction = useReportActionFactory();
   const { id, clientId, status, imageUrl } = message;
 
   const actions: SheetAction[] = [];
@@ -53,6 +55,7 @@ export function MessageSheet({
       onPress: () => queue.retryMessage(clientId),
     });
   }
+  if (id && status === 'received') actions.push(createReportAction('message', id));
   if (id === null) {
     actions.push({
       label: 'Discard message',

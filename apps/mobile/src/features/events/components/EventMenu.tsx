@@ -2,6 +2,7 @@ import type { EventDetail } from '@townlane/contract';
 import type { ReactNode } from 'react';
 
 import { useWriteGuard } from '@/auth';
+import { useReportActionFactory } from '@/features/reports';
 import { navigateBack, showToast } from '@/lib';
 import { OverflowMenu, useConfirmation, type IconButtonVariant, type SheetAction } from '@/ui';
 
@@ -15,6 +16,7 @@ interface EventMenuProps {
 
 export function EventMenu({ event, isUpcoming, variant }: EventMenuProps): ReactNode {
   const guardWrite = useWriteGuard();
+  const createReportAction = useReportActionFactory();
   const requestConfirmation = useConfirmation();
   const { mutate: cancelEvent } = useCancelEvent();
   const { mutate: deleteEvent } = useDeleteEvent();
@@ -57,7 +59,7 @@ export function EventMenu({ event, isUpcoming, variant }: EventMenuProps): React
     <OverflowMenu
       title="Event options"
       variant={variant}
-      actions={event.canManage ? [removalAction] : []}
+      actions={[event.canManage ? removalAction : createReportAction('event', event.id)]}
     />
   );
 }

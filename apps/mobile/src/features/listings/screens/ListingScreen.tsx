@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useCurrentUser } from '@/auth';
 import { FavouriteButton } from '@/features/favourites';
+import { useReportActionFactory } from '@/features/reports';
 import { navigateBack, useCurrentTime } from '@/lib';
 import {
   DetailScreen,
@@ -40,6 +41,11 @@ function ListingDetail({ listing, onRefresh }: ListingDetailProps): ReactNode {
   const isOwner = useCurrentUser()?.id === listing.ownerId;
   const ownerActions = useOwnerActions(listing, navigateBack);
   const now = useCurrentTime();
+  const createReportAction = useReportActionFactory();
+  const reportActions = [
+    createReportAction('listing', listing.id),
+    { ...createReportAction('user', listing.ownerId), label: 'Report seller' },
+  ];
   const advice = getDepositAdvice(listing.kind);
 
   const isPublic = listing.status === 'active' && !isListingExpired(listing, now);
@@ -66,7 +72,7 @@ function ListingDetail({ listing, onRefresh }: ListingDetailProps): ReactNode {
           ) : null}
           <OverflowMenu
             title="Listing options"
-            actions={isOwner ? ownerActions.all : []}
+            actions={isOwner ? ownerActions.all : reportActions}
             variant={variant}
           />
         </>

@@ -3,6 +3,9 @@ import type { ReactNode } from 'react';
 
 import { useCurrentUser } from '@/auth';
 import { useCurrentCity } from '@/features/cities';
+import { HelpSection } from '@/features/legal';
+import { ModerationRow } from '@/features/moderation';
+import { ExportDataRow } from '@/features/privacy';
 import { hrefs } from '@/lib';
 import { Header, Row, RowGroup, Screen, ScrollContent, type IconName } from '@/ui';
 
@@ -31,6 +34,7 @@ export function ProfileScreen(): ReactNode {
     <Screen header={<Header variant="tab" title="Profile" />}>
       <ScrollContent>
         {user ? <AccountCard user={user} /> : <GuestCard />}
+        <ModerationRow />
         <BusinessSection />
         {user ? (
           <RowGroup title="Activity">
@@ -46,9 +50,17 @@ export function ProfileScreen(): ReactNode {
             <LinkRow icon="ban-outline" label="Blocked people" href={hrefs.blockedUsers} />
           ) : null}
         </RowGroup>
+        <HelpSection />
         {user ? (
           <RowGroup title="Account">
+            <ExportDataRow />
             <SignOutRow />
+            <Row
+              icon="trash-outline"
+              label="Delete my data"
+              isDestructive
+              onPress={() => router.push(hrefs.deleteData)}
+            />
           </RowGroup>
         ) : null}
       </ScrollContent>

@@ -2,6 +2,7 @@ import { isQuoteRequestOpen, type InboxRequest } from '@townlane/contract';
 import type { ReactNode } from 'react';
 
 import { useWriteGuard } from '@/auth';
+import { useReportActionFactory } from '@/features/reports';
 import { navigateBack } from '@/lib';
 import { OverflowMenu, useConfirmation, type SheetAction } from '@/ui';
 
@@ -15,6 +16,7 @@ export function InboxRequestMenu({
   now: Date;
 }): ReactNode {
   const guardWrite = useWriteGuard();
+  const createReportAction = useReportActionFactory();
   const requestConfirmation = useConfirmation();
   const { mutate: dismissRequest } = useDismissRequest();
 
@@ -37,5 +39,6 @@ export function InboxRequestMenu({
       onPress: () => guardWrite(confirmDismissal),
     });
   }
+  actions.push(createReportAction('quote_request', request.id));
   return <OverflowMenu title="Request options" actions={actions} />;
 }

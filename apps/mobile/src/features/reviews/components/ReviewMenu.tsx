@@ -2,6 +2,7 @@ import type { Review } from '@townlane/contract';
 import type { ReactNode } from 'react';
 
 import { useCurrentUser, useWriteGuard } from '@/auth';
+import { useReportActionFactory } from '@/features/reports';
 import { OverflowMenu, useConfirmation, type SheetAction } from '@/ui';
 
 import { useDeleteReply, useDeleteReview, useOpenReplyForm, useOpenReviewForm } from '../hooks';
@@ -14,6 +15,7 @@ interface ReviewMenuProps {
 export function ReviewMenu({ review, isBusinessOwner }: ReviewMenuProps): ReactNode {
   const isAuthor = useCurrentUser()?.id === review.authorId;
   const guardWrite = useWriteGuard();
+  const createReportAction = useReportActionFactory();
   const requestConfirmation = useConfirmation();
   const openReviewForm = useOpenReviewForm(review.businessId);
   const openReplyForm = useOpenReplyForm(review.id);
@@ -49,5 +51,6 @@ export function ReviewMenu({ review, isBusinessOwner }: ReviewMenuProps): ReactN
       createDeleteAction('reply', () => deleteReply.mutate(review.id)),
     );
   }
+  if (!isAuthor) actions.push(createReportAction('review', review.id));
   return <OverflowMenu title="Review options" actions={actions} />;
 }

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useCurrentUser } from '@/auth';
 import { useOpenConversation } from '@/features/chat';
+import { useReportActionFactory } from '@/features/reports';
 import { hrefs } from '@/lib';
 import { Icon, IconButton, OverflowMenu, Text, Touchable, type SheetAction } from '@/ui';
 
@@ -21,6 +22,7 @@ export function StoryActions({
   const isOwner = useCurrentUser()?.id === business.ownerId;
   const openConversation = useOpenConversation();
   const confirmDeletion = useConfirmStoryDeletion();
+  const createReportAction = useReportActionFactory();
   const ownerActions: SheetAction[] = [
     {
       label: 'Delete story',
@@ -53,7 +55,7 @@ export function StoryActions({
       <OverflowMenu
         title="Story options"
         variant="translucent"
-        actions={isOwner ? ownerActions : []}
+        actions={isOwner ? ownerActions : [createReportAction('story', story.id)]}
       />
     </View>
   );

@@ -1,0 +1,3 @@
+export { HelpSection } from './components/HelpSection';
+export { AboutScreen } from './screens/AboutScreen';
+export { PrivacyNoticeScreen, TermsScreen } from './screens/LegalScreens';

@@ -1,0 +1,31 @@
+import { router } from 'expo-router';
+import type { ReactNode } from 'react';
+
+import { formatCappedCount, hrefs } from '@/lib';
+import { Card, IconCircle, Row } from '@/ui';
+
+import { useIsModerator, useModerationSummary } from '../hooks';
+
+/** Leads a moderator to the queue. Renders nothing for other users. */
+export function ModerationRow(): ReactNode {
+  const isModerator = useIsModerator();
+  const waitingCount = useModerationSummary()?.reportedTargetCount ?? 0;
+  if (!isModerator) return null;
+
+  return (
+    <Card className="py-1.5">
+      <Row
+        leading={
+          <IconCircle icon="shield-checkmark" tone={waitingCount > 0 ? 'highlight' : 'primary'} />
+        }
+        label="Moderation queue"
+        description={
+          waitingCount > 0
+            ? `${formatCappedCount(waitingCount, 'item')} to review`
+            : 'Reports, history and deletion requests'
+        }
+        onPress={() => router.push(hrefs.moderation)}
+      />
+    </Card>
+  );
+}

@@ -1,0 +1,89 @@
+import type { ContentSnapshot } from '@townlane/contract';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { StarRow } from '@/features/reviews';
+import { formatPrice } from '@/lib';
+import { Photo, PhotoViewer, Text, Touchable } from '@/ui';
+
+interface SnapshotProps {
+  snapshot: ContentSnapshot;
+}
+
+function SnapshotText({
+  snapshot,
+  maxLineCount,
+}: SnapshotProps & { maxLineCount?: number }): ReactNode {
+  const { title, text, stars, price, currency } = snapshot;
+  const facts =
+    price && currency ? [formatPrice(price, currency), ...snapshot.facts] : snapshot.facts;
+  return (
+    <>
+      {stars ? <StarRow rating={stars} /> : null}
+      {title ? (
+        <Text variant="label" weight="semibold" numberOfLines={maxLineCount}>
+          {title}
+        </Text>
+      ) : null}
+      {facts.length > 0 ? (
+        <Text variant="meta" color="subtle" numberOfLines={maxLineCount}>
+          {facts.join(' · ')}
+        </Text>
+      ) : null}
+      {text ? (
+        <Text variant="detail" color={title ? 'secondary' : 'main'} numberOfLines={maxLineCount}>
+          {text}
+        </Text>
+      ) : null}
+      {title || text ? null : (
+        <Text variant="detail" color="subtle">
+          No text
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** The first photo and the first lines of the content. */
+export function SnapshotPreview({ snapshot }: SnapshotProps): ReactNode {
+  const [imageUrl] = snapshot.imageUrls;
+  return (
+    <View className="flex-row gap-3 rounded-md bg-page p-3">
+      {imageUrl ? (
+        <View className="size-16 overflow-hidden rounded-sm bg-primaryTint">
+          <Photo url={imageUrl} />
+        </View>
+      ) : null}
+      <View className="flex-1 gap-1">
+        <SnapshotText snapshot={snapshot} maxLineCount={3} />
+      </View>
+    </View>
+  );
+}
+
+export function FullSnapshot({ snapshot }: SnapshotProps): ReactNode {
+  const [openIndex, setOpenIndex] = useState<number | null>(null);
+  const { imageUrls } = snapshot;
+  return (
+    <View className="gap-1 rounded-md bg-page p-3">
+      <SnapshotText snapshot={snapshot} />
+      {imageUrls.length > 0 ? (
+        <View className="mt-2 flex-row flex-wrap gap-2">
+          {imageUrls.map((url, index) => (
+            <Touchable
+              key={`${index}-${url}`}
+              aria-label={`Open photo ${index + 1}`}
+              onPress={() => setOpenIndex(index)}
+              className="size-24 overflow-hidden rounded-sm bg-primaryTint"
+            >
+              <Photo url={url} />
+            </Touchable>
+          ))}
+        </View>
+      ) : null}
+      {openIndex === null ? null : (
+        <PhotoViewer urls={imageUrls} initialIndex={openIndex} onClose={() => setOpenIndex(null)} />
+      )}
+    </View>
+  );
+}

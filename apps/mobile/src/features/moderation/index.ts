@@ -1,0 +1,3 @@
+export { ModerationRow } from './components/ModerationRow';
+export { ModerationScreen } from './screens/ModerationScreen';
+export { ReportDetailScreen } from './screens/ReportDetailScreen';

@@ -1,0 +1,53 @@
+import { MAX_EXACT_COUNT, type ModerationSummary } from '@townlane/contract';
+import { useState, type ComponentType, type ReactNode } from 'react';
+
+import { formatInteger } from '@/lib';
+import { Chip, ChipRow, Header, Screen } from '@/ui';
+
+import { ModeratorGate } from '../components/ModeratorGate';
+import { useModerationSummary } from '../hooks';
+import { DeletionsTab, HistoryTab, ReportsTab, SuspensionsTab } from '../tabs/ListTabs';
+import { TermsTab } from '../tabs/TermsTab';
+
+interface Tab {
+  label: string;
+  Content: ComponentType;
+  countName?: keyof ModerationSummary;
+}
+
+const TABS: [Tab, ...Tab[]] = [
+  { label: 'Reports', Content: ReportsTab, countName: 'reportedTargetCount' },
+  { label: 'Deletions', Content: DeletionsTab, countName: 'deletionRequestCount' },
+  { label: 'History', Content: HistoryTab },
+  { label: 'Suspended', Content: SuspensionsTab },
+  { label: 'Terms', Content: TermsTab },
+];
+
+function formatTabLabel({ label, countName }: Tab, summary?: ModerationSummary): string {
+  const count = countName && summary?.[countName];
+  if (!count) return label;
+  return `${label} · ${formatInteger(Math.min(count, MAX_EXACT_COUNT))}${count > MAX_EXACT_COUNT ? '+' : ''}`;
+}
+
+export function ModerationScreen(): ReactNode {
+  const [selectedTab, setSelectedTab] = useState(TABS[0]);
+  const summary = useModerationSummary();
+  return (
+    <ModeratorGate>
+      <Screen header={<Header title="Moderation" />}>
+        <ChipRow>
+          {TABS.map((tab) => (
+            <Chip
+              key={tab.label}
+              role="radio"
+              label={formatTabLabel(tab, summary)}
+              isSelected={tab === selectedTab}
+              onPress={() => setSelectedTab(tab)}
+            />
+          ))}
+        </ChipRow>
+        <selectedTab.Content />
+      </Screen>
+    </ModeratorGate>
+  );
+}

@@ -1,0 +1,3 @@
+export { ExportDataRow } from './components/ExportDataRow';
+export { useCancelDeletion } from './hooks';
+export { DeleteDataScreen } from './screens/DeleteDataScreen';

@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { isRetryableError } from '@/api';
+
+import { Sheet, type SheetProps } from '../overlay/Sheet';
+import { Button } from '../primitives/Button';
+import { Text } from '../primitives/Text';
+import { FormError } from './FormError';
+import type { FormFlow } from './useFormFlow';
+
+interface FormSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'title' | 'children'> {
+  message: string;
+  flow: FormFlow;
+  submitLabel: string;
+  isDestructive?: boolean;
+}
+
+/** A form of one or two fields, which needs no screen of its own. */
+export function FormSheet({
+  message,
+  flow,
+  submitLabel,
+  isDestructive,
+  children,
+  ...sheetProps
+}: FormSheetProps): ReactNode {
+  return (
+    <Sheet {...sheetProps}>
+      <View className="gap-4 px-4">
+        <Text variant="label" color="secondary">
+          {message}
+        </Text>
+        {children}
+        <FormError error={flow.error} />
+        <Button
+          label={isRetryableError(flow.error) ? 'Retry' : submitLabel}
+          variant={isDestructive ? 'destructive' : 'primary'}
+          isLoading={flow.isSubmitting}
+          // The button stays on screen while the sheet slides away.
+          isDisabled={!sheetProps.isOpen}
+          onPress={flow.submitStep}
+        />
+      </View>
+    </Sheet>
+  );
+}
