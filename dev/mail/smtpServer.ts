@@ -16,6 +16,8 @@ export interface InMemorySmtpServer {
   url: string;
   port: number;
   receivedMails: ReceivedMail[];
+  /** The SMTP reply code with which each listed address is refused. */
+  refusalCodes: Map<string, number>;
   stop(): Promise<void>;
 }
 
@@ -34,10 +36,17 @@ export async function startSmtpServer({
   onMail,
 }: SmtpServerOptions = {}): Promise<InMemorySmtpServer> {
   const receivedMails: ReceivedMail[] = [];
+  const refusalCodes = new Map<string, number>();
   const server = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
     closeTimeout: 100,
+    onRcptTo({ address }, _session, callback) {
+      const responseCode = refusalCodes.get(address);
+      callback(
+        responseCode ? Object.assign(new Error('Recipient refused'), { responseCode }) : null,
+      );
+    },
     onData(stream, session, callback) {
       simpleParser(stream).then((parsedMail) => {
         const mail: ReceivedMail = {
@@ -62,6 +71,7 @@ export async function startSmtpServer({
     url: `smtp://127.0.0.1:${boundPort}`,
     port: boundPort,
     receivedMails,
+    refusalCodes,
     stop: () => new Promise((resolve) => server.close(resolve)),
   };
 }

@@ -20,6 +20,9 @@ export interface Config {
   operatorAddress: string | undefined;
   supportEmail: string | undefined;
   pushGatewayUrl: string | undefined;
+  pushGatewayToken: string | undefined;
+  /** The phone app's bundle identifier, which APNs takes as the topic. */
+  appIdentifier: string;
   rateLimitMultiplier: number;
 }
 
@@ -62,7 +65,11 @@ const environmentSchema = z
     OPERATOR_NAME: z.string().default('Townlane'),
     OPERATOR_ADDRESS: z.string().optional(),
     SUPPORT_EMAIL: z.email('must be an email address').optional(),
-    PUSH_GATEWAY_URL: httpUrlSchema.optional(),
+    PUSH_GATEWAY_URL: httpUrlSchema
+      .refine((url) => !URL.parse(url)?.username, 'must hold no login; use PUSH_GATEWAY_TOKEN')
+      .optional(),
+    PUSH_GATEWAY_TOKEN: z.string().optional(),
+    APP_IDENTIFIER: z.string().default('app.townlane.mobile'),
     RATE_LIMIT_MULTIPLIER: z.coerce.number().positive().default(1),
   })
   .refine(
@@ -98,6 +105,8 @@ export function parseConfig(environment: Record<string, string | undefined>): Co
     operatorAddress: variables.OPERATOR_ADDRESS,
     supportEmail: variables.SUPPORT_EMAIL,
     pushGatewayUrl: variables.PUSH_GATEWAY_URL,
+    pushGatewayToken: variables.PUSH_GATEWAY_TOKEN,
+    appIdentifier: variables.APP_IDENTIFIER,
     rateLimitMultiplier: variables.RATE_LIMIT_MULTIPLIER,
   };
 }

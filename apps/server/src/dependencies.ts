@@ -4,6 +4,7 @@ import { pino, type Logger } from 'pino';
 import type { Config } from './config';
 import { createPool } from './db/pool';
 import { createSmtpMailer, type Mailer } from './mail/mailer';
+import { createPushSender, type PushSender } from './push/pushSender';
 
 export type Clock = () => Date;
 
@@ -11,6 +12,8 @@ export interface Dependencies {
   config: Config;
   pool: Pool;
   mailer: Mailer;
+  /** Null without a push gateway. */
+  pushSender: PushSender | null;
   logger: Logger;
   clock: Clock;
 }
@@ -26,6 +29,7 @@ export function createDependencies(config: Config, clock: Clock = () => new Date
     config,
     pool: createPool(config, logger),
     mailer: createSmtpMailer(config),
+    pushSender: createPushSender(config),
     logger,
     clock,
   };

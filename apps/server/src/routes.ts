@@ -19,9 +19,11 @@ import { legalRoutes } from './modules/legal';
 import { listingRoutes } from './modules/listings';
 import { mediaRoutes } from './modules/media';
 import { moderationRoutes, reportRoutes } from './modules/moderation';
+import { notificationPageRoutes, notificationRoutes } from './modules/notifications';
 import { deletionPageRoutes, privacyRoutes } from './modules/privacy';
 import { quoteRoutes } from './modules/quotes';
 import { reviewRoutes } from './modules/reviews';
+import { savedSearchRoutes } from './modules/savedSearches';
 import { storyRoutes } from './modules/stories';
 import { uploadRoutes } from './modules/uploads';
 import { webRoutes } from './modules/web';
@@ -49,10 +51,13 @@ export const ROUTES: Route[] = [
   ...listingRoutes,
   ...mediaRoutes,
   ...moderationRoutes,
+  ...notificationRoutes,
+  ...notificationPageRoutes,
   ...privacyRoutes,
   ...quoteRoutes,
   ...reportRoutes,
   ...reviewRoutes,
+  ...savedSearchRoutes,
   ...storyRoutes,
   ...uploadRoutes,
   ...webRoutes,

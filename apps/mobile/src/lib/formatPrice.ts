@@ -1,26 +1,8 @@
-import { getCurrencyExponent } from '@townlane/contract';
+import { formatLocalizedPrice } from '@townlane/contract';
 
 import { LOCALE } from './locale';
 
-// Constructing a NumberFormat is slow on Hermes.
-const formatCache = new Map<string, Intl.NumberFormat>();
-
-/** Formats `price` minor units, without the fraction of a whole amount: "$1,850", "$19.90". */
+/** Formats `price` minor units in the device's locale. */
 export function formatPrice(price: number, currency: string): string {
-  const exponent = getCurrencyExponent(currency);
-  const minorUnitsPerMajor = 10 ** exponent;
-  const fractionDigits = price % minorUnitsPerMajor === 0 ? 0 : exponent;
-
-  const cacheKey = `${currency}:${fractionDigits}`;
-  let format = formatCache.get(cacheKey);
-  if (!format) {
-    format = new Intl.NumberFormat(LOCALE, {
-      style: 'currency',
-      currency,
-      minimumFractionDigits: fractionDigits,
-      maximumFractionDigits: fractionDigits,
-    });
-    formatCache.set(cacheKey, format);
-  }
-  return format.format(price / minorUnitsPerMajor);
+  return formatLocalizedPrice(price, currency, LOCALE);
 }

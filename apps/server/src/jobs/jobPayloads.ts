@@ -11,6 +11,9 @@ export interface JobPayloads {
   notify_offers_decided: { offerIds: string[] };
   notify_review_created: { reviewId: string };
   notify_review_replied: { reviewId: string };
+  notify_saved_search_alerts: { alertIds: string[] };
+  send_email: { deliveryId: string };
+  send_pushes: { deliveryIds: string[] };
 }
 
 export type JobName = keyof JobPayloads;

@@ -12,3 +12,13 @@ export interface PeriodicJob {
   schedule: string;
   run: (context: Context) => Promise<void>;
 }
+
+/** Work that is due more often than a crontab can express. Every instance runs it. */
+export interface PollingJob extends Omit<PeriodicJob, 'schedule'> {
+  intervalMs: number;
+}
+
+export interface RunningWorker {
+  /** Resolves when the work in progress has finished. */
+  stop(): Promise<void>;
+}

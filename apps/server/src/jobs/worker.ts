@@ -2,7 +2,9 @@ import { parseCronItems, run, type Runner, type TaskList } from 'graphile-worker
 
 import { createContext } from '../context';
 import type { Dependencies } from '../dependencies';
-import { JOB_HANDLERS, PERIODIC_JOBS } from './registry';
+import { JOB_HANDLERS, PERIODIC_JOBS, POLLING_JOBS } from './registry';
+import { startPolling } from './startPolling';
+import type { RunningWorker } from './types';
 import { createWorkerLogger } from './workerLogger';
 
 const JOB_CONCURRENCY = 4;
@@ -19,7 +21,7 @@ export function createTaskList(dependencies: Dependencies): TaskList {
   return taskList;
 }
 
-export function startWorker(dependencies: Dependencies): Promise<Runner> {
+function startQueueRunner(dependencies: Dependencies): Promise<Runner> {
   return run({
     connectionString: dependencies.config.databaseUrl,
     maxPoolSize: JOB_CONCURRENCY,
@@ -36,4 +38,16 @@ export function startWorker(dependencies: Dependencies): Promise<Runner> {
       })),
     ),
   });
+}
+
+export async function startWorker(dependencies: Dependencies): Promise<RunningWorker> {
+  const workers = [
+    await startQueueRunner(dependencies),
+    ...POLLING_JOBS.map((job) => startPolling(dependencies, job)),
+  ];
+  return {
+    async stop() {
+      await Promise.all(workers.map((worker) => worker.stop()));
+    },
+  };
 }

@@ -1,8 +1,9 @@
 import type { TestServer } from '@townlane/dev/testing/testServer';
 import { runOnce } from 'graphile-worker';
+import { vi } from 'vitest';
 
 import { createContext } from '../../src/context';
-import { PERIODIC_JOBS } from '../../src/jobs/registry';
+import { PERIODIC_JOBS, POLLING_JOBS } from '../../src/jobs/registry';
 import { createTaskList } from '../../src/jobs/worker';
 import { createWorkerLogger } from '../../src/jobs/workerLogger';
 
@@ -22,10 +23,20 @@ export async function runQueuedJobs(
     logger: createWorkerLogger(dependencies.logger),
     noHandleSignals: true,
   });
+  // runOnce resolves before it has recorded the result of the last job.
+  await vi.waitUntil(
+    async () => {
+      const lockedJobs = await dependencies.pool.query(
+        'SELECT FROM graphile_worker.jobs WHERE locked_at IS NOT NULL',
+      );
+      return lockedJobs.rowCount === 0;
+    },
+    { timeout: 10_000, interval: 5 },
+  );
 }
 
 export async function runPeriodicJob({ dependencies }: TestServer, name: string) {
-  const job = PERIODIC_JOBS.find((candidate) => candidate.name === name);
+  const job = [...PERIODIC_JOBS, ...POLLING_JOBS].find((candidate) => candidate.name === name);
   if (!job) throw new Error(`No periodic job has the name "${name}"`);
   await job.run(createContext(dependencies));
 }

@@ -1,3 +1,4 @@
 export * from './currencies';
+export * from './formatLocalizedPrice';
 export * from './priceText';
 export * from './schemas';

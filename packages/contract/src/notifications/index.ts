@@ -1,1 +1,4 @@
 export * from './errors';
+export * from './savedSearches';
+export * from './schemas';
+export * from './settings';

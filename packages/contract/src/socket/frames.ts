@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import { MESSAGE_TEXT_LIMITS, messageSchema, sequenceNumberSchema } from '../chat';
 import { createTextSchema, uuidSchema } from '../common';
+import { notificationTypeSchema } from '../notifications';
 import { mediaUrlSchema } from '../uploads';
 
 export const SOCKET_CLOSE_CODES = {
@@ -57,6 +58,8 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
     sequenceNumber: sequenceNumberSchema,
   }),
   z.object({ type: z.literal('conversation.changed'), conversationId: uuidSchema }),
+  z.object({ type: z.literal('notification.new'), notificationType: notificationTypeSchema }),
+  z.object({ type: z.literal('notification.read') }),
   z.object({ type: z.literal('pong') }),
   z.object({
     type: z.literal('error'),

@@ -53,7 +53,13 @@ const INSERT_MESSAGE_SQL = `
   ), member AS (
     UPDATE conversation_members
     SET last_activity_at = conversation.last_message_at,
-      unread_count = unread_count + (user_id <> $2)::integer
+      unread_count = unread_count + (user_id <> $2)::integer,
+      push_pending_since = CASE
+        WHEN user_id <> $2 AND (unread_count = 0 OR push_pending_since IS NULL) THEN $6
+        ELSE push_pending_since
+      END,
+      email_pending_since =
+        CASE WHEN user_id <> $2 AND unread_count = 0 THEN $6 ELSE email_pending_since END
     FROM conversation
     WHERE conversation_id = $1
     RETURNING user_id, unread_count, last_read_sequence_number

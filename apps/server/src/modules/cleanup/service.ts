@@ -1,3 +1,4 @@
+import { NOTIFICATION_RETENTION_DAYS } from '@townlane/contract';
 import { subHours } from 'date-fns';
 
 import { runInTransaction, type Context } from '../../context';
@@ -15,11 +16,15 @@ export const UNUSED_UPLOAD_RETENTION_DAYS = 30;
 const IDEMPOTENCY_KEY_RETENTION_DAYS = 7;
 
 function listExpiryRules(now: Date): ExpiryRule[] {
+  const notificationCutoff = subHours(now, NOTIFICATION_RETENTION_DAYS * 24);
   return [
     { table: 'sign_in_codes', column: 'expires_at', cutoff: now },
     { table: 'sessions', column: 'expires_at', cutoff: now },
     { table: 'socket_tokens', column: 'expires_at', cutoff: now },
     { table: 'rate_limits', column: 'expire', cutoff: now.getTime() },
+    { table: 'notifications', column: 'created_at', cutoff: notificationCutoff },
+    { table: 'notification_deliveries', column: 'created_at', cutoff: notificationCutoff },
+    { table: 'saved_search_alerts', column: 'created_at', cutoff: notificationCutoff },
     {
       table: 'idempotency_keys',
       column: 'created_at',

@@ -56,6 +56,18 @@ export const EXPORT_QUERIES: Record<string, string> = {
     FROM messages WHERE sender_id = $1 ORDER BY created_at, sequence_number`,
   favourites: `
     SELECT target_type, target_id, created_at FROM favourites WHERE user_id = $1 ORDER BY created_at`,
+  savedSearches: `
+    SELECT id, search, has_alerts, created_at
+    FROM saved_searches WHERE user_id = $1 ORDER BY created_at`,
+  notifications: `
+    SELECT type, subject_id, created_at, read_at
+    FROM notifications WHERE user_id = $1 ORDER BY created_at`,
+  notificationOptOuts: `
+    SELECT topic, channel FROM notification_opt_outs WHERE user_id = $1 ORDER BY topic, channel`,
+  pushDevices: `
+    SELECT platform, created_at
+    FROM push_tokens JOIN sessions ON sessions.id = session_id
+    WHERE user_id = $1 ORDER BY created_at`,
   blocks: 'SELECT blocked_id, created_at FROM blocks WHERE blocker_id = $1 ORDER BY created_at',
   uploads: 'SELECT url, created_at FROM uploads WHERE uploader_id = $1 ORDER BY created_at',
   reports: `
