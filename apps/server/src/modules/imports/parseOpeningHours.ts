@@ -16,8 +16,6 @@ const WEEK_END = addWeeks(WEEK_START, 1);
 
 const HOLIDAY_PATTERN = /\bPH\b/g;
 const HOLIDAY_SUBSTITUTES = ['Mo-Su', 'Mo', 'Tu', 'We', 'Th', 'Fr', 'Sa', 'Su'];
-// Without coordinates, the library gives these events fixed times.
-const SOLAR_EVENT_PATTERN = /sunrise|sunset|dawn|dusk/;
 
 // These concern spelling. After any other warning, the library's reading may not be the author's.
 const HARMLESS_WARNING_TYPES = new Set([
@@ -34,10 +32,11 @@ const hoursByValue = new Map<string, WeeklyHours | null>();
 /** The open minutes from Monday 00:00, or null unless they are certain and the same every week. */
 function evaluateWeek(value: string): MinuteRange[] | null {
   try {
-    const rules = new OpeningHours(value);
+    // null selects a default location. Without any, "sunset" would pass as a fixed time.
+    const rules = new OpeningHours(value, null);
     const warnings = rules.getStructuredWarnings();
     if (!warnings.every(({ type }) => HARMLESS_WARNING_TYPES.has(type))) return null;
-    if (!rules.isWeekStable() || SOLAR_EVENT_PATTERN.test(rules.prettifyValue())) return null;
+    if (!rules.isWeekStable()) return null;
 
     const intervals = rules.getOpenIntervals(WEEK_START, WEEK_END);
     if (intervals.some(([, , isUnknown, comment]) => isUnknown || comment)) return null;
