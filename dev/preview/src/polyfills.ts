@@ -30,17 +30,3 @@ document.addEventListener(
   },
   { capture: true },
 );
-
-// On a phone a swipe cancels the press under it; a browser still sends a click after a mouse drag.
-const MAX_CLICK_DISTANCE = 24;
-let pointerDownPosition = { x: 0, y: 0 };
-window.addEventListener('pointerdown', ({ x, y }) => (pointerDownPosition = { x, y }), true);
-window.addEventListener(
-  'click',
-  (event) => {
-    const distance = Math.hypot(event.x - pointerDownPosition.x, event.y - pointerDownPosition.y);
-    const isFromPointer = event.detail > 0;
-    if (isFromPointer && distance > MAX_CLICK_DISTANCE) event.stopPropagation();
-  },
-  true,
-);

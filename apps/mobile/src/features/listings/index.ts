@@ -3,7 +3,6 @@ export { BusinessListingsSection } from './components/BusinessListingsSection';
 export { ListingTile } from './cards/ListingCard';
 export { LISTING_TILE_WIDTH } from './components/ListingsSection';
 export { isListingExpired } from './expiry';
-export { useMyListingCounts } from './hooks';
 export { EditListingScreen } from './screens/EditListingScreen';
 export { ListingScreen } from './screens/ListingScreen';
 export { MarketScreen } from './screens/MarketScreen';

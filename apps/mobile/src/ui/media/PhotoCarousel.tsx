@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Pressable } from 'react-native-gesture-handler';
 import { Carousel } from 'react-native-reanimated-carousel';
@@ -23,6 +23,12 @@ export function PhotoCarousel({
   const { width } = useWindowDimensions();
   const [currentIndex, setCurrentIndex] = useState(0);
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
+  // A photo moves with the finger, so the end of a swipe can also count as a press on it.
+  const hasSwipedRef = useRef(false);
+
+  function handlePress(index: number): void {
+    if (!hasSwipedRef.current) setViewerIndex(index);
+  }
 
   if (urls.length === 0) {
     return (
@@ -42,12 +48,14 @@ export function PhotoCarousel({
         style={{ width, height }}
         // Vertical drags belong to the screen's scroll view.
         onConfigurePanGesture={(gesture) => gesture.activeOffsetX([-10, 10])}
+        onScrollStart={() => (hasSwipedRef.current = true)}
         onSnapToItem={setCurrentIndex}
         renderItem={({ item, index }) => (
           <Pressable
             role="button"
             aria-label={`Open photo ${index + 1} of ${urls.length}`}
-            onPress={() => setViewerIndex(index)}
+            onPressIn={() => (hasSwipedRef.current = false)}
+            onPress={() => handlePress(index)}
             style={{ width, height }}
           >
             <Cover {...coverProps} url={item} size="full" className="flex-1" />

@@ -37,7 +37,7 @@ export function ResultsHeader({ search, count, onSortChange }: ResultsHeaderProp
   const sortLabels = getSortLabels(kind);
 
   return (
-    <View className="-mb-3 -mt-1.5 px-1">
+    <View className="-mb-3 -mt-1.5">
       <View className="flex-row items-center gap-3">
         <Text variant="detail" color="secondary" className="flex-1">
           {count === undefined ? 'Listings' : formatCappedCount(count, 'listing')}
