@@ -9,6 +9,8 @@ import { startSocketServer } from './modules/realtime';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
 const IDLE_CONNECTION_POLL_MS = 50;
+// Above the usual 60 s of a proxy, which answers 502 when it reuses a connection that is closing.
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export interface RunningServer {
   port: number;
@@ -20,9 +22,11 @@ export async function startServer(
   dependencies: Dependencies,
   app: RequestListener,
 ): Promise<RunningServer> {
-  const httpServer = createServer(app);
+  const httpServer = createServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
   httpServer.listen(dependencies.config.port, dependencies.config.host);
-  await once(httpServer, 'listening');
+  await once(httpServer, 'listening').catch((cause: Error) => {
+    throw new Error(`Cannot listen on HOST and PORT: ${cause.message}`, { cause });
+  });
   const socketServer = await startSocketServer(dependencies, httpServer, {
     authenticateToken: authenticateSocketToken,
     handleFrame: handleChatFrame,

@@ -12,10 +12,11 @@ const SOCKET_ERROR_CODES = new Set([
   'ENOTFOUND',
   'EAI_AGAIN',
   'EHOSTUNREACH',
+  'ENETUNREACH',
 ]);
 // pg and pg-pool raise these without a code.
 const UNAVAILABLE_MESSAGE_PATTERN =
-  /^(timeout exceeded when trying to connect|Connection terminated|Client has encountered a connection error)/;
+  /^(timeout exceeded when trying to connect|Connection terminated|Query read timeout|Client has encountered a connection error)/;
 
 function getErrorCode(error: Error): string {
   return 'code' in error ? String(error.code) : '';
@@ -26,7 +27,8 @@ export function isWriteConflictError(error: Error): boolean {
   return CONFLICT_CODES.has(getErrorCode(error));
 }
 
-export function isDatabaseUnavailableError(error: Error): boolean {
+export function isDatabaseUnavailableError(error: unknown): boolean {
+  if (!(error instanceof Error)) return false;
   const code = getErrorCode(error);
   return (
     UNAVAILABLE_CLASS_PATTERN.test(code) ||

@@ -4,7 +4,21 @@ import type { Logger } from 'pino';
 import type { Config } from '../config';
 
 const CONNECTION_TIMEOUT_MS = 3_000;
-const STATEMENT_TIMEOUT_MS = 10_000;
+const REQUEST_STATEMENT_TIMEOUT_MS = 5_000;
+const RESPONSE_MARGIN_MS = 1_000;
+const IDLE_TRANSACTION_MARGIN_MS = 25_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+
+/** The settings that bound a statement, also when the database or this instance goes silent. */
+export function createTimeoutOptions(statementTimeoutMs: number): pg.PoolConfig {
+  return {
+    statement_timeout: statementTimeoutMs,
+    // Timed by the client, for a server that never answers.
+    query_timeout: statementTimeoutMs + RESPONSE_MARGIN_MS,
+    // Releases the row locks of a client that vanished inside a transaction.
+    idle_in_transaction_session_timeout: statementTimeoutMs + IDLE_TRANSACTION_MARGIN_MS,
+  };
+}
 
 /** Makes rows match the contract's JSON types: ISO strings for times, numbers for numerics. */
 function createTypeParsers(): pg.TypeOverrides {
@@ -18,13 +32,20 @@ function createTypeParsers(): pg.TypeOverrides {
   return parsers;
 }
 
-export function createPool(config: Config, logger: Logger): pg.Pool {
+/** By default the pool that serves requests. */
+export function createPool(
+  config: Config,
+  logger: Logger,
+  options: pg.PoolConfig = createTimeoutOptions(REQUEST_STATEMENT_TIMEOUT_MS),
+): pg.Pool {
   const pool = new pg.Pool({
     connectionString: config.databaseUrl,
     max: config.databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    statement_timeout: STATEMENT_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: createTypeParsers(),
+    ...options,
   });
 
   // An "error" event without a listener ends the process. The pool covers only its idle clients.
