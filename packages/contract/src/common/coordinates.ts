@@ -5,11 +5,17 @@ import { createNumberParamSchema } from './schemas';
 const EARTH_RADIUS_METERS = 6_371_008.8;
 const METERS_PER_DEGREE = (EARTH_RADIUS_METERS * Math.PI) / 180;
 const PRIVACY_GRID_METERS = 500;
+const MIN_NONZERO_DEGREES = 1e-12;
 
 export const MAX_DISTANCE_FROM_CITY_METERS = 100_000;
 
-export const latitudeSchema = z.number().min(-90).max(90);
-export const longitudeSchema = z.number().min(-180).max(180);
+/** PostgreSQL raises an underflow error when it multiplies a value such as 5e-324. */
+function flushToZero(degrees: number): number {
+  return Math.abs(degrees) < MIN_NONZERO_DEGREES ? 0 : degrees;
+}
+
+export const latitudeSchema = z.number().min(-90).max(90).overwrite(flushToZero);
+export const longitudeSchema = z.number().min(-180).max(180).overwrite(flushToZero);
 export const latitudeParamSchema = createNumberParamSchema(latitudeSchema);
 export const longitudeParamSchema = createNumberParamSchema(longitudeSchema);
 

@@ -3,6 +3,8 @@ import { z } from 'zod';
 const MAX_INTEGER_ID = 2_147_483_647;
 const MIN_YEAR = '1970';
 const MAX_YEAR = '2200';
+// Fits nanoseconds and an offset. PostgreSQL rejects a much longer fraction.
+const MAX_TIMESTAMP_LENGTH = 35;
 
 function isSupportedYear(isoText: string): boolean {
   return isoText >= MIN_YEAR && isoText < MAX_YEAR;
@@ -16,6 +18,7 @@ export const categoryIdSchema = z.int('Choose a category.').min(1).max(MAX_INTEG
 
 export const timestampSchema = z.iso
   .datetime({ offset: true, error: 'Choose a date and time.' })
+  .max(MAX_TIMESTAMP_LENGTH, 'Choose a date and time.')
   .refine(isSupportedYear, 'Choose a closer date.');
 export const dateSchema = z.iso
   .date('Choose a date.')
