@@ -97,3 +97,10 @@ CREATE VIEW quote_request_matches AS
   FROM quote_requests request,
     list_matching_businesses(request.city_id, request.category_id, request.customer_id) business
   WHERE request.is_visible;
+
+-- What "Hired N times" counts and "Verified hire" marks.
+CREATE VIEW hires AS
+  SELECT request.id AS request_id, request.customer_id, offer.business_id
+  FROM offers offer
+  JOIN quote_requests request ON request.id = offer.request_id
+  WHERE offer.status = 'accepted' AND request.is_visible;

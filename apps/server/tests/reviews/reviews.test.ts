@@ -212,3 +212,23 @@ describe('the owner’s reply', () => {
     expect(response.status).toBe(403);
   });
 });
+
+describe('GET /reviews/:id of a business that has left view', () => {
+  async function createOrphanedReview() {
+    const scenario = await createReviewedBusiness(server);
+    await scenario.owner.delete(`/businesses/${scenario.business.id}`);
+    return scenario;
+  }
+
+  it('answers 404 to a guest', async () => {
+    const { review } = await createOrphanedReview();
+
+    expect((await server.guest.get(`/reviews/${review.id}`)).status).toBe(404);
+  });
+
+  it('still answers its author', async () => {
+    const { author, review } = await createOrphanedReview();
+
+    expect((await author.get(`/reviews/${review.id}`)).status).toBe(200);
+  });
+});

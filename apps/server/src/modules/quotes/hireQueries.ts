@@ -10,12 +10,7 @@ export async function recomputeHireCounts(db: Database, businessIds: string[]): 
   await lockBusinesses(db, businessIds);
   await db.query(
     `UPDATE businesses business
-     SET hire_count = (
-       SELECT count(DISTINCT request.customer_id)
-       FROM offers offer
-       JOIN quote_requests request ON request.id = offer.request_id
-       WHERE offer.business_id = business.id AND offer.status = 'accepted' AND request.is_visible
-     )
+     SET hire_count = (SELECT count(DISTINCT customer_id) FROM hires WHERE business_id = business.id)
      WHERE business.id = ANY($1)`,
     [businessIds],
   );

@@ -11,10 +11,7 @@ const SELECT_REVIEWS_SQL = `
     (SELECT ${buildPublicUserSql('users')} FROM users WHERE users.id = review.author_id) AS author,
     review.stars, review.text,
     EXISTS (
-      SELECT FROM quote_requests request
-      JOIN offers offer ON offer.id = request.accepted_offer_id
-      WHERE request.customer_id = review.author_id AND request.is_visible
-        AND offer.business_id = review.business_id
+      SELECT FROM hires WHERE customer_id = review.author_id AND business_id = review.business_id
     ) AS "isVerifiedHire",
     CASE WHEN review.reply_text IS NOT NULL THEN json_build_object(
       'text', review.reply_text,
@@ -25,7 +22,7 @@ const SELECT_REVIEWS_SQL = `
     review.updated_at AS "updatedAt"
   FROM reviews review`;
 
-/** A visible review, or a hidden one that `viewerId` wrote. */
+/** A visible review of a business that `viewerId` may see, or any review that they wrote. */
 export function findReviewById(
   db: Database,
   reviewId: string,
@@ -34,8 +31,11 @@ export function findReviewById(
   return queryOptionalRow(
     db,
     `${SELECT_REVIEWS_SQL}
-     WHERE review.id = $1
-       AND (review.is_visible OR (review.author_id = $2 AND review.deleted_at IS NULL))`,
+     JOIN businesses business ON business.id = review.business_id
+     WHERE review.id = $1 AND (
+       (review.is_visible AND (business.is_visible OR business.owner_id = $2))
+       OR (review.author_id = $2 AND review.deleted_at IS NULL)
+     )`,
     [reviewId, viewerId],
   );
 }
