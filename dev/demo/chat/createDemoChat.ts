@@ -38,7 +38,7 @@ export async function createDemoChat(
     peer,
     businessId,
   } = await openConversation(startContext, customerId, subject);
-  if (!peer) throw new Error(`The demo conversation ${conversationId} has no provider`);
+  if (!peer?.id) throw new Error(`The demo conversation ${conversationId} has no provider`);
 
   const readPositions = new Map([
     [customerId, 0],

@@ -89,10 +89,7 @@ it('forwards typing to the other member', async () => {
 
   (await connectUser(server, owner)).sendFrame({ type: 'typing', conversationId });
 
-  expect(await customerSocket.takeFrame('typing')).toMatchObject({
-    conversationId,
-    userId: owner.id,
-  });
+  expect(await customerSocket.takeFrame('typing')).toEqual({ type: 'typing', conversationId });
 });
 
 describe('a hidden message', () => {

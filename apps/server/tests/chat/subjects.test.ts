@@ -137,11 +137,11 @@ describe('a conversation about a quote request', () => {
   }
 
   it('lets a matching business ask before it offers, and shows it the first name alone', async () => {
-    const { customer, owner, subject } = await createRequestSubject();
+    const { owner, subject } = await createRequestSubject();
 
     const conversation = await createTestConversation(owner, subject);
 
-    expect(conversation.peer).toEqual({ id: customer.id, displayName: 'Dana', avatarUrl: null });
+    expect(conversation.peer).toEqual({ id: null, displayName: 'Dana', avatarUrl: null });
   });
 
   it('is the same one from both sides', async () => {
@@ -165,6 +165,16 @@ describe('a conversation about a quote request', () => {
       status: 'awarded',
       offer: { price: 19_000, status: 'rejected' },
     });
+  });
+
+  it('omits the live offer of a hidden business for the customer', async () => {
+    const { customer, owner, request, subject } = await createRequestSubject();
+    await sendTestOffer(owner, request);
+    const conversation = await createTestConversation(customer, subject);
+
+    await hideRow('businesses', owner.businessId);
+
+    expect((await fetchConversation(customer, conversation.id)).quoteRequest.offer).toBeNull();
   });
 
   it('omits a hidden request for the business', async () => {

@@ -77,6 +77,35 @@ describe.each<[string, (scenario: QuoteScenario) => PromiseLike<unknown>]>([
   });
 });
 
+describe('a rejected offer', () => {
+  async function createAwardedScenario() {
+    const scenario = await createQuoteScenario(server);
+    const { customer, owner, rival, request } = scenario;
+    await sendTestOffer(owner, request, { price: 200 });
+    await acceptTestOffer(customer, (await sendTestOffer(rival, request, { price: 100 })).id);
+    return scenario;
+  }
+
+  it('stays with the customer when the owner deletes its business', async () => {
+    const { customer, owner, request } = await createAwardedScenario();
+
+    await owner.delete(`/businesses/${owner.businessId}`);
+
+    expect(await fetchOffers(customer, request)).toMatchObject([
+      { status: 'accepted' },
+      { status: 'rejected', business: { isAvailable: false } },
+    ]);
+  });
+
+  it('leaves view when a moderator hides its business', async () => {
+    const { customer, owner, request } = await createAwardedScenario();
+
+    await hideRow(server, 'businesses', owner.businessId);
+
+    expect(await fetchOffers(customer, request)).toMatchObject([{ status: 'accepted' }]);
+  });
+});
+
 describe('a business that changes its category', () => {
   it('keeps the requests that it has offered on', async () => {
     const { owner, request } = await createQuoteScenario(server);

@@ -59,10 +59,17 @@ const conversationQuoteRequestSchema = z.object({
 });
 export type ConversationQuoteRequest = z.infer<typeof conversationQuoteRequestSchema>;
 
+const peerSchema = z.object({
+  ...publicUserSchema.shape,
+  /** Null for the customer of a quote request, until they write to the business or hire it. */
+  id: uuidSchema.nullable(),
+});
+
 /** A conversation as one member sees it. The peer is the other member. */
 export const conversationSchema = z
   .object({
     id: uuidSchema,
+    /** Omits the peer when their account is purged or `peer.id` is null. */
     memberIds: z.array(uuidSchema),
     subjectType: z.enum(['business', 'listing', 'quote_request']),
     businessId: uuidSchema.nullable(),
@@ -75,7 +82,7 @@ export const conversationSchema = z
     depositAdvice: z.string().nullable(),
     role: z.enum(['customer', 'provider']),
     /** Null when the account is suspended, awaiting deletion or purged. */
-    peer: publicUserSchema.nullable(),
+    peer: peerSchema.nullable(),
     /** True when the member has blocked the peer. A block by the peer is not disclosed. */
     isPeerBlocked: z.boolean(),
     lastMessage: messageSchema.nullable(),

@@ -35,7 +35,8 @@ export type CreateQuoteRequestInput = z.infer<typeof createQuoteRequestSchema>;
 /** What both the customer and the businesses see of a request. */
 export const quoteRequestSchema = z.object({
   id: uuidSchema,
-  customerId: uuidSchema,
+  /** Null for every business but the winner: the id leads to the full name on public posts. */
+  customerId: uuidSchema.nullable(),
   customerFirstName: z.string(),
   categoryId: categoryIdSchema,
   categoryName: z.string(),

@@ -50,11 +50,10 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
     unreadCount: z.int(),
     lastReadSequenceNumber: sequenceNumberSchema,
   }),
-  z.object({ type: z.literal('typing'), conversationId: uuidSchema, userId: uuidSchema }),
+  z.object({ type: z.literal('typing'), conversationId: uuidSchema }),
   z.object({
     type: z.literal('read'),
     conversationId: uuidSchema,
-    userId: uuidSchema,
     sequenceNumber: sequenceNumberSchema,
   }),
   z.object({ type: z.literal('conversation.changed'), conversationId: uuidSchema }),

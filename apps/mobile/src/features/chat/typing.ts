@@ -1,5 +1,7 @@
+import type { ServerFrameOf } from '@townlane/contract';
 import { useEffect, useRef, useState } from 'react';
 
+import { useCurrentUser } from '@/auth';
 import { useSocket, useSocketFrame } from '@/socket';
 
 const TYPING_REPEAT_MS = 3_000;
@@ -17,14 +19,17 @@ export function useTypingReport(conversationId: string): () => void {
 }
 
 export function useIsPeerTyping(conversationId: string): boolean {
-  const [typingFrame, setTypingFrame] = useState<{ userId: string } | null>(null);
+  const userId = useCurrentUser()?.id;
+  const [typingFrame, setTypingFrame] = useState<ServerFrameOf<'typing'> | null>(null);
 
   useSocketFrame('typing', (frame) => {
     if (frame.conversationId === conversationId) setTypingFrame(frame);
   });
-  useSocketFrame('message.new', ({ message }) =>
-    setTypingFrame((frame) => (frame?.userId === message.senderId ? null : frame)),
-  );
+  useSocketFrame('message.new', ({ message }) => {
+    if (message.conversationId === conversationId && message.senderId !== userId) {
+      setTypingFrame(null);
+    }
+  });
   useEffect(() => {
     if (!typingFrame) return;
     const timer = setTimeout(() => setTypingFrame(null), TYPING_TIMEOUT_MS);

@@ -12,9 +12,9 @@ export function buildPublicUserSql(alias: string): string {
 }
 
 /** Like `buildPublicUserSql`, with the first name alone and no avatar. */
-export function buildFirstNameUserSql(alias: string): string {
+export function buildFirstNameUserSql(alias: string, idSql = `${alias}.id`): string {
   return `json_build_object(
-    'id', ${alias}.id,
+    'id', ${idSql},
     'displayName',
       coalesce(substring(${alias}.display_name FROM '^[^\\s\\u00a0\\u3000]+'), '${DEFAULT_DISPLAY_NAME}'),
     'avatarUrl', NULL

@@ -42,18 +42,15 @@ export async function deleteBlock(
   ]);
 }
 
-// An owner knows the customer of a quote request by first name, and a block must not reveal more.
-const IS_KNOWN_BY_FIRST_NAME_SQL = `
-  EXISTS (
-    SELECT FROM quote_requests request
-    JOIN businesses business USING (city_id, category_id)
-    WHERE request.customer_id = block.blocked_id AND business.owner_id = block.blocker_id
-  ) AND NOT EXISTS (
-    SELECT FROM conversations
-    WHERE customer_id = block.blocked_id
-      AND provider_id = block.blocker_id
+// Any user id can be blocked, so the list shows a full name only if a chat has already shown it.
+const IS_FULL_NAME_KNOWN_SQL = `EXISTS (
+  SELECT FROM conversations
+  WHERE (customer_id = block.blocker_id AND provider_id = block.blocked_id)
+    OR (
+      customer_id = block.blocked_id AND provider_id = block.blocker_id
       AND subject_type <> 'quote_request'
-  )`;
+    )
+)`;
 
 /** Newest first. An inactive account is left out, and its block stays in force. */
 export async function listBlockedUsers(
@@ -74,9 +71,9 @@ export async function listBlockedUsers(
   }>(
     db,
     `SELECT block.created_at AS "blockedAt",
-       CASE WHEN ${IS_KNOWN_BY_FIRST_NAME_SQL}
-         THEN ${buildFirstNameUserSql('blocked_user')}
-         ELSE ${buildPublicUserSql('blocked_user')}
+       CASE WHEN ${IS_FULL_NAME_KNOWN_SQL}
+         THEN ${buildPublicUserSql('blocked_user')}
+         ELSE ${buildFirstNameUserSql('blocked_user')}
        END AS "user",
        (SELECT business.name
         FROM conversations conversation

@@ -1,6 +1,6 @@
 // In these statements $1 is the member's id and $2 the current time.
 import { buildFirstNameUserSql, buildPublicUserSql } from '../account';
-import { buildOfferStatusSql, buildRequestStatusSql } from '../quotes';
+import { buildOfferStatusSql, buildRequestStatusSql, buildVisibleOfferSql } from '../quotes';
 
 // A business that its owner deleted keeps its name, so that customers recognize the chat.
 const BUSINESS_SQL = `
@@ -45,7 +45,9 @@ const OFFER_SQL = `
     'expiresAt', offer.expires_at
   )
   FROM offers offer
+  JOIN businesses business ON business.id = offer.business_id
   WHERE offer.request_id = request.id AND offer.business_id = conversation.business_id
+    AND (business.owner_id = $1 OR (request.customer_id = $1 AND ${buildVisibleOfferSql('$2')}))
   ORDER BY offer.status = 'withdrawn', offer.created_at DESC
   LIMIT 1`;
 
@@ -64,11 +66,28 @@ const QUOTE_REQUEST_SQL = `
   JOIN categories category ON category.id = request.category_id
   WHERE request.id = conversation.request_id AND (request.customer_id = $1 OR request.is_visible)`;
 
+const IS_QUOTE_CUSTOMER_PEER_SQL = `conversation.subject_type = 'quote_request' AND member.role = 'provider'`;
+
+// A user id leads to the full name on public posts, so opening a chat must not disclose it.
+const DISCLOSED_CUSTOMER_ID_SQL = `CASE
+  WHEN NOT (${IS_QUOTE_CUSTOMER_PEER_SQL})
+    OR EXISTS (
+      SELECT FROM messages
+      WHERE conversation_id = conversation.id AND sender_id <> conversation.provider_id
+    )
+    OR EXISTS (
+      SELECT FROM hires
+      WHERE request_id = conversation.request_id AND business_id = conversation.business_id
+    )
+  THEN conversation.customer_id
+END`;
+
 /** Selects a `ConversationRow` for each of the `conversation_members` rows of `membersSql`. */
 export function buildConversationSql(membersSql: string): string {
   return `
     SELECT conversation.id, conversation.subject_type AS "subjectType",
-      array_remove(ARRAY[conversation.customer_id, conversation.provider_id], NULL) AS "memberIds",
+      array_remove(ARRAY[${DISCLOSED_CUSTOMER_ID_SQL}, conversation.provider_id], NULL)
+        AS "memberIds",
       conversation.business_id AS "businessId", conversation.listing_id AS "listingId",
       conversation.request_id AS "requestId",
       (${BUSINESS_SQL}) AS business,
@@ -76,8 +95,8 @@ export function buildConversationSql(membersSql: string): string {
       (${QUOTE_REQUEST_SQL}) AS "quoteRequest",
       CASE
         WHEN peer.is_active IS NOT TRUE THEN NULL
-        WHEN conversation.subject_type = 'quote_request' AND member.role = 'provider'
-          THEN ${buildFirstNameUserSql('peer')}
+        WHEN ${IS_QUOTE_CUSTOMER_PEER_SQL}
+          THEN ${buildFirstNameUserSql('peer', DISCLOSED_CUSTOMER_ID_SQL)}
         ELSE ${buildPublicUserSql('peer')}
       END AS peer,
       EXISTS (SELECT FROM blocks WHERE blocker_id = $1 AND blocked_id = peer.id) AS "isPeerBlocked",

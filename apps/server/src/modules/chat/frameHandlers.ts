@@ -44,7 +44,7 @@ async function handleTyping(
   { conversationId }: ClientFrameOf<'typing'>,
 ): Promise<void> {
   const { peerId, refusalCode } = await getMembership(context.db, conversationId, userId);
-  if (peerId && !refusalCode) broadcastFrame([peerId], { type: 'typing', conversationId, userId });
+  if (peerId && !refusalCode) broadcastFrame([peerId], { type: 'typing', conversationId });
 }
 
 async function handleRead(
@@ -57,7 +57,7 @@ async function handleRead(
   );
   broadcastFrame([userId], { type: 'unread', conversationId, ...readState });
   const sequenceNumber = readState.lastReadSequenceNumber;
-  if (peerId) broadcastFrame([peerId], { type: 'read', conversationId, userId, sequenceNumber });
+  if (peerId) broadcastFrame([peerId], { type: 'read', conversationId, sequenceNumber });
 }
 
 export const handleChatFrame: FrameHandler = (frameContext, frame) => {

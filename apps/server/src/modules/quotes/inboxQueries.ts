@@ -56,6 +56,7 @@ const INBOX_COLUMNS_SQL = `${buildRequestColumnsSql('$2')},
     ELSE '{}'
   END AS "photoUrls",
   CASE WHEN offer.status = 'accepted' THEN offer.id END AS "acceptedOfferId",
+  CASE WHEN offer.status = 'accepted' THEN request.customer_id END AS "customerId",
   business.id AS "businessId", offer.id AS "offerId", ${IS_DISMISSED_SQL} AS "isDismissed"`;
 
 const OPEN_ENTRIES_SQL = `

@@ -9,4 +9,9 @@ export {
   getQuoteRequest,
 } from './requestService';
 export { quoteRoutes } from './routes';
-export { buildOfferStatusSql, buildPhotoAccessSql, buildRequestStatusSql } from './sql';
+export {
+  buildOfferStatusSql,
+  buildPhotoAccessSql,
+  buildRequestStatusSql,
+  buildVisibleOfferSql,
+} from './sql';

@@ -7,7 +7,7 @@ import {
   SqlParameters,
   type Database,
 } from '../../db/query';
-import { buildOfferStatusSql, IS_BUSINESS_AVAILABLE_SQL, IS_OFFER_SHOWN_SQL } from './sql';
+import { buildComparedOfferSql, buildOfferStatusSql, IS_BUSINESS_AVAILABLE_SQL } from './sql';
 
 interface NewOffer extends CreateOfferInput {
   requestId: string;
@@ -63,14 +63,15 @@ export function listRequestOffers(
   { ownerId, after, limit, now }: OfferListOptions,
 ): Promise<Offer[]> {
   const parameters = new SqlParameters();
+  const nowSql = parameters.addValue(now);
   const conditions = [
     `offer.request_id = ${parameters.addValue(requestId)}`,
-    ownerId ? `business.owner_id = ${parameters.addValue(ownerId)}` : IS_OFFER_SHOWN_SQL,
+    ownerId ? `business.owner_id = ${parameters.addValue(ownerId)}` : buildComparedOfferSql(nowSql),
   ];
   if (after) conditions.push(`(offer.price, offer.id) > (${parameters.addValues(after)})`);
   return queryRows(
     db,
-    `${buildSelectOffersSql(parameters.addValue(now))}
+    `${buildSelectOffersSql(nowSql)}
      WHERE ${conditions.join(' AND ')}
      ORDER BY offer.price, offer.id
      LIMIT ${parameters.addValue(limit)}`,

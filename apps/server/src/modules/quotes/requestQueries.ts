@@ -2,10 +2,10 @@ import type { CreateQuoteRequestInput, CustomerQuoteRequest } from '@townlane/co
 
 import { queryOptionalRow, queryRow, queryRows, type Database } from '../../db/query';
 import {
+  buildComparedOfferSql,
   buildLiveOfferSql,
   buildOpenRequestSql,
   buildRequestColumnsSql,
-  IS_OFFER_SHOWN_SQL,
   REQUEST_JOINS_SQL,
 } from './sql';
 
@@ -26,6 +26,7 @@ interface NewQuoteRequest extends CreateQuoteRequestInput {
 // $1 is the customer's id and $2 the current time.
 const SELECT_CUSTOMER_REQUESTS_SQL = `
   SELECT ${buildRequestColumnsSql('$2')},
+    request.customer_id AS "customerId",
     request.photo_urls AS "photoUrls", request.accepted_offer_id AS "acceptedOfferId",
     request.hidden_reason AS "hiddenReason",
     shown_offers.offer_count AS "offerCount", shown_offers.lowest_price AS "lowestPrice",
@@ -37,7 +38,7 @@ const SELECT_CUSTOMER_REQUESTS_SQL = `
       min(offer.price) FILTER (WHERE ${buildLiveOfferSql('$2')}) AS lowest_price
     FROM offers offer
     JOIN businesses business ON business.id = offer.business_id
-    WHERE offer.request_id = request.id AND ${IS_OFFER_SHOWN_SQL}
+    WHERE offer.request_id = request.id AND ${buildComparedOfferSql('$2')}
   ) shown_offers
   LEFT JOIN offers accepted_offer ON accepted_offer.id = request.accepted_offer_id
   LEFT JOIN reviews winner_review

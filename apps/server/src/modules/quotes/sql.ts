@@ -47,10 +47,23 @@ export const IS_UNBLOCKED_SQL = `NOT EXISTS (
 
 export const IS_BUSINESS_AVAILABLE_SQL = `(business.is_visible AND ${IS_UNBLOCKED_SQL})`;
 
-/** The offers that the customer sees. They keep an accepted one whatever becomes of its business. */
-export const IS_OFFER_SHOWN_SQL = `(
-  offer.status = 'accepted' OR (offer.status <> 'withdrawn' AND ${IS_BUSINESS_AVAILABLE_SQL})
-)`;
+/**
+ * Whether the customer may see the offer. They keep an accepted one whatever becomes of its
+ * business, and those on a closed request when the owner deletes the business.
+ */
+export function buildVisibleOfferSql(nowSql: string): string {
+  return `(
+    offer.status = 'accepted' OR ${IS_BUSINESS_AVAILABLE_SQL} OR (
+      NOT (${buildOpenRequestSql(nowSql)})
+      AND business.hidden_reason IS NULL AND business.owner_active AND ${IS_UNBLOCKED_SQL}
+    )
+  )`;
+}
+
+/** Whether the offer is a row of the customer's comparison table. */
+export function buildComparedOfferSql(nowSql: string): string {
+  return `offer.status <> 'withdrawn' AND ${buildVisibleOfferSql(nowSql)}`;
+}
 
 export function buildLiveOfferSql(nowSql: string): string {
   return `offer.status = 'sent' AND least(offer.expires_at, request.expires_at) > ${nowSql}`;
@@ -63,7 +76,7 @@ export const REQUEST_JOINS_SQL = `
 
 /** The fields of `QuoteRequest` that are the same for every reader. Needs REQUEST_JOINS_SQL. */
 export function buildRequestColumnsSql(nowSql: string): string {
-  return `request.id, request.customer_id AS "customerId",
+  return `request.id,
     ${buildFirstNameUserSql('customer')} ->> 'displayName' AS "customerFirstName",
     request.category_id AS "categoryId", category.name AS "categoryName",
     category.icon AS "categoryIcon", request.city_id AS "cityId", city.name AS "cityName",

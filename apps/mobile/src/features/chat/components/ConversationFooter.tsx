@@ -16,6 +16,7 @@ interface ConversationFooterProps {
 export function ConversationFooter({ conversation, onSend }: ConversationFooterProps): ReactNode {
   const setUserBlocked = useSetUserBlocked();
   const { id, peer, isPeerBlocked } = conversation;
+  const peerId = peer?.id;
   const name = getPeerName(conversation);
 
   if (!peer) {
@@ -35,13 +36,15 @@ export function ConversationFooter({ conversation, onSend }: ConversationFooterP
         <Text variant="detail" color="secondary" numberOfLines={3} className="flex-1 self-center">
           You blocked {name}.
         </Text>
-        <Button
-          label="Unblock"
-          variant="tinted"
-          size="small"
-          onPress={() => setUserBlocked({ userId: peer.id, name, isBlocked: false })}
-          className="self-center"
-        />
+        {peerId && (
+          <Button
+            label="Unblock"
+            variant="tinted"
+            size="small"
+            onPress={() => setUserBlocked({ userId: peerId, name, isBlocked: false })}
+            className="self-center"
+          />
+        )}
       </Footer>
     );
   }

@@ -15,7 +15,8 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
   const createReportAction = useReportActionFactory();
   const requestConfirmation = useConfirmation();
   const setUserBlocked = useSetUserBlocked();
-  const { peer, isPeerBlocked } = conversation;
+  const { isPeerBlocked } = conversation;
+  const peerId = conversation.peer?.id;
   const business = getPeerBusiness(conversation);
   const name = getPeerName(conversation);
 
@@ -38,20 +39,20 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
       onPress: () => router.push(hrefs.business(business.id)),
     });
   }
-  if (peer) actions.push({ ...createReportAction('user', peer.id), label: `Report ${name}` });
-  if (peer && isPeerBlocked) {
+  if (peerId) actions.push({ ...createReportAction('user', peerId), label: `Report ${name}` });
+  if (peerId && isPeerBlocked) {
     actions.push({
       label: `Unblock ${name}`,
       icon: 'lock-open-outline',
-      onPress: () => setUserBlocked({ userId: peer.id, name, isBlocked: false }),
+      onPress: () => setUserBlocked({ userId: peerId, name, isBlocked: false }),
     });
   }
-  if (peer && !isPeerBlocked) {
+  if (peerId && !isPeerBlocked) {
     actions.push({
       label: `Block ${name}`,
       icon: 'ban-outline',
       isDestructive: true,
-      onPress: () => guardWrite(() => confirmBlock(peer.id)),
+      onPress: () => guardWrite(() => confirmBlock(peerId)),
     });
   }
   return <OverflowMenu title="Conversation options" actions={actions} />;
