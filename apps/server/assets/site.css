@@ -237,3 +237,61 @@ input[aria-invalid='true'] {
   display: block;
   font-size: 1rem;
 }
+
+.cover {
+  display: block;
+  width: 100%;
+  margin-bottom: 20px;
+  border-radius: 20px;
+  aspect-ratio: 3 / 2;
+  background: var(--primary-tint);
+  object-fit: cover;
+}
+
+.monogram {
+  display: grid;
+  width: 72px;
+  height: 72px;
+  margin-bottom: 16px;
+  border-radius: 20px;
+  background: var(--primary-tint);
+  color: var(--primary);
+  font-size: 2rem;
+  font-weight: 700;
+  place-items: center;
+}
+
+.overline {
+  margin-bottom: 4px;
+  color: var(--primary);
+  font-size: 0.875rem;
+  font-weight: 700;
+}
+
+.highlight {
+  color: var(--main);
+  font-size: 1.125rem;
+  font-weight: 700;
+}
+
+.description {
+  margin-top: 20px;
+  white-space: pre-line;
+}
+
+.hours {
+  display: grid;
+  margin: 4px 0 0;
+  gap: 4px 12px;
+  grid-template-columns: max-content 1fr;
+}
+
+.hours dd {
+  margin: 0;
+  text-align: right;
+  white-space: pre-line;
+}
+
+.source {
+  margin: 16px 0 0;
+}

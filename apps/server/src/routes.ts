@@ -24,6 +24,7 @@ import { deletionPageRoutes, privacyRoutes } from './modules/privacy';
 import { quoteRoutes } from './modules/quotes';
 import { reviewRoutes } from './modules/reviews';
 import { savedSearchRoutes } from './modules/savedSearches';
+import { sharingRoutes } from './modules/sharing';
 import { storyRoutes } from './modules/stories';
 import { uploadRoutes } from './modules/uploads';
 import { webRoutes } from './modules/web';
@@ -58,6 +59,7 @@ export const ROUTES: Route[] = [
   ...reportRoutes,
   ...reviewRoutes,
   ...savedSearchRoutes,
+  ...sharingRoutes,
   ...storyRoutes,
   ...uploadRoutes,
   ...webRoutes,

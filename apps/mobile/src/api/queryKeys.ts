@@ -23,6 +23,7 @@ export type QueryScope =
   | 'quotes'
   | 'reviews'
   | 'savedSearches'
+  | 'sharing'
   | 'stories';
 
 export type ScopedQueryKey = readonly [QueryScope, ...unknown[]];

@@ -1,3 +1,3 @@
 export { listUpcomingEvents } from './listService';
 export { eventRoutes } from './routes';
-export { createEvent } from './service';
+export { createEvent, getEvent } from './service';

@@ -12,6 +12,7 @@ import {
   PublisherRow,
   UnavailableScreen,
 } from '@/features/promotions';
+import { ShareButton } from '@/features/sharing';
 import { hrefs, useCurrentTime } from '@/lib';
 import {
   Badge,
@@ -81,7 +82,17 @@ function CampaignDetail({ campaign, onRefresh }: CampaignDetailProps): ReactNode
       title={campaign.title}
       hero={{ urls: [campaign.imageUrl], illustration: 'tag', gradientKey: campaign.id }}
       renderActions={(variant) => (
-        <CampaignMenu campaign={campaign} isOwner={isOwner} now={now} variant={variant} />
+        <>
+          {campaign.hiddenReason === null && getPeriodStatus(campaign, now) === 'running' ? (
+            <ShareButton
+              resource="campaigns"
+              id={campaign.id}
+              title={campaign.title}
+              variant={variant}
+            />
+          ) : null}
+          <CampaignMenu campaign={campaign} isOwner={isOwner} now={now} variant={variant} />
+        </>
       )}
       footer={<CampaignFooter campaign={campaign} isOwner={isOwner} />}
       onRefresh={onRefresh}

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useWriteGuard } from '@/auth';
 import { FactRow, PublisherRow } from '@/features/promotions';
+import { ShareButton } from '@/features/sharing';
 import { formatInteger, hrefs, useCurrentTime } from '@/lib';
 import {
   Badge,
@@ -107,7 +108,17 @@ export function EventScreen(): ReactNode {
             gradientKey: event.id,
           }}
           renderActions={(variant) => (
-            <EventMenu event={event} isUpcoming={isEventUpcoming(event, now)} variant={variant} />
+            <>
+              {event.hiddenReason === null ? (
+                <ShareButton
+                  resource="events"
+                  id={event.id}
+                  title={event.title}
+                  variant={variant}
+                />
+              ) : null}
+              <EventMenu event={event} isUpcoming={isEventUpcoming(event, now)} variant={variant} />
+            </>
           )}
           footer={renderFooter(event)}
           onRefresh={query.refetch}

@@ -1,6 +1,11 @@
+import {
+  formatListingPeriod,
+  formatLocalizedListingAmount,
+  type PricedListing,
+} from '@townlane/contract';
 import type { ReactNode } from 'react';
 
-import { formatListingAmount, formatListingPeriod, type PricedListing } from '@/lib';
+import { LOCALE } from '@/lib';
 import type { TextVariant } from '@/theme';
 import { Text } from '@/ui';
 
@@ -18,7 +23,7 @@ export function ListingPrice({ listing, variant }: ListingPriceProps): ReactNode
       adjustsFontSizeToFit
       color={listing.price === null ? 'subtle' : 'main'}
     >
-      {formatListingAmount(listing)}
+      {formatLocalizedListingAmount(listing, LOCALE)}
       <Text variant={variant === 'display' ? 'body' : 'meta'} weight="regular" color="subtle">
         {formatListingPeriod(listing)}
       </Text>

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { useCurrentUser } from '@/auth';
 import { FavouriteButton } from '@/features/favourites';
 import { useReportActionFactory } from '@/features/reports';
+import { ShareButton } from '@/features/sharing';
 import { navigateBack, useCurrentTime } from '@/lib';
 import {
   DetailScreen,
@@ -68,7 +69,15 @@ function ListingDetail({ listing, onRefresh }: ListingDetailProps): ReactNode {
       renderActions={(variant) => (
         <>
           {isPublic ? (
-            <FavouriteButton targetType="listing" targetId={listing.id} variant={variant} />
+            <>
+              <ShareButton
+                resource="listings"
+                id={listing.id}
+                title={listing.title}
+                variant={variant}
+              />
+              <FavouriteButton targetType="listing" targetId={listing.id} variant={variant} />
+            </>
           ) : null}
           <OverflowMenu
             title="Listing options"
