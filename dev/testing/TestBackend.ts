@@ -13,4 +13,6 @@ export interface TestBackend {
   createSession(options: TestAccountOptions): Promise<Session>;
   /** A US city that no other test on this server has been given. */
   allocateCity(): Promise<City>;
+  /** Removes the owner, which leaves the business as an import would have created it. */
+  unclaimBusiness(businessId: string): Promise<void>;
 }

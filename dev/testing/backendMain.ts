@@ -22,6 +22,10 @@ function createControlRouter(server: TestServer): Router {
       response.json(await backend.createSession(request.body)),
     )
     .post('/cities', async (_request, response) => response.json(await backend.allocateCity()))
+    .delete('/businesses/:id/owner', async (request, response) => {
+      await backend.unclaimBusiness(request.params.id);
+      response.end();
+    })
     .get('/sign-in-code', (request, response) => {
       const mails = server.smtpServer.receivedMails.filter(
         (mail) => mail.to === request.query.email,

@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { createContext } from '@townlane/server/context';
+import { createContext, runInTransaction } from '@townlane/server/context';
 import { queryRow } from '@townlane/server/db/query';
 import { getUser } from '@townlane/server/modules/account';
 import { createSession } from '@townlane/server/modules/auth';
 import { getCity } from '@townlane/server/modules/cities';
+import { transferBusiness } from '@townlane/server/modules/claims';
 
 import type { TestBackend } from './TestBackend';
 import type { TestServer } from './testServer';
@@ -37,6 +38,12 @@ export function createLocalBackend({ apiUrl, dependencies }: TestServer): TestBa
         [allocatedCityCount++],
       );
       return getCity(pool, city.id);
+    },
+
+    async unclaimBusiness(businessId) {
+      await runInTransaction(createContext(dependencies), (context) =>
+        transferBusiness(context, businessId, null),
+      );
     },
   };
 }

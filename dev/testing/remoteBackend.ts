@@ -21,6 +21,8 @@ export function createRemoteBackend(addresses: BackendAddresses): RemoteBackend 
     ...addresses,
     createSession: (options) => readSuccessBody(control.post('/sessions', options)),
     allocateCity: () => readSuccessBody(control.post('/cities')),
+    unclaimBusiness: (businessId) =>
+      readSuccessBody(control.delete(`/businesses/${businessId}/owner`)),
     async readSignInCode(email) {
       const { code } = await readSuccessBody<{ code: string }>(
         control.get('/sign-in-code', { email }),

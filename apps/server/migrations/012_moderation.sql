@@ -93,7 +93,8 @@ CREATE INDEX reports_business_idx ON reports (business_id);
 CREATE TABLE moderation_actions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   type text NOT NULL CHECK (type IN (
-    'hide', 'dismiss', 'restore', 'suspend', 'reinstate', 'purge', 'add_term', 'remove_term'
+    'hide', 'dismiss', 'restore', 'suspend', 'reinstate', 'purge', 'add_term', 'remove_term',
+    'approve_claim', 'reject_claim'
   )),
   moderator_id uuid REFERENCES users ON DELETE SET NULL,
   target_type report_target_type,

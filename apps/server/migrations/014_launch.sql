@@ -34,3 +34,11 @@ CREATE UNIQUE INDEX business_claims_pending_key ON business_claims (business_id,
 CREATE INDEX business_claims_queue_idx ON business_claims (created_at, id) WHERE status = 'pending';
 CREATE INDEX business_claims_business_idx ON business_claims (business_id);
 CREATE INDEX business_claims_claimant_idx ON business_claims (claimant_id, business_id);
+
+-- The claims that wait for a moderator.
+CREATE VIEW queued_claims AS
+  SELECT claim.*
+  FROM business_claims claim
+  JOIN users claimant ON claimant.id = claim.claimant_id AND claimant.is_active
+  JOIN businesses business ON business.id = claim.business_id AND business.is_visible
+  WHERE claim.status = 'pending';

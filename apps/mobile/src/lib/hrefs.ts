@@ -33,6 +33,7 @@ export const hrefs = {
   business: (id: string) => `/businesses/${id}`,
   newBusiness: '/businesses/new',
   editBusiness: (id: string) => `/businesses/${id}/edit`,
+  claim: (businessId: string) => `/businesses/${businessId}/claim`,
   reviews: (businessId: string) => `/businesses/${businessId}/reviews`,
   reviewForm: (businessId: string) => `/businesses/${businessId}/review`,
   reviewReply: (reviewId: string) => `/reviews/${reviewId}/reply`,

@@ -6,7 +6,6 @@ import { createTextSchema, timestampSchema, uuidSchema, type TextLimits } from '
 import { createPhotoUrlsSchema } from '../uploads';
 
 export const CLAIM_PROOF_LIMITS: TextLimits = { min: 10, max: 1000 };
-export const CLAIM_REJECTION_LIMITS: TextLimits = { min: 5, max: 500 };
 export const MAX_CLAIM_PHOTOS = 3;
 
 export const claimSchema = z
@@ -47,6 +46,3 @@ export const createClaimSchema = z.object({
   photoUrls: createPhotoUrlsSchema(MAX_CLAIM_PHOTOS).optional(),
 });
 export type CreateClaimInput = z.infer<typeof createClaimSchema>;
-
-export const rejectClaimSchema = z.object({ reason: createTextSchema(CLAIM_REJECTION_LIMITS) });
-export type RejectClaimInput = z.infer<typeof rejectClaimSchema>;

@@ -20,11 +20,14 @@ export const moderationActionSchema = z
       'purge',
       'add_term',
       'remove_term',
+      'approve_claim',
+      'reject_claim',
     ]),
     /** Null once the moderator's account is purged. */
     moderator: publicUserSchema.nullable(),
     targetType: reportTargetTypeSchema.nullable(),
     targetId: uuidSchema.nullable(),
+    /** For a decision on a claim, the claimant. */
     author: publicUserSchema.nullable(),
     snapshot: contentSnapshotSchema.nullable(),
     reason: z.string().nullable(),
@@ -38,6 +41,7 @@ export type ModerationAction = z.infer<typeof moderationActionSchema>;
 /** Each count stops one past MAX_EXACT_COUNT. */
 export const moderationSummarySchema = z.object({
   reportedTargetCount: z.int(),
+  pendingClaimCount: z.int(),
   deletionRequestCount: z.int(),
 });
 export type ModerationSummary = z.infer<typeof moderationSummarySchema>;

@@ -3,6 +3,7 @@ export { BusinessCard } from './components/BusinessCard';
 export { BusinessFact } from './components/BusinessFact';
 export { BusinessImage } from './components/BusinessImage';
 export { BusinessRow, BusinessRowsSkeleton } from './components/BusinessRow';
+export { BusinessSummary } from './components/BusinessSummary';
 export { HoursTable } from './components/HoursTable';
 export { OpenStatusLine } from './components/OpenStatusLine';
 export {

@@ -4,6 +4,7 @@ import type {
   ModerationAction,
   ModerationSummary,
   Page,
+  QueuedClaim,
   ReportDetail,
   ReportGroup,
   WatchedTerm,
@@ -34,6 +35,18 @@ export function hideContent(api: ApiClient, { id, reason }: Sanction): Promise<v
 
 export function dismissReport(api: ApiClient, reportId: string): Promise<void> {
   return api.post(`/reports/${reportId}/dismiss`);
+}
+
+export function fetchClaims(api: ApiClient, cursor?: string): Promise<Page<QueuedClaim>> {
+  return api.get('/moderation/claims', { cursor });
+}
+
+export function approveClaim(api: ApiClient, claimId: string): Promise<void> {
+  return api.post(`/moderation/claims/${claimId}/approve`);
+}
+
+export function rejectClaim(api: ApiClient, { id, reason }: Sanction): Promise<void> {
+  return api.post(`/moderation/claims/${id}/reject`, { reason });
 }
 
 export function fetchHistory(api: ApiClient, cursor?: string): Promise<Page<ModerationAction>> {

@@ -14,6 +14,8 @@ interface PhotoListFieldProps<Values extends FieldValues, Output> extends FieldP
   Output
 > {
   maxCount: number;
+  /** False for photos whose order does not matter. */
+  hasCover?: boolean;
 }
 
 /**
@@ -22,6 +24,7 @@ interface PhotoListFieldProps<Values extends FieldValues, Output> extends FieldP
  */
 export function PhotoListField<Values extends FieldValues, Output>({
   maxCount,
+  hasCover = true,
   ...props
 }: PhotoListFieldProps<Values, Output>): ReactNode {
   const { value: urls, errorMessage, onChange } = useField<string[], Values, Output>(props);
@@ -49,9 +52,11 @@ export function PhotoListField<Values extends FieldValues, Output>({
             key={url}
             url={url}
             label={`photo ${index + 1}`}
-            isCover={index === 0}
+            isCover={hasCover && index === 0}
             onUploaded={(mediaUrl) => replacePhoto(url, mediaUrl)}
-            onMakeCover={index === 0 ? undefined : () => onChange([url, ...getOtherUrls(url)])}
+            onMakeCover={
+              hasCover && index > 0 ? () => onChange([url, ...getOtherUrls(url)]) : undefined
+            }
             onRemove={() => onChange(getOtherUrls(url))}
           />
         ))}

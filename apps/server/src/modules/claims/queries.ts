@@ -60,7 +60,6 @@ export function listPendingClaimRecords(db: Database, businessId: string): Promi
   ]);
 }
 
-/** The pending claims of active users on visible businesses, oldest first. */
 export function listQueueRows(
   db: Database,
   after: TimeKeyset | null,
@@ -71,16 +70,11 @@ export function listQueueRows(
     `SELECT ${CLAIM_COLUMNS}, ${buildPublicUserSql('claimant')} AS claimant,
        claimant.created_at AS "claimantJoinedAt",
        (
-         SELECT count(*)
-         FROM business_claims other
-         JOIN users ON users.id = other.claimant_id AND users.is_active
-         WHERE other.business_id = claim.business_id AND other.status = 'pending'
-           AND other.id <> claim.id
+         SELECT count(*) - 1 FROM queued_claims WHERE business_id = claim.business_id
        ) AS "competingClaimCount"
-     FROM business_claims claim
-     JOIN users claimant ON claimant.id = claim.claimant_id AND claimant.is_active
-     JOIN businesses business ON business.id = claim.business_id AND business.is_visible
-     WHERE claim.status = 'pending' ${after ? 'AND (claim.created_at, claim.id) > ($2, $3)' : ''}
+     FROM queued_claims claim
+     JOIN users claimant ON claimant.id = claim.claimant_id
+     ${after ? 'WHERE (claim.created_at, claim.id) > ($2, $3)' : ''}
      ORDER BY claim.created_at, claim.id
      LIMIT $1`,
     [rowCount, ...(after ?? [])],

@@ -3,10 +3,10 @@ import {
   createClaimSchema,
   createPageSchema,
   idParamsSchema,
+  moderationReasonSchema,
   ownClaimSchema,
   pageQuerySchema,
   queuedClaimSchema,
-  rejectClaimSchema,
 } from '@townlane/contract';
 
 import { defineRoute, type Route } from '../../http/route';
@@ -67,7 +67,8 @@ export const claimRoutes: Route[] = [
     summary: 'Reject a claim, with a reason that the claimant receives',
     access: 'moderator',
     params: idParamsSchema,
-    body: rejectClaimSchema,
-    handle: ({ context, params, body }) => rejectClaim(context, params.id, body.reason),
+    body: moderationReasonSchema,
+    handle: ({ context, user, params, body }) =>
+      rejectClaim(context, user.id, params.id, body.reason),
   }),
 ];

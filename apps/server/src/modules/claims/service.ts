@@ -7,6 +7,8 @@ import type { Database } from '../../db/query';
 import { consumeDailyCap } from '../../rateLimits';
 import { getBusiness, listBusinessesByIds, lockBusinesses, parsePhoneField } from '../businesses';
 import { getCity } from '../cities';
+import { logAction } from '../moderation';
+import { findReportableContent } from '../reports';
 import { deleteAttachments, replaceAttachments } from '../uploads';
 import { decideClaim } from './decideClaim';
 import { assignOwner } from './ownership';
@@ -30,6 +32,20 @@ async function lockClaim(db: Database, claimId: string): Promise<ClaimRecord> {
   const { businessId } = await getClaimRecord(db, claimId);
   await lockBusinesses(db, [businessId]);
   return getClaimRecord(db, claimId);
+}
+
+/** The claimant is the entry's author, so that it is exported and purged with their account. */
+async function logDecision(
+  context: Context,
+  { businessId, claimantId }: ClaimRecord,
+  action: { type: 'approve_claim' | 'reject_claim'; moderatorId: string; reason?: string },
+): Promise<void> {
+  const target = { targetType: 'business', targetId: businessId } as const;
+  const business = await findReportableContent(context.db, target);
+  await logAction(context, {
+    ...action,
+    content: business && { ...business, authorId: claimantId },
+  });
 }
 
 export async function createClaim(
@@ -94,10 +110,12 @@ export async function approveClaim(
   // assignOwner decides every pending claim, so the business of a pending one has no owner.
   const business = await getBusiness(context, null, claim.businessId);
   await assignOwner(context, business.id, claimantId);
+  await logDecision(context, claim, { type: 'approve_claim', moderatorId });
 }
 
 export async function rejectClaim(
   context: Context,
+  moderatorId: string,
   claimId: string,
   reason: string,
 ): Promise<void> {
@@ -106,4 +124,5 @@ export async function rejectClaim(
   if (claim.status === 'approved') throw new ApiError('claim_decided');
 
   await decideClaim(context.db, claimId, { status: 'rejected', reason });
+  await logDecision(context, claim, { type: 'reject_claim', moderatorId, reason });
 }

@@ -116,6 +116,7 @@ export function getModerationSummary(db: Database): Promise<ModerationSummary> {
          SELECT count(*)
          FROM (SELECT DISTINCT target_id FROM reports WHERE status = 'open' LIMIT $1) target
        ) AS "reportedTargetCount",
+       (SELECT count(*) FROM (SELECT FROM queued_claims LIMIT $1) claim) AS "pendingClaimCount",
        (
          SELECT count(*)
          FROM (SELECT FROM users WHERE deletion_requested_at IS NOT NULL LIMIT $1) account

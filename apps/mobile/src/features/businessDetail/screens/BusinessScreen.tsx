@@ -5,11 +5,13 @@ import type { ReactNode } from 'react';
 
 import { useBusiness } from '@/features/businesses';
 import { BusinessCampaignsSection } from '@/features/campaigns';
+import { ClaimPrompt } from '@/features/claims';
 import { useRecordBusinessView } from '@/features/dashboard';
 import { BusinessEventsSection } from '@/features/events';
 import { FavouriteButton } from '@/features/favourites';
 import { BusinessListingsSection } from '@/features/listings';
 import { ReviewsSection } from '@/features/reviews';
+import { ShareButton } from '@/features/sharing';
 import { BusinessStoriesSection } from '@/features/stories';
 import { DetailScreen, getIllustrationName, HiddenNotice, ScreenQueryBoundary, Text } from '@/ui';
 
@@ -38,6 +40,14 @@ function BusinessDetail({ business }: { business: Business }): ReactNode {
       }}
       renderActions={(variant) => (
         <>
+          {business.status === 'active' ? (
+            <ShareButton
+              resource="businesses"
+              id={business.id}
+              title={business.name}
+              variant={variant}
+            />
+          ) : null}
           <FavouriteButton targetType="business" targetId={business.id} variant={variant} />
           <BusinessMenu business={business} variant={variant} />
         </>
@@ -52,6 +62,7 @@ function BusinessDetail({ business }: { business: Business }): ReactNode {
       <BusinessCampaignsSection businessId={business.id} />
       <LocationSection business={business} />
       <AboutSection business={business} />
+      {business.ownerId ? null : <ClaimPrompt businessId={business.id} />}
       <BusinessStoriesSection businessId={business.id} />
       <ReviewsSection business={business} />
       <BusinessEventsSection businessId={business.id} />

@@ -10,7 +10,13 @@ import { PhotoField, PhotoListField, SwitchField, TextField } from '@/ui';
 import type { BusinessForm } from '../businessForm';
 import { HoursField } from '../hours/HoursField';
 
-export function BasicFields({ form }: { form: BusinessForm }): ReactNode {
+interface BasicFieldsProps {
+  form: BusinessForm;
+  /** Shown below the name. */
+  nameSuggestions?: ReactNode;
+}
+
+export function BasicFields({ form, nameSuggestions }: BasicFieldsProps): ReactNode {
   return (
     <>
       <TextField
@@ -21,6 +27,7 @@ export function BasicFields({ form }: { form: BusinessForm }): ReactNode {
         autoComplete="organization"
         autoCapitalize="words"
       />
+      {nameSuggestions}
       <CategoryField
         form={form}
         name="categoryId"

@@ -1,15 +1,14 @@
-import type { SimilarBusinessQuery } from '@townlane/contract';
+import type { Business, SimilarBusinessQuery } from '@townlane/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { ClaimSuggestions } from '@/features/claims';
 import { hrefs } from '@/lib';
 import { Icon, Notice, Text, Touchable } from '@/ui';
 
 import { useSimilarBusinesses } from '../hooks';
 
-/** Warns of a likely duplicate. Renders nothing without one. */
-export function SimilarBusinessNotice(query: SimilarBusinessQuery): ReactNode {
-  const businesses = useSimilarBusinesses(query);
+function DuplicateWarning({ businesses }: { businesses: Business[] }): ReactNode {
   if (businesses.length === 0) return null;
 
   return (
@@ -36,5 +35,16 @@ export function SimilarBusinessNotice(query: SimilarBusinessQuery): ReactNode {
         </Touchable>
       ))}
     </Notice>
+  );
+}
+
+/** Offers the likely duplicates that can be claimed, and warns of the others. */
+export function SimilarBusinessNotice(query: SimilarBusinessQuery): ReactNode {
+  const businesses = useSimilarBusinesses(query);
+  return (
+    <>
+      <ClaimSuggestions businesses={businesses.filter(({ ownerId }) => ownerId === null)} />
+      <DuplicateWarning businesses={businesses.filter(({ ownerId }) => ownerId !== null)} />
+    </>
   );
 }

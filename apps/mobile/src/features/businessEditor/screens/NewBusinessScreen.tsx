@@ -1,7 +1,9 @@
 import { router } from 'expo-router';
 import type { ComponentType, ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 
 import { useCurrentCity } from '@/features/cities';
+import { ClaimSuggestions, useUnclaimedMatches } from '@/features/claims';
 import { hrefs, showToast } from '@/lib';
 import { FormScreen, SignInGate, useFormFlow, type FormStep } from '@/ui';
 
@@ -20,12 +22,18 @@ interface RegistrationStep extends FormStep<BusinessFormValues> {
   Content: ComponentType<{ form: BusinessForm }>;
 }
 
+function BasicsStep({ form }: { form: BusinessForm }): ReactNode {
+  const [cityId, name] = useWatch({ control: form.control, name: ['cityId', 'name'] });
+  const matches = useUnclaimedMatches(cityId, name);
+  return <BasicFields form={form} nameSuggestions={<ClaimSuggestions businesses={matches} />} />;
+}
+
 const STEPS: RegistrationStep[] = [
   {
     title: 'Tell us about your business',
     description: 'Listing is free, and takes about two minutes.',
     fields: ['name', 'categoryId', 'description'],
-    Content: BasicFields,
+    Content: BasicsStep,
   },
   {
     title: 'Where are you based?',

@@ -22,6 +22,8 @@ const APPEARANCES: Record<ModerationAction['type'], { verb: string; icon: IconNa
     purge: { verb: 'deleted on request', icon: 'trash-outline', tone: 'neutral' },
     add_term: { verb: 'added to terms', icon: 'add', tone: 'primary' },
     remove_term: { verb: 'removed from terms', icon: 'remove', tone: 'neutral' },
+    approve_claim: { verb: 'claim approved', icon: 'storefront-outline', tone: 'success' },
+    reject_claim: { verb: 'claim rejected', icon: 'storefront-outline', tone: 'neutral' },
   };
 
 function RestoreButton({ actionId }: { actionId: string }): ReactNode {
@@ -63,6 +65,7 @@ function LabelledText({ label, text }: { label: string; text: string }): ReactNo
 export function ActionCard({ action }: { action: ModerationAction }): ReactNode {
   const { targetType, term, moderator, author, snapshot, reason } = action;
   const { verb, icon, tone } = APPEARANCES[action.type];
+  const isAboutClaim = action.type === 'approve_claim' || action.type === 'reject_claim';
   const subject = term ? `“${term}”` : TARGET_LABELS[targetType ?? 'user'];
   return (
     <Card className="gap-3 p-4">
@@ -73,7 +76,7 @@ export function ActionCard({ action }: { action: ModerationAction }): ReactNode 
       />
       {snapshot ? <SnapshotPreview snapshot={snapshot} /> : null}
       {author && targetType !== 'user' ? (
-        <LabelledText label="Author" text={author.displayName} />
+        <LabelledText label={isAboutClaim ? 'Claimant' : 'Author'} text={author.displayName} />
       ) : null}
       {reason ? <LabelledText label="Reason" text={reason} /> : null}
       {action.isRestorable ? <RestoreButton key={action.id} actionId={action.id} /> : null}

@@ -9,7 +9,8 @@ import { useIsModerator, useModerationSummary } from '../hooks';
 /** Leads a moderator to the queue. Renders nothing for other users. */
 export function ModerationRow(): ReactNode {
   const isModerator = useIsModerator();
-  const waitingCount = useModerationSummary()?.reportedTargetCount ?? 0;
+  const summary = useModerationSummary();
+  const waitingCount = summary ? summary.reportedTargetCount + summary.pendingClaimCount : 0;
   if (!isModerator) return null;
 
   return (
@@ -22,7 +23,7 @@ export function ModerationRow(): ReactNode {
         description={
           waitingCount > 0
             ? `${formatCappedCount(waitingCount, 'item')} to review`
-            : 'Reports, history and deletion requests'
+            : 'Reports, claims and deletion requests'
         }
         onPress={() => router.push(hrefs.moderation)}
       />

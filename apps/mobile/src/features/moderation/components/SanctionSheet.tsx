@@ -6,28 +6,10 @@ import { useForm, useWatch } from 'react-hook-form';
 import { INLINE_ERROR_META } from '@/api';
 import { ChoiceChips, FormSheet, TextField, useFormFlow, type SheetProps } from '@/ui';
 
-import { hideContent, suspendAccount } from '../api';
+import { hideContent, rejectClaim, suspendAccount } from '../api';
 import { useModerationMutation } from '../hooks';
 
-const SANCTIONS = {
-  hide: {
-    title: 'Hide from everyone?',
-    message: 'Its author will see your reason. You can restore it from History.',
-    submitLabel: 'Hide it',
-    successMessage: 'Hidden',
-    sendRequest: hideContent,
-  },
-  suspend: {
-    title: 'Suspend this account?',
-    message:
-      'They’re signed out, their posts are hidden, and their open requests and offers close. They’ll see your reason at sign-in.',
-    submitLabel: 'Suspend account',
-    successMessage: 'Account suspended',
-    sendRequest: suspendAccount,
-  },
-};
-
-const REASON_PRESETS = [
+const VIOLATION_REASONS = [
   { label: 'Scam', value: 'Scams and requests to pay in advance aren’t allowed on Townlane.' },
   { label: 'Spam', value: 'Spam and repeated advertising aren’t allowed on Townlane.' },
   { label: 'Misleading', value: 'False or misleading claims aren’t allowed on Townlane.' },
@@ -39,9 +21,46 @@ const REASON_PRESETS = [
   },
 ];
 
+const CLAIM_REASONS = [
+  {
+    label: 'Not enough proof',
+    value: 'Please add a document that shows your name and the business’s.',
+  },
+  { label: 'No answer', value: 'We couldn’t reach you at the number you gave.' },
+  { label: 'Not the owner', value: 'The business told us that you don’t act for it.' },
+];
+
+const SANCTIONS = {
+  hide: {
+    title: 'Hide from everyone?',
+    message: 'Its author will see your reason. You can restore it from History.',
+    submitLabel: 'Hide it',
+    successMessage: 'Hidden',
+    sendRequest: hideContent,
+    reasonPresets: VIOLATION_REASONS,
+  },
+  suspend: {
+    title: 'Suspend this account?',
+    message:
+      'They’re signed out, their posts are hidden, and their open requests and offers close. They’ll see your reason at sign-in.',
+    submitLabel: 'Suspend account',
+    successMessage: 'Account suspended',
+    sendRequest: suspendAccount,
+    reasonPresets: VIOLATION_REASONS,
+  },
+  rejectClaim: {
+    title: 'Reject this claim?',
+    message: 'They’ll see your reason, and can send a new claim.',
+    submitLabel: 'Reject claim',
+    successMessage: 'Claim rejected',
+    sendRequest: rejectClaim,
+    reasonPresets: CLAIM_REASONS,
+  },
+};
+
 interface SanctionSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose'> {
   type: keyof typeof SANCTIONS;
-  /** A report's id for `hide`, and a user's id for `suspend`. */
+  /** A report's id for `hide`, a user's for `suspend`, and a claim's for `rejectClaim`. */
   id: string;
   onDone?: () => void;
 }
@@ -53,7 +72,7 @@ export function SanctionSheet({
   isOpen,
   onClose,
 }: SanctionSheetProps): ReactNode {
-  const { sendRequest, successMessage, ...texts } = SANCTIONS[type];
+  const { sendRequest, successMessage, reasonPresets, ...texts } = SANCTIONS[type];
   const sanction = useModerationMutation(sendRequest, successMessage, INLINE_ERROR_META);
   const form = useForm({
     resolver: zodResolver(moderationReasonSchema),
@@ -73,7 +92,7 @@ export function SanctionSheet({
     <FormSheet {...texts} isOpen={isOpen} onClose={onClose} flow={flow} isDestructive>
       <ChoiceChips
         label="Common reasons"
-        options={REASON_PRESETS}
+        options={reasonPresets}
         value={currentReason}
         onChange={(reason) => form.setValue('reason', reason, { shouldValidate: true })}
       />

@@ -6,7 +6,7 @@ import { Chip, ChipRow, Header, Screen } from '@/ui';
 
 import { ModeratorGate } from '../components/ModeratorGate';
 import { useModerationSummary } from '../hooks';
-import { DeletionsTab, HistoryTab, ReportsTab, SuspensionsTab } from '../tabs/ListTabs';
+import { ClaimsTab, DeletionsTab, HistoryTab, ReportsTab, SuspensionsTab } from '../tabs/ListTabs';
 import { TermsTab } from '../tabs/TermsTab';
 
 interface Tab {
@@ -17,6 +17,7 @@ interface Tab {
 
 const TABS: [Tab, ...Tab[]] = [
   { label: 'Reports', Content: ReportsTab, countName: 'reportedTargetCount' },
+  { label: 'Claims', Content: ClaimsTab, countName: 'pendingClaimCount' },
   { label: 'Deletions', Content: DeletionsTab, countName: 'deletionRequestCount' },
   { label: 'History', Content: HistoryTab },
   { label: 'Suspended', Content: SuspensionsTab },

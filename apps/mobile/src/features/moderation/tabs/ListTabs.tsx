@@ -2,10 +2,17 @@ import type { ReactNode } from 'react';
 
 import { EmptyState, PagedList } from '@/ui';
 
-import { fetchDeletionRequests, fetchHistory, fetchQueue, fetchSuspensions } from '../api';
+import {
+  fetchClaims,
+  fetchDeletionRequests,
+  fetchHistory,
+  fetchQueue,
+  fetchSuspensions,
+} from '../api';
 import { AccountCard } from '../components/AccountCard';
 import { ActionCard } from '../components/ActionCard';
 import { CardsSkeleton } from '../components/CardsSkeleton';
+import { ClaimCard } from '../components/ClaimCard';
 import { DeletionCard } from '../components/DeletionCard';
 import { ReportCard } from '../components/ReportCard';
 import { useModerationList } from '../hooks';
@@ -21,6 +28,23 @@ export function ReportsTab(): ReactNode {
           illustration="checkMark"
           title="All clear"
           message="New reports will appear here, oldest first."
+        />
+      }
+    />
+  );
+}
+
+export function ClaimsTab(): ReactNode {
+  return (
+    <PagedList
+      query={useModerationList('claims', fetchClaims)}
+      renderItem={(claim) => <ClaimCard key={claim.id} claim={claim} />}
+      skeleton={<CardsSkeleton />}
+      emptyState={
+        <EmptyState
+          illustration="store"
+          title="No claims waiting"
+          message="When someone claims a business, their proof will appear here."
         />
       }
     />

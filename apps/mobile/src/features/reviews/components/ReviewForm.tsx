@@ -7,11 +7,10 @@ import {
 } from '@townlane/contract';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
-import { View } from 'react-native';
 
-import { BusinessImage } from '@/features/businesses';
+import { BusinessSummary } from '@/features/businesses';
 import { navigateBack, showToast } from '@/lib';
-import { FormScreen, HiddenNotice, Text, TextField, useFormFlow } from '@/ui';
+import { FormScreen, HiddenNotice, TextField, useFormFlow } from '@/ui';
 
 import { useSaveReview } from '../hooks';
 import { StarField } from './StarField';
@@ -45,17 +44,7 @@ export function ReviewForm({ business, review }: ReviewFormProps): ReactNode {
       flow={flow}
       submitLabel={review ? 'Save review' : 'Post review'}
     >
-      <View className="flex-row items-center gap-3">
-        <BusinessImage business={business} className="size-14 rounded-md" />
-        <View className="flex-1">
-          <Text variant="heading" numberOfLines={2}>
-            {business.name}
-          </Text>
-          <Text variant="meta" color="subtle">
-            {business.categoryName} · {business.district ?? business.cityName}
-          </Text>
-        </View>
-      </View>
+      <BusinessSummary business={business} />
       <HiddenNotice reason={review?.hiddenReason ?? null} />
       <StarField form={form} name="stars" label="Your rating" />
       <TextField
