@@ -2,6 +2,7 @@ import { Router, type RequestHandler } from 'express';
 
 import { parseInput } from '../ApiError';
 import { createContext, runInTransaction } from '../context';
+import { isWriteConflictError } from '../db/errors';
 import type { Dependencies } from '../dependencies';
 import { assertAccess, authenticateRequest } from './authenticate';
 import { runIdempotently } from './idempotency';
@@ -9,6 +10,8 @@ import { consumeWriteLimit, createBodyParsers, getClientKey } from './requestLim
 import type { Route, RouteInput, SessionUser } from './route';
 
 type ParsedInput = RouteInput<SessionUser | null, unknown, unknown, unknown>;
+
+const MAX_WRITE_ATTEMPT_COUNT = 3;
 
 function handleInTransaction(route: Route, input: ParsedInput): Promise<unknown> {
   return runInTransaction(input.context, async (context) => {
@@ -18,6 +21,23 @@ function handleInTransaction(route: Route, input: ParsedInput): Promise<unknown>
     }
     return handleWrite();
   });
+}
+
+/** Runs a write again after a deadlock, or after a row that it refers to changed concurrently. */
+async function handleWithRetry(route: Route, input: ParsedInput): Promise<unknown> {
+  for (let attempt = 1; attempt < MAX_WRITE_ATTEMPT_COUNT; attempt++) {
+    try {
+      return await handleInTransaction(route, input);
+    } catch (error) {
+      if (!(error instanceof Error && isWriteConflictError(error))) throw error;
+    }
+  }
+  return handleInTransaction(route, input);
+}
+
+/** A parameter without a value, as in `?kind=&minPrice=`, counts as absent. */
+function omitEmptyValues(query: object): object {
+  return Object.fromEntries(Object.entries(query).filter(([, value]) => value !== ''));
 }
 
 function createRequestHandler(dependencies: Dependencies, route: Route): RequestHandler {
@@ -33,14 +53,14 @@ function createRequestHandler(dependencies: Dependencies, route: Route): Request
       context,
       user,
       params: route.params && parseInput(route.params, request.params),
-      query: route.query && parseInput(route.query, request.query),
+      query: route.query && parseInput(route.query, omitEmptyValues(request.query)),
       body: route.body && parseInput(route.body, request.body ?? {}),
       request,
       response,
     };
     const result =
       isWrite && !route.managesTransaction
-        ? await handleInTransaction(route, input)
+        ? await handleWithRetry(route, input)
         : await route.handle(input);
 
     if (response.headersSent) return;

@@ -1,3 +1,4 @@
+import { CHICAGO_ID } from '@townlane/dev/testing/cityIds';
 import { expect, it } from 'vitest';
 
 import { ROUTES } from '../../src/routes';
@@ -16,4 +17,12 @@ it('describes every route in the OpenAPI document', async () => {
 
   const operations = Object.values(response.body.paths).flatMap((path) => Object.keys(path));
   expect(operations).toHaveLength(ROUTES.length);
+});
+
+it.each([
+  `/businesses?cityId=${CHICAGO_ID}&q=&categoryId=&openNow=&minRating=&lat=&lng=&sort=&limit=`,
+  `/listings?cityId=${CHICAGO_ID}&q=&kind=&dealType=&minPrice=&jobType=&currency=&sort=&cursor=`,
+  `/events?cityId=${CHICAGO_ID}&from=&to=`,
+])('reads the empty parameters of %s as absent', async (path) => {
+  expect((await server.guest.get(path)).status).toBe(200);
 });

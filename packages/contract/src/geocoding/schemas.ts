@@ -22,7 +22,7 @@ export type GeocodeResult = z.infer<typeof geocodeResultSchema>;
 
 export const addressSuggestionQuerySchema = z.object({
   cityId: cityIdParamSchema,
-  q: createTextSchema({ min: 0, max: MAX_ADDRESS_LENGTH }),
+  q: createTextSchema({ min: 0, max: MAX_ADDRESS_LENGTH }).default(''),
   limit: pageQuerySchema.shape.limit,
 });
 
