@@ -1,3 +1,4 @@
+import { CHICAGO_ID } from '@townlane/dev/testing/cityIds';
 import { uploadTestImage } from '@townlane/dev/testing/factories/uploads';
 import { createTestUser } from '@townlane/dev/testing/factories/users';
 import { describe, expect, it } from 'vitest';
@@ -48,5 +49,32 @@ describe('PATCH /me', () => {
     const response = await user.patch('/me', { currentCityId: 1 });
 
     expect(response.body.error.fields).toHaveProperty('currentCityId');
+  });
+});
+
+describe('PATCH /me before a name is chosen', () => {
+  async function createUnnamedUser() {
+    const user = await createTestUser(server);
+    await server.dependencies.pool.query('UPDATE users SET display_name = NULL WHERE id = $1', [
+      user.id,
+    ]);
+    return user;
+  }
+
+  it('saves the city and still asks for a name', async () => {
+    const user = await createUnnamedUser();
+
+    const response = await user.patch('/me', { currentCityId: CHICAGO_ID });
+
+    expect(response.body).toMatchObject({ currentCityId: CHICAGO_ID, hasDisplayName: false });
+  });
+
+  it('changes nothing when the client sends back the account that it read', async () => {
+    const user = await createUnnamedUser();
+    const { body: account } = await user.get('/me');
+
+    const response = await user.patch('/me', account);
+
+    expect(response.body).toEqual(account);
   });
 });

@@ -67,7 +67,7 @@ export const updateUserSchema = z
       .trim()
       .regex(/^\+?[\d ()./-]{5,25}$/, 'Enter a phone number.')
       .nullable(),
-    currentCityId: cityIdSchema,
+    currentCityId: cityIdSchema.nullable(),
   })
   .partial();
 export type UpdateUserInput = z.infer<typeof updateUserSchema>;

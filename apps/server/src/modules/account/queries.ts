@@ -34,7 +34,7 @@ export function getUser(db: Database, userId: string): Promise<User> {
   );
 }
 
-/** An omitted field keeps its value, and null clears it. */
+/** An omitted field keeps its value, and null clears it. The neutral name is not a chosen one. */
 export async function updateUser(
   db: Database,
   userId: string,
@@ -42,19 +42,21 @@ export async function updateUser(
 ): Promise<void> {
   await db.query(
     `UPDATE users
-     SET display_name = coalesce($2, display_name),
-       current_city_id = coalesce($3, current_city_id),
+     SET display_name = coalesce(nullif($2, $3), display_name),
        avatar_url = CASE WHEN $4 THEN $5 ELSE avatar_url END,
-       phone = CASE WHEN $6 THEN $7 ELSE phone END
+       phone = CASE WHEN $6 THEN $7 ELSE phone END,
+       current_city_id = CASE WHEN $8 THEN $9 ELSE current_city_id END
      WHERE id = $1`,
     [
       userId,
       changes.displayName,
-      changes.currentCityId,
+      DEFAULT_DISPLAY_NAME,
       changes.avatarUrl !== undefined,
       changes.avatarUrl,
       changes.phone !== undefined,
       changes.phone,
+      changes.currentCityId !== undefined,
+      changes.currentCityId,
     ],
   );
 }

@@ -11,8 +11,7 @@ export async function updateProfile(
   userId: string,
   changes: UpdateUserInput,
 ): Promise<User> {
-  if (changes.currentCityId !== undefined)
-    await getCity(context.db, changes.currentCityId, 'currentCityId');
+  if (changes.currentCityId) await getCity(context.db, changes.currentCityId, 'currentCityId');
 
   await updateUser(context.db, userId, changes);
   if (changes.avatarUrl !== undefined) {
