@@ -1,4 +1,5 @@
 export { buildBusinessColumnsSql, BUSINESS_JOINS_SQL } from './businessColumns';
+export { roundListingPins } from './concealmentQueries';
 export { locateBusiness } from './location';
 export { parsePhone, parsePhoneField } from './phone';
 export { businessRoutes } from './routes';

@@ -12,6 +12,7 @@ import { getCity } from '../cities';
 import { screenContent } from '../reports';
 import { buildSearchVector, recordSearchWords } from '../textSearch';
 import { deleteAttachments, replaceAttachments } from '../uploads';
+import { concealEventVenues, roundListingPins } from './concealmentQueries';
 import { locateBusiness, relocateBusiness } from './location';
 import { parsePhoneField } from './phone';
 import { createBusinessDocument } from './searchDocument';
@@ -91,6 +92,10 @@ export async function updateBusiness(
 
   return saveProfile(context, ownerId, profile, async (searchVector) => {
     await updateBusinessProfile(context.db, businessId, profile, searchVector);
+    if (profile.travelsToCustomers && !business.travelsToCustomers) {
+      await roundListingPins(context.db, businessId);
+      await concealEventVenues(context.db, business);
+    }
     return businessId;
   });
 }

@@ -1,5 +1,7 @@
 import type { Context } from '../../context';
 import type { Database } from '../../db/query';
+import { roundListingPins } from '../businesses';
+import { withdrawSentOffers } from '../quotes';
 import { findReviewByAuthor, markReviewDeleted, recomputeRatings } from '../reviews';
 import { deleteAttachments } from '../uploads';
 import { decideClaim } from './decideClaim';
@@ -11,7 +13,6 @@ import {
   lockActiveUser,
   lockOwnership,
   updateOwner,
-  withdrawSentOffers,
   type Ownership,
 } from './ownershipQueries';
 import { listPendingClaimRecords, type ClaimDecision } from './queries';
@@ -47,7 +48,8 @@ export async function assignOwner(
 
 /** Nothing that a mistaken owner published or promised may stay in the business's name. */
 async function removeOwner(db: Database, businessId: string, now: Date): Promise<void> {
-  await withdrawSentOffers(db, businessId, now);
+  await withdrawSentOffers(db, [businessId], now);
+  await roundListingPins(db, businessId);
   await detachListings(db, businessId);
   await detachConversations(db, businessId);
   await deletePromotions(db, businessId);

@@ -1,6 +1,4 @@
-import { roundCoordinates, type Coordinates } from '@townlane/contract';
-
-import { queryOptionalRow, queryRows, type Database } from '../../db/query';
+import { queryOptionalRow, type Database } from '../../db/query';
 
 export interface Ownership {
   name: string;
@@ -70,25 +68,14 @@ export async function deletePromotions(db: Database, businessId: string): Promis
   }
 }
 
-/** Makes the business's listings their author's private ones, closed and with a rounded pin. */
+/** Makes the business's listings their author's private ones, and closes them. */
 export async function detachListings(db: Database, businessId: string): Promise<void> {
-  const listings = await queryRows<Coordinates & { id: string; hasPin: boolean }>(
-    db,
+  await db.query(
     `UPDATE listings
      SET business_id = NULL, business_visible = true,
        status = CASE status WHEN 'active' THEN 'closed' ELSE status END
-     WHERE business_id = $1
-     RETURNING id, lat, lng, location_source = 'pin' AS "hasPin"`,
+     WHERE business_id = $1`,
     [businessId],
-  );
-  const pins = listings
-    .filter((listing) => listing.hasPin)
-    .map((listing) => ({ id: listing.id, ...roundCoordinates(listing) }));
-  await db.query(
-    `UPDATE listings SET lat = pin.lat, lng = pin.lng
-     FROM json_to_recordset($1) pin (id uuid, lat float8, lng float8)
-     WHERE listings.id = pin.id`,
-    [JSON.stringify(pins)],
   );
 }
 
@@ -97,18 +84,4 @@ export async function detachConversations(db: Database, businessId: string): Pro
   await db.query('UPDATE conversations SET business_id = NULL WHERE business_id = $1', [
     businessId,
   ]);
-}
-
-export async function withdrawSentOffers(
-  db: Database,
-  businessId: string,
-  now: Date,
-): Promise<void> {
-  await db.query(
-    `UPDATE offers offer SET status = 'withdrawn'
-     FROM quote_requests request
-     WHERE offer.business_id = $1 AND offer.status = 'sent'
-       AND request.id = offer.request_id AND request.expires_at > $2`,
-    [businessId, now],
-  );
 }

@@ -1,6 +1,7 @@
 export { listHiredBusinessIds, recomputeHireCounts } from './hireQueries';
 export { getInboxSummary } from './inboxService';
 export { countOpenRequests } from './marketService';
+export { withdrawSentOffers } from './offerQueries';
 export { acceptOffer, sendOffer } from './offerService';
 export {
   cancelQuoteRequest,

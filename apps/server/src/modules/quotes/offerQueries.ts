@@ -7,7 +7,12 @@ import {
   SqlParameters,
   type Database,
 } from '../../db/query';
-import { buildComparedOfferSql, buildOfferStatusSql, IS_BUSINESS_AVAILABLE_SQL } from './sql';
+import {
+  buildComparedOfferSql,
+  buildOfferStatusSql,
+  buildOpenRequestSql,
+  IS_BUSINESS_AVAILABLE_SQL,
+} from './sql';
 
 interface NewOffer extends CreateOfferInput {
   requestId: string;
@@ -138,17 +143,27 @@ export async function rejectSentOffers(db: Database, requestId: string): Promise
   return rows.map((row) => row.id);
 }
 
-/** Locks the businesses, which serializes this with an accept of one of their offers. */
-export async function withdrawOwnerOffers(db: Database, ownerId: string, now: Date): Promise<void> {
-  await db.query('SELECT FROM businesses WHERE owner_id = $1 ORDER BY id FOR NO KEY UPDATE', [
-    ownerId,
-  ]);
+/** Locks an owner's businesses, which serializes with an accept, and returns their ids. */
+export async function lockOwnedBusinesses(db: Database, ownerId: string): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
+    db,
+    'SELECT id FROM businesses WHERE owner_id = $1 ORDER BY id FOR NO KEY UPDATE',
+    [ownerId],
+  );
+  return rows.map((row) => row.id);
+}
+
+/** Withdraws the businesses' offers on open requests. The caller holds their row locks. */
+export async function withdrawSentOffers(
+  db: Database,
+  businessIds: string[],
+  now: Date,
+): Promise<void> {
   await db.query(
     `UPDATE offers offer SET status = 'withdrawn'
-     FROM businesses business, quote_requests request
-     WHERE business.id = offer.business_id AND business.owner_id = $1
-       AND request.id = offer.request_id AND request.expires_at > $2
-       AND offer.status = 'sent'`,
-    [ownerId, now],
+     FROM quote_requests request
+     WHERE offer.business_id = ANY($1) AND offer.status = 'sent'
+       AND request.id = offer.request_id AND ${buildOpenRequestSql('$2')}`,
+    [businessIds, now],
   );
 }

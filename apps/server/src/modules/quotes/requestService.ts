@@ -22,7 +22,13 @@ import { getCity } from '../cities';
 import { screenContent } from '../reports';
 import { replaceAttachments } from '../uploads';
 import { getOwnerInboxRequest } from './inboxService';
-import { getOffer, listOffersByIds, rejectSentOffers, withdrawOwnerOffers } from './offerQueries';
+import {
+  getOffer,
+  listOffersByIds,
+  lockOwnedBusinesses,
+  rejectSentOffers,
+  withdrawSentOffers,
+} from './offerQueries';
 import {
   findCustomerRequest,
   insertRequest,
@@ -141,5 +147,5 @@ export async function closeUserQuotes({ db, now }: Context, userId: string): Pro
   for (const requestId of await listOpenRequestIds(db, userId, now)) {
     await cancelAndRejectOffers(db, requestId);
   }
-  await withdrawOwnerOffers(db, userId, now);
+  await withdrawSentOffers(db, await lockOwnedBusinesses(db, userId), now);
 }
