@@ -6,6 +6,7 @@ import { DEMO_ACCOUNTS, upsertDemoUser } from './accounts';
 import { seedBusinesses } from './businesses';
 import { seedListings } from './listings';
 import { seedChats } from './chat';
+import { seedNotifications } from './notifications';
 import { publishDemoPromotions, seedViews } from './promotions';
 import { seedQuotes } from './quotes';
 import { shiftContext } from './shiftContext';
@@ -33,6 +34,7 @@ export async function seedDemoData(dependencies: Dependencies): Promise<void> {
     const existingUser = await queryOptionalRow(context.db, 'SELECT id FROM users LIMIT 1');
     if (!existingUser) await seedChicago(context);
     await publishDemoPromotions(context);
+    if (!existingUser) await seedNotifications(context);
   });
   await dependencies.pool.query(`DELETE FROM rate_limits WHERE starts_with(key, 'daily_')`);
 }

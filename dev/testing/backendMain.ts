@@ -32,6 +32,11 @@ function createControlRouter(server: TestServer): Router {
       );
       response.json({ code: mails.map(extractSignInCode).findLast(Boolean) });
     })
+    .get('/mails', (request, response) => {
+      response.json(
+        server.smtpServer.receivedMails.filter((mail) => mail.to === request.query.email),
+      );
+    })
     .put('/clock-offset', (request, response) => {
       server.clock.resetTime();
       server.clock.advanceTime(request.body);

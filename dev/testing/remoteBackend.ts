@@ -1,5 +1,6 @@
 import type { Duration } from 'date-fns';
 
+import type { ReceivedMail } from '../mail/smtpServer';
 import { createApiClient, readSuccessBody } from './apiClient';
 import type { TestBackend } from './TestBackend';
 
@@ -11,6 +12,7 @@ export interface BackendAddresses {
 export interface RemoteBackend extends TestBackend, BackendAddresses {
   /** The latest code that the server emailed to `email`. */
   readSignInCode(email: string): Promise<string>;
+  listMails(email: string): Promise<ReceivedMail[]>;
   /** Runs `action` while the server's clock is off by `offset`. Tests that share a server cannot use it. */
   runWithClockOffset<Result>(offset: Duration, action: () => Promise<Result>): Promise<Result>;
 }
@@ -29,6 +31,7 @@ export function createRemoteBackend(addresses: BackendAddresses): RemoteBackend 
       );
       return code;
     },
+    listMails: (email) => readSuccessBody(control.get('/mails', { email })),
     async runWithClockOffset(offset, action) {
       await control.put('/clock-offset', offset);
       try {

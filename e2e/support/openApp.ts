@@ -10,19 +10,21 @@ interface OpenAppOptions {
   /** Null for a fresh install. */
   cityId?: number | null;
   user?: TestUser;
+  /** True by default, so that the prompt covers no screen under test. */
+  hasSeenPushPrompt?: boolean;
 }
 
 /** Opens the preview with a stored city and session. `page.reload()` then restarts the app. */
 export async function openApp(
   page: Page,
   backend: RemoteBackend,
-  { path = '/', cityId = CHICAGO_ID, user }: OpenAppOptions = {},
+  { path = '/', cityId = CHICAGO_ID, user, hasSeenPushPrompt }: OpenAppOptions = {},
 ) {
   const city =
     cityId && (await readSuccessBody(createApiClient(backend.apiUrl).get(`/cities/${cityId}`)));
   const storedItems = {
     apiUrl: backend.apiUrl,
-    'preferences:preferences': serializePreferences(city, user),
+    'preferences:preferences': serializePreferences(city, user, hasSeenPushPrompt),
     'secure:session': serializeSession(user),
   };
 

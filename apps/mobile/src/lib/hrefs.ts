@@ -25,6 +25,10 @@ export const hrefs = {
   cityPicker: '/city',
   editProfile: '/settings/profile',
   favourites: '/favourites',
+  notifications: '/notifications',
+  notificationSettings: '/settings/notifications',
+  savedSearches: '/saved-searches',
+  savedSearch: (id: string) => `/saved-searches/${id}`,
 
   categories: '/categories',
   search: (params?: { tab?: 'businesses' | 'listings'; categoryId?: number; sort?: string }) =>

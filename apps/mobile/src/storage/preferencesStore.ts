@@ -16,6 +16,7 @@ export interface Preferences {
   pendingSignIn: { email: string; requestedAtMs: number } | null;
   /** The expiry of each story that has been watched, by the story's id. */
   seenStoryExpiries: Record<string, string>;
+  hasSeenPushPrompt: boolean;
 }
 
 export function createPreferencesStore(services: DeviceServices): StoreApi<Preferences> {
@@ -26,6 +27,7 @@ export function createPreferencesStore(services: DeviceServices): StoreApi<Prefe
     dataOwnerId: null,
     pendingSignIn: null,
     seenStoryExpiries: {},
+    hasSeenPushPrompt: false,
   };
   return createStore(
     persist(() => defaults, {

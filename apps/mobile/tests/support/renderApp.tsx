@@ -20,6 +20,8 @@ interface RenderAppOptions {
   /** By default a newly allocated, empty city; null for a fresh install. */
   city?: City | null;
   user?: TestUser;
+  /** True by default, so that the prompt covers no screen under test. */
+  hasSeenPushPrompt?: boolean;
   services?: TestServices;
 }
 
@@ -38,10 +40,14 @@ export async function renderApp({
   path = '/',
   city,
   user,
+  hasSeenPushPrompt,
   services = createTestServices(),
 }: RenderAppOptions = {}) {
   const storedCity = city === undefined ? await backend.allocateCity() : city;
-  services.storage.preferences.setItem('preferences', serializePreferences(storedCity, user));
+  services.storage.preferences.setItem(
+    'preferences',
+    serializePreferences(storedCity, user, hasSeenPushPrompt),
+  );
   services.storage.secure.setItem('session', serializeSession(user));
   mountApp(services, path);
   return services;

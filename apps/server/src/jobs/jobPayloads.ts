@@ -11,6 +11,7 @@ export interface JobPayloads {
   notify_offers_decided: { offerIds: string[] };
   notify_review_created: { reviewId: string };
   notify_review_replied: { reviewId: string };
+  notify_event_cancelled: { eventId: string };
   notify_saved_search_alerts: { alertIds: string[] };
   send_email: { deliveryId: string };
   send_pushes: { deliveryIds: string[] };

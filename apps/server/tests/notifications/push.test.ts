@@ -80,7 +80,7 @@ describe('device tokens', () => {
       await runQueuedJobs(server);
 
       const { body: exportedData } = await customer.get('/me/export');
-      expect(exportedData.pushDevices).toEqual([]);
+      expect(exportedData.records.pushDevices).toEqual([]);
     },
   );
 

@@ -120,3 +120,26 @@ describe('the event reminder', () => {
     ]);
   });
 });
+
+describe('a cancelled event', () => {
+  it('is announced to interested users, but not to its organiser', async () => {
+    const { owner, user, event } = await createInterestedUser();
+    await owner.put(`/events/${event.id}/interest`);
+
+    await owner.post(`/events/${event.id}/cancel`).expect(200);
+
+    expect(await collectNotifications(user, 'event_cancelled')).toMatchObject([
+      { title: `Cancelled: ${event.title}` },
+    ]);
+    expect(await collectNotifications(owner, 'event_cancelled')).toEqual([]);
+  });
+
+  it('loses its reminder', async () => {
+    const { owner, user, event } = await createInterestedUser();
+    await runReminders(2);
+
+    await owner.post(`/events/${event.id}/cancel`);
+
+    expect(await collectNotifications(user, 'event_reminder')).toEqual([]);
+  });
+});

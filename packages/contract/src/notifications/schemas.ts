@@ -18,8 +18,10 @@ export const notificationTypeSchema = z.enum([
   'listing_expiring',
   'saved_search_match',
   'event_reminder',
+  'event_cancelled',
   'content_hidden',
   'report_resolved',
+  'claim_decided',
 ]);
 export type NotificationType = z.infer<typeof notificationTypeSchema>;
 

@@ -27,7 +27,7 @@ export const NOTIFICATION_TOPICS: Record<
   reviews: { label: 'Reviews', channels: ['push'] },
   listings: { label: 'Expiring listings', channels: ['push'] },
   saved_searches: { label: 'Saved searches', channels: ['push'] },
-  events: { label: 'Event reminders', channels: ['push'] },
+  events: { label: 'Events', channels: ['push'] },
   moderation: { label: 'Moderation', channels: ['push'] },
 };
 
@@ -42,8 +42,10 @@ export const TOPIC_BY_NOTIFICATION_TYPE: Record<NotificationType, NotificationTo
   listing_expiring: 'listings',
   saved_search_match: 'saved_searches',
   event_reminder: 'events',
+  event_cancelled: 'events',
   content_hidden: 'moderation',
   report_resolved: 'moderation',
+  claim_decided: 'moderation',
 };
 
 export const UNREAD_EMAIL_DELAY_MINUTES = 15;

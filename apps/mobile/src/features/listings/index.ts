@@ -3,6 +3,8 @@ export { BusinessListingsSection } from './components/BusinessListingsSection';
 export { ListingTile } from './cards/ListingCard';
 export { LISTING_TILE_WIDTH } from './components/ListingsSection';
 export { isListingExpired } from './expiry';
+export { SavedSearchesScreen } from './savedSearches/SavedSearchesScreen';
+export { SavedSearchScreen } from './savedSearches/SavedSearchScreen';
 export { EditListingScreen } from './screens/EditListingScreen';
 export { ListingScreen } from './screens/ListingScreen';
 export { MarketScreen } from './screens/MarketScreen';

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useAccountSync } from '@/features/account';
+import { useNotificationSync } from '@/features/notifications';
 import { usePendingSignInRestore } from '@/features/signIn';
 import { useDevicePositionRefresh } from '@/ui';
 
@@ -19,6 +20,7 @@ const MODAL_OPTIONS = {
 function BackgroundTasks(): ReactNode {
   useAccountSync();
   useDevicePositionRefresh();
+  useNotificationSync();
   usePendingSignInRestore();
   return null;
 }

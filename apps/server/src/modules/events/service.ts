@@ -11,6 +11,7 @@ import { milliseconds } from 'date-fns';
 
 import { ApiError, createFieldError } from '../../ApiError';
 import type { Context } from '../../context';
+import { enqueueJob } from '../../jobs/enqueueJob';
 import { consumeDailyCap } from '../../rateLimits';
 import { getOwnedBusiness } from '../businesses';
 import { getCity } from '../cities';
@@ -116,6 +117,7 @@ export async function cancelEvent(
   assertUpcoming(event, context.now);
 
   await markEventCancelled(context.db, id, context.now);
+  await enqueueJob(context.db, 'notify_event_cancelled', { eventId: id });
   return getEvent(context, user, id);
 }
 

@@ -10,9 +10,10 @@ import type { Context } from '../../context';
 import { enqueueJobs } from '../../jobs/enqueueJobs';
 import { MAX_PUSH_BATCH_SIZE } from '../../push/pushSender';
 import { insertDeliveries, listDeliveryRows, type DeliveryRow } from './deliveryQueries';
-import { describeSubject, type Description } from './describeSubject';
+import { describeSubject } from './describeSubject';
 import type { Recipient } from './queries';
 import { splitIntoBatches } from './splitIntoBatches';
+import type { Description } from './subjects';
 
 // The server does not know the locale of the recipient's device.
 const DELIVERY_LOCALE = 'en-US';

@@ -1,37 +1,15 @@
-import { MAX_BADGE_COUNT, type ReportTargetType, type UserNotification } from '@townlane/contract';
+import { MAX_BADGE_COUNT } from '@townlane/contract';
 
+import { describeClaim, describeHide, describeReport } from './describeDecisions';
 import type {
-  HideSubject,
+  Description,
+  EventSubject,
   OfferSubject,
   QuoteRequestSubject,
-  ReportSubject,
   ReviewSubject,
   SavedSearchSubject,
   Subject,
 } from './subjects';
-
-/** What the list, a push and an email say about a subject. */
-export interface Description {
-  title: string;
-  body: string;
-  path: string;
-  price?: UserNotification['price'];
-  imageUrl?: string | null;
-  /** Further text, for which only an email has room. */
-  details?: string;
-}
-
-const CONTENT_NOUNS: Record<ReportTargetType, string> = {
-  review: 'review',
-  listing: 'listing',
-  story: 'story',
-  business: 'business',
-  campaign: 'campaign',
-  event: 'event',
-  quote_request: 'quote request',
-  message: 'message',
-  user: 'account',
-};
 
 function getInboxPath({ businessId, requestId }: QuoteRequestSubject | OfferSubject): string {
   return `/businesses/${businessId}/quote-requests/${requestId}`;
@@ -68,35 +46,13 @@ function describeMatches(subject: SavedSearchSubject): Description {
   };
 }
 
-function describeHide(subject: HideSubject): Description {
-  const { targetType, targetId, businessId } = subject;
-  const paths: Record<ReportTargetType, string> = {
-    review: `/businesses/${businessId}/reviews`,
-    listing: `/listings/${targetId}`,
-    story: `/businesses/${businessId}/stories`,
-    business: `/businesses/${targetId}`,
-    campaign: `/campaigns/${targetId}`,
-    event: `/events/${targetId}`,
-    quote_request: `/quote-requests/${targetId}`,
-    message: `/conversations/${subject.conversationId}`,
-    user: '/profile',
-  };
+function describeEvent(event: EventSubject): Description {
+  const day = event.isToday ? 'Today' : 'Tomorrow';
   return {
-    title: `A moderator hid your ${CONTENT_NOUNS[targetType]}`,
-    body: subject.reason,
-    path: paths[targetType],
-  };
-}
-
-function describeReport({ outcome, targetType }: ReportSubject): Description {
-  const content = `the ${CONTENT_NOUNS[targetType]} you reported`;
-  return {
-    title: 'We reviewed your report',
-    body:
-      outcome === 'hidden'
-        ? `We took down ${content}. Thanks for telling us.`
-        : `We found that ${content} doesn’t break our rules.`,
-    path: '/notifications',
+    title: `${event.type === 'event_cancelled' ? 'Cancelled' : day}: ${event.title}`,
+    body: event.venueName || 'You marked this event as interesting.',
+    path: `/events/${event.eventId}`,
+    imageUrl: event.imageUrl,
   };
 }
 
@@ -145,15 +101,13 @@ export function describeSubject(subject: Subject): Description {
     case 'saved_search_match':
       return describeMatches(subject);
     case 'event_reminder':
-      return {
-        title: `${subject.isToday ? 'Today' : 'Tomorrow'}: ${subject.title}`,
-        body: subject.venueName || 'You’re interested in this event.',
-        path: `/events/${subject.eventId}`,
-        imageUrl: subject.imageUrl,
-      };
+    case 'event_cancelled':
+      return describeEvent(subject);
     case 'content_hidden':
       return describeHide(subject);
     case 'report_resolved':
       return describeReport(subject);
+    case 'claim_decided':
+      return describeClaim(subject);
   }
 }

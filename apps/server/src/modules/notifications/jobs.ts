@@ -5,8 +5,10 @@ import type { JobHandlers, PeriodicJob, PollingJob } from '../../jobs/types';
 import { notifyUnreadMessages } from './notifyUnreadMessages';
 import {
   listAlertSubscribers,
+  listClaimants,
   listExpiringListingOwners,
   listHiddenContentAuthors,
+  listInterestedUsers,
   listMatchingOwners,
   listOfferCustomers,
   listOfferOwners,
@@ -52,6 +54,14 @@ export const notificationJobHandlers: JobHandlers = {
   async notify_reports_resolved(context, { reportIds }) {
     const reporters = await listReporters(context.db, reportIds);
     await notifyUsers(context, 'report_resolved', reporters);
+  },
+  async notify_claim_decided(context, { claimId }) {
+    const claimants = await listClaimants(context.db, claimId);
+    await notifyUsers(context, 'claim_decided', claimants);
+  },
+  async notify_event_cancelled(context, { eventId }) {
+    const users = await listInterestedUsers(context.db, eventId);
+    await notifyUsers(context, 'event_cancelled', users);
   },
   send_email: (context, { deliveryId }) => sendEmail(context, deliveryId),
   send_pushes: (context, { deliveryIds }) => sendPushes(context, deliveryIds),

@@ -95,6 +95,27 @@ export function listReporters(db: Database, reportIds: string[]): Promise<Recipi
   );
 }
 
+export function listClaimants(db: Database, claimId: string): Promise<Recipient[]> {
+  return queryRows(
+    db,
+    'SELECT claimant_id AS "userId", id AS "subjectId" FROM business_claims WHERE id = $1',
+    [claimId],
+  );
+}
+
+/** Leaves out the organiser. */
+export function listInterestedUsers(db: Database, eventId: string): Promise<Recipient[]> {
+  return queryRows(
+    db,
+    `SELECT interest.user_id AS "userId", event.id AS "subjectId", event.starts_at AS "subjectTime"
+     FROM events event
+     JOIN event_interests interest ON interest.event_id = event.id
+     LEFT JOIN businesses business ON business.id = event.business_id
+     WHERE event.id = $1 AND interest.user_id IS DISTINCT FROM business.owner_id`,
+    [eventId],
+  );
+}
+
 /** The owners of listings that expire by `deadline`, unless they have been reminded. */
 export function listExpiringListingOwners(
   db: Database,

@@ -104,7 +104,7 @@ const EVENT_SQL = `
   JOIN cities city ON city.id = event.city_id
   LEFT JOIN businesses business ON business.id = event.business_id
   WHERE event.id = notification.subject_id AND event.starts_at = notification.subject_time
-    AND event.is_visible AND event.cancelled_at IS NULL AND event.ends_at > $1
+    AND event.is_visible AND event.ends_at > $1
     AND ${buildUnblockedSql('business.owner_id')}`;
 
 const HIDE_ACTION_SQL = `
@@ -119,6 +119,13 @@ const REPORT_SQL = `
   FROM reports
   WHERE id = notification.subject_id AND resolver_id IS DISTINCT FROM notification.user_id`;
 
+const CLAIM_SQL = `
+  SELECT business.id AS "businessId", business.name AS "businessName",
+    claim.rejection_reason AS "rejectionReason"
+  FROM business_claims claim
+  JOIN businesses business ON business.id = claim.business_id
+  WHERE claim.id = notification.subject_id AND business.is_visible`;
+
 const SUBJECT_SQL_BY_TYPE: Record<NotificationType, string> = {
   quote_request: QUOTE_REQUEST_SQL,
   offer_received: RECEIVED_OFFER_SQL,
@@ -129,9 +136,11 @@ const SUBJECT_SQL_BY_TYPE: Record<NotificationType, string> = {
   review_replied: REPLIED_REVIEW_SQL,
   listing_expiring: LISTING_SQL,
   saved_search_match: SAVED_SEARCH_ALERT_SQL,
-  event_reminder: EVENT_SQL,
+  event_reminder: `${EVENT_SQL} AND event.cancelled_at IS NULL`,
+  event_cancelled: EVENT_SQL,
   content_hidden: HIDE_ACTION_SQL,
   report_resolved: REPORT_SQL,
+  claim_decided: CLAIM_SQL,
 };
 
 /** Adds the `Subject` as the column `subject`, and drops the rows that have none. */

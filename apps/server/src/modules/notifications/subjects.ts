@@ -58,8 +58,8 @@ export interface SavedSearchSubject {
   imageUrl: string | null;
 }
 
-interface EventSubject {
-  type: 'event_reminder';
+export interface EventSubject {
+  type: 'event_reminder' | 'event_cancelled';
   eventId: string;
   title: string;
   venueName: string;
@@ -82,6 +82,14 @@ export interface ReportSubject {
   targetType: ReportTargetType;
 }
 
+export interface ClaimSubject {
+  type: 'claim_decided';
+  businessId: string;
+  businessName: string;
+  /** Null for an approved claim. */
+  rejectionReason: string | null;
+}
+
 /** The current facts of what a notification is about, as subjectSql.ts selects them. */
 export type Subject =
   | QuoteRequestSubject
@@ -92,4 +100,16 @@ export type Subject =
   | SavedSearchSubject
   | EventSubject
   | HideSubject
-  | ReportSubject;
+  | ReportSubject
+  | ClaimSubject;
+
+/** What the list, a push and an email say about a subject. */
+export interface Description {
+  title: string;
+  body: string;
+  path: string;
+  price?: UserNotification['price'];
+  imageUrl?: string | null;
+  /** Further text, for which only an email has room. */
+  details?: string;
+}

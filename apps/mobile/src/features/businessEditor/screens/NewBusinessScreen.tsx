@@ -4,6 +4,7 @@ import { useWatch } from 'react-hook-form';
 
 import { useCurrentCity } from '@/features/cities';
 import { ClaimSuggestions, useUnclaimedMatches } from '@/features/claims';
+import { usePushPrompt } from '@/features/notifications';
 import { hrefs, showToast } from '@/lib';
 import { FormScreen, SignInGate, useFormFlow, type FormStep } from '@/ui';
 
@@ -62,6 +63,7 @@ const STEPS: RegistrationStep[] = [
 function RegistrationForm(): ReactNode {
   const form = useBusinessForm(createEmptyValues(useCurrentCity().id));
   const createBusiness = useCreateBusiness();
+  const promptForPush = usePushPrompt();
   const flow = useFormFlow({
     form,
     steps: STEPS,
@@ -70,6 +72,7 @@ function RegistrationForm(): ReactNode {
       const business = await createBusiness.mutateAsync({ input, idempotencyKey });
       showToast('success', 'Your business is live');
       router.replace(hrefs.business(business.id));
+      promptForPush('Hear about new quote requests and messages right away, and answer first.');
     },
   });
   const step = STEPS[flow.stepIndex];

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { NotificationBell } from '@/features/notifications';
 import { hrefs } from '@/lib';
 import { LightThemeScope } from '@/theme';
 import { Icon, Skyline, Text, Touchable, Wordmark } from '@/ui';
@@ -17,12 +18,12 @@ export function Hero({ cityName }: { cityName: string }): ReactNode {
       style={{ paddingTop: insets.top + 2 }}
     >
       <Skyline />
-      <View className="flex-row items-center justify-between gap-3">
+      <View className="flex-row items-center gap-1">
         <Wordmark color="white" />
         <Touchable
           aria-label={`Change city, now ${cityName}`}
           onPress={() => router.push(hrefs.cityPicker)}
-          containerClassName="shrink py-1"
+          containerClassName="ml-auto shrink py-1 pl-2"
           className="min-h-9 flex-row items-center gap-1.5 rounded-full bg-translucentWhite px-3"
         >
           <Icon name="location" size={15} color="white" />
@@ -37,6 +38,7 @@ export function Hero({ cityName }: { cityName: string }): ReactNode {
           </Text>
           <Icon name="chevron-down" size={14} color="white" />
         </Touchable>
+        <NotificationBell className="-mr-1" />
       </View>
       <Text role="heading" variant="display" color="white" maxFontSizeMultiplier={1.3}>
         {`Everything ${cityName}\nhas to offer`}

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useCurrentCity } from '@/features/cities';
+import { SaveSearchButton } from '@/features/savedSearches';
 import { formatCappedCount, useDisclosure } from '@/lib';
 import { Icon, OptionSheet, Text, Touchable, useDevicePosition, usePositionRequest } from '@/ui';
 
@@ -38,10 +39,11 @@ export function ResultsHeader({ search, count, onSortChange }: ResultsHeaderProp
 
   return (
     <View className="-mb-3 -mt-1.5">
-      <View className="flex-row items-center gap-3">
-        <Text variant="detail" color="secondary" className="flex-1">
+      <View className="flex-row flex-wrap items-center gap-x-3">
+        <Text variant="detail" color="secondary" className="mr-auto">
           {count === undefined ? 'Listings' : formatCappedCount(count, 'listing')}
         </Text>
+        <SaveSearchButton search={search} variant="compact" />
         <Touchable
           aria-label={`Sort: ${sortLabels[sort]}`}
           onPress={sortSheet.onOpen}

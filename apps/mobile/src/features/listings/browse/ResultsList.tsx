@@ -2,6 +2,7 @@ import type { ListingSort } from '@townlane/contract';
 import type { ReactNode } from 'react';
 
 import { getPagedItems } from '@/api';
+import { SaveSearchButton } from '@/features/savedSearches';
 import { CorrectedQueryNotice, PagedList, useDevicePosition } from '@/ui';
 
 import { CardsSkeleton } from '../cards/CardsSkeleton';
@@ -46,7 +47,12 @@ export function ResultsList({
         <ListingCard listing={listing} layout={layout} showsDistance={isSortedByDistance} />
       )}
       skeleton={<CardsSkeleton layout={layout} />}
-      emptyState={<NoListings search={search} {...clearHandlers} />}
+      emptyState={
+        <>
+          <NoListings search={search} {...clearHandlers} />
+          <SaveSearchButton search={search} variant="full" />
+        </>
+      }
     />
   );
 }

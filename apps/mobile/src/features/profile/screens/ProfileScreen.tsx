@@ -40,12 +40,20 @@ export function ProfileScreen(): ReactNode {
           <RowGroup title="Activity">
             <LinkRow icon="pricetags-outline" label="My listings" href={hrefs.myListings()} />
             <LinkRow icon="heart-outline" label="Favourites" href={hrefs.favourites} />
+            <LinkRow icon="bookmark-outline" label="Saved searches" href={hrefs.savedSearches} />
             <LinkRow icon="calendar-outline" label="My events" href={hrefs.myEvents} />
           </RowGroup>
         ) : null}
         <RowGroup title="Settings">
           <LinkRow icon="location-outline" label="City" value={city.name} href={hrefs.cityPicker} />
           <AppearanceRow />
+          {user ? (
+            <LinkRow
+              icon="notifications-outline"
+              label="Notification settings"
+              href={hrefs.notificationSettings}
+            />
+          ) : null}
           {user ? (
             <LinkRow icon="ban-outline" label="Blocked people" href={hrefs.blockedUsers} />
           ) : null}

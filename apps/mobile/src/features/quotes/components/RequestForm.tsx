@@ -6,6 +6,7 @@ import { useForm, useWatch } from 'react-hook-form';
 
 import { useCategory } from '@/features/categories';
 import { useCity } from '@/features/cities';
+import { usePushPrompt } from '@/features/notifications';
 import { hrefs } from '@/lib';
 import { FormScreen, ScreenQueryBoundary, useFormFlow, type FormStep } from '@/ui';
 
@@ -31,12 +32,14 @@ export function RequestForm({ defaultValues }: { defaultValues: RequestFormValue
   const [cityId, categoryId] = useWatch({ control: form.control, name: ['cityId', 'categoryId'] });
   const cityQuery = useCity(cityId);
   const category = useCategory(categoryId);
+  const promptForPush = usePushPrompt();
   const flow = useFormFlow({
     form,
     steps: STEPS,
     async onSubmit(input, idempotencyKey) {
       const request = await createRequest({ input, idempotencyKey });
       router.replace(hrefs.quoteRequest(request.id));
+      promptForPush('We’ll tell you as soon as a business sends an offer or asks a question.');
     },
   });
 

@@ -1,0 +1,1 @@
+export { seedNotifications } from './seedNotifications';
