@@ -30,6 +30,7 @@ export { BottomOverlayContext, useBottomPadding } from './layout/useBottomPaddin
 
 export { ChipRow } from './list/ChipRow';
 export { CorrectedQueryNotice } from './list/CorrectedQueryNotice';
+export { FilterButton } from './list/FilterButton';
 export { HorizontalList } from './list/HorizontalList';
 export { PagedList } from './list/PagedList';
 export { Row } from './list/Row';

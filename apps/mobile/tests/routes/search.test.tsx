@@ -144,6 +144,20 @@ describe('the list', () => {
   });
 });
 
+describe('the Listings tab', () => {
+  it('keeps its filters through a visit to the Businesses tab', async () => {
+    await renderApp({ city, path: '/search?tab=listings' });
+    await pressControl('Filters');
+    await pressControl('Rent', 'radio');
+    await pressControl(/^Show .*results$/);
+
+    await pressControl('Businesses', 'tab');
+    await pressControl('Listings', 'tab');
+
+    expect(screen.getByRole('button', { name: 'Filters, 1 in use' })).toBeOnTheScreen();
+  });
+});
+
 describe('the map', () => {
   async function openMap(text: string, services = createTestServices()) {
     await renderApp({ city, services, path: '/search' });
@@ -151,6 +165,20 @@ describe('the map', () => {
     await pressControl('Map');
     return services;
   }
+
+  it('centres on the city centre without location permission', async () => {
+    const services = createTestServices();
+    const MapView = jest.fn(services.maps.MapView);
+    await openMap('plumber', { ...services, maps: { ...services.maps, MapView } });
+    const initialCamera = MapView.mock.calls[0][0].camera;
+
+    await waitFor(() => expect(MapView.mock.lastCall[0].camera).not.toBe(initialCamera));
+
+    expect(MapView.mock.lastCall[0].camera.center).toEqual({
+      lat: expect.closeTo(city.lat, 5),
+      lng: expect.closeTo(city.lng, 5),
+    });
+  });
 
   it('zooms into a cluster, and previews one of its businesses', async () => {
     await openMap('plumber');

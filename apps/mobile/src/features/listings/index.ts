@@ -1,4 +1,6 @@
+export { ListingFilterButton } from './browse/ListingFilterButton';
 export { ListingResults } from './browse/ListingResults';
+export { useListingFilters } from './browse/useListingFilters';
 export { BusinessListingsSection } from './components/BusinessListingsSection';
 export { ListingTile } from './cards/ListingCard';
 export { LISTING_TILE_WIDTH } from './components/ListingsSection';

@@ -18,14 +18,12 @@ import {
   hasDealFilter,
   listFilterNames,
   type FilterName,
+  type FilterProps,
 } from './filters';
 
-interface FilterSheetProps {
+interface FilterSheetProps extends FilterProps {
   /** One filter in a small sheet, or all of them in a full one. */
   name: FilterName | 'all';
-  filters: ListingFilters;
-  searchText?: string;
-  onApply: (filters: ListingFilters) => void;
 }
 
 function useApplyLabel(form: FilterForm, searchText: string | undefined, isOpen: boolean): string {
@@ -40,7 +38,12 @@ function useApplyLabel(form: FilterForm, searchText: string | undefined, isOpen:
 }
 
 /** Opens when it mounts, with a copy of `filters` that takes effect only when it is applied. */
-export function FilterSheet({ name, filters, searchText, onApply }: FilterSheetProps): ReactNode {
+export function FilterSheet({
+  name,
+  filters,
+  searchText,
+  onFiltersChange,
+}: FilterSheetProps): ReactNode {
   const city = useCurrentCity();
   const [isOpen, setIsOpen] = useState(true);
   const form: FilterForm = useForm({
@@ -60,7 +63,7 @@ export function FilterSheet({ name, filters, searchText, onApply }: FilterSheetP
 
   function applyFilters(newFilters: ListingFilters): void {
     setIsOpen(false);
-    onApply(newFilters);
+    onFiltersChange(newFilters);
   }
 
   return (

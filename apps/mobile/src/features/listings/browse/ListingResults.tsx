@@ -7,33 +7,32 @@ import { useDisclosure } from '@/lib';
 import { Chip, OptionSheet } from '@/ui';
 
 import { KINDS } from '../kinds';
-import { changeKind } from './filters';
+import { changeKind, type FilterProps } from './filters';
 import { QuickFilters } from './QuickFilters';
 import { ResultsList } from './ResultsList';
-import { useListingFilters } from './useListingFilters';
 
 const KIND_OPTIONS = [
   { value: undefined, label: 'All categories' },
   ...LISTING_KINDS.map((kind) => ({ value: kind, label: KINDS[kind].pluralLabel })),
 ];
 
-interface ListingResultsProps {
-  /** The debounced text of the search box. */
-  query: string;
-  onClearQuery?: () => void;
+interface ListingResultsProps extends FilterProps {
+  onClearSearchText: () => void;
 }
 
 /** The Listings tab of Search. */
-export function ListingResults({ query, onClearQuery }: ListingResultsProps): ReactNode {
+export function ListingResults({
+  onClearSearchText,
+  ...filterProps
+}: ListingResultsProps): ReactNode {
+  const { filters, searchText, onFiltersChange } = filterProps;
   const city = useCurrentCity();
-  const [filters, setFilters] = useListingFilters();
   const kindSheet = useDisclosure();
   const { kind } = filters;
-  const searchText = query.trim() || undefined;
 
   return (
     <View className="flex-1">
-      <QuickFilters filters={filters} searchText={searchText} onChange={setFilters}>
+      <QuickFilters {...filterProps}>
         <Chip
           label={kind ? KINDS[kind].pluralLabel : 'Category'}
           isSelected={kind !== undefined}
@@ -43,16 +42,16 @@ export function ListingResults({ query, onClearQuery }: ListingResultsProps): Re
       <ResultsList
         key={`${city.id}:${kind}`}
         search={{ ...filters, cityId: city.id, q: searchText }}
-        onSortChange={(sort) => setFilters({ ...filters, sort })}
-        onClearFilters={() => setFilters({ sort: filters.sort })}
-        onClearSearchText={onClearQuery}
+        onSortChange={(sort) => onFiltersChange({ ...filters, sort })}
+        onClearFilters={() => onFiltersChange({ sort: filters.sort })}
+        onClearSearchText={onClearSearchText}
       />
       <OptionSheet
         {...kindSheet}
         title="Category"
         options={KIND_OPTIONS}
         value={kind}
-        onChange={(newKind) => setFilters(changeKind(filters, newKind))}
+        onChange={(newKind) => onFiltersChange(changeKind(filters, newKind))}
       />
     </View>
   );

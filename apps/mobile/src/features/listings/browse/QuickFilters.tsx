@@ -1,61 +1,47 @@
-import type { ListingFilters } from '@townlane/contract';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { useCurrentCity } from '@/features/cities';
 import { hrefs } from '@/lib';
-import { Chip, ChipRow, IconButton, SegmentedControl } from '@/ui';
+import { Chip, ChipRow, SegmentedControl } from '@/ui';
 
 import {
-  countActiveFilters,
   DEAL_FILTER_OPTIONS,
   FILTERS,
   getFilterLabel,
   hasDealFilter,
   listFilterNames,
   type FilterName,
+  type FilterProps,
 } from './filters';
 import { FilterSheet } from './FilterSheet';
 
-interface QuickFiltersProps {
-  filters: ListingFilters;
-  searchText?: string;
-  onChange: (filters: ListingFilters) => void;
-  /** Chips that come first. */
-  children?: ReactNode;
+interface QuickFiltersProps extends FilterProps {
+  /** Controls that come first. */
+  children: ReactNode;
 }
 
-export function QuickFilters({
-  filters,
-  searchText,
-  onChange,
-  children,
-}: QuickFiltersProps): ReactNode {
+export function QuickFilters({ children, ...filterProps }: QuickFiltersProps): ReactNode {
+  const { filters, onFiltersChange } = filterProps;
   const city = useCurrentCity();
-  const [sheet, setSheet] = useState<{ name: FilterName | 'all'; key: number } | null>(null);
-  const activeCount = countActiveFilters(filters, city.currency);
+  const [sheet, setSheet] = useState<{ name: FilterName; key: number } | null>(null);
 
-  function openSheet(name: FilterName | 'all'): void {
+  function openSheet(name: FilterName): void {
     setSheet({ name, key: (sheet?.key ?? 0) + 1 });
   }
 
   return (
     <>
       <ChipRow>
-        <IconButton
-          icon="options-outline"
-          variant="card"
-          label={activeCount > 0 ? `Filters, ${activeCount} in use` : 'Filters'}
-          badgeCount={activeCount}
-          onPress={() => openSheet('all')}
-        />
         {children}
         {hasDealFilter(filters) ? (
           <SegmentedControl
             size="small"
             options={DEAL_FILTER_OPTIONS}
             value={filters.dealType ?? null}
-            onChange={(dealType) => onChange({ ...filters, dealType: dealType ?? undefined })}
+            onChange={(dealType) =>
+              onFiltersChange({ ...filters, dealType: dealType ?? undefined })
+            }
           />
         ) : null}
         <Chip label={city.name} onPress={() => router.push(hrefs.cityPicker)} />
@@ -71,15 +57,7 @@ export function QuickFilters({
           );
         })}
       </ChipRow>
-      {sheet ? (
-        <FilterSheet
-          key={sheet.key}
-          name={sheet.name}
-          filters={filters}
-          searchText={searchText}
-          onApply={onChange}
-        />
-      ) : null}
+      {sheet ? <FilterSheet key={sheet.key} {...filterProps} name={sheet.name} /> : null}
     </>
   );
 }

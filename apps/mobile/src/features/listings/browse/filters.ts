@@ -12,6 +12,13 @@ import { ATTRIBUTES } from '../attributes';
 
 export type FilterName = 'price' | 'rooms' | 'year' | 'mileageKm' | 'jobType';
 
+export interface FilterProps {
+  filters: ListingFilters;
+  /** Narrows the result count that a filter sheet shows. */
+  searchText?: string;
+  onFiltersChange: (filters: ListingFilters) => void;
+}
+
 interface FilterDefinition {
   keys: (keyof ListingFilters)[];
   /** Null while the filter is not in use. */

@@ -26,7 +26,7 @@ export function PriceFields({ form }: ListingFormProps): ReactNode {
   return (
     <>
       <View className="flex-row gap-3">
-        <View className="flex-[2]">
+        <View className="flex-1">
           <PriceField
             form={form}
             name="price"
@@ -37,7 +37,7 @@ export function PriceFields({ form }: ListingFormProps): ReactNode {
             periodLabel={terms.pricePeriod ? `per ${terms.pricePeriod}` : undefined}
           />
         </View>
-        <View className="min-w-24 flex-1">
+        <View className="w-28">
           <CurrencyField form={form} name="currency" label="Currency" />
         </View>
       </View>

@@ -7,6 +7,7 @@ import { Button, Header, IconButton, Screen } from '@/ui';
 
 import { changeKind } from '../browse/filters';
 import { KindTabs } from '../browse/KindTabs';
+import { ListingFilterButton } from '../browse/ListingFilterButton';
 import { QuickFilters } from '../browse/QuickFilters';
 import { ResultsList } from '../browse/ResultsList';
 import { useListingFilters } from '../browse/useListingFilters';
@@ -34,7 +35,9 @@ export function MarketScreen(): ReactNode {
       }
     >
       <KindTabs value={kind} onChange={(newKind) => setFilters(changeKind(filters, newKind))} />
-      <QuickFilters key={kind} filters={filters} onChange={setFilters} />
+      <QuickFilters key={kind} filters={filters} onFiltersChange={setFilters}>
+        <ListingFilterButton filters={filters} onFiltersChange={setFilters} />
+      </QuickFilters>
       <ResultsList
         key={`${city.id}:${kind}`}
         search={{ ...filters, cityId: city.id }}

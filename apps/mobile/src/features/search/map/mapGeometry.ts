@@ -16,6 +16,18 @@ export function extendBounds(bounds: Bounds, { lat, lng }: Coordinates): Bounds 
   return mergeBounds(bounds, { north: lat, south: lat, east: lng, west: lng });
 }
 
+/** The smallest bounds that contain `bounds` and whose midpoint is `center`. */
+export function centerBounds(bounds: Bounds, center: Coordinates): Bounds {
+  const latRadius = Math.max(bounds.north - center.lat, center.lat - bounds.south);
+  const lngRadius = Math.max(bounds.east - center.lng, center.lng - bounds.west);
+  return {
+    north: center.lat + latRadius,
+    south: center.lat - latRadius,
+    east: center.lng + lngRadius,
+    west: center.lng - lngRadius,
+  };
+}
+
 export function fitCamera(bounds: Bounds, size: MapSize, maxZoom: number): MapCamera {
   const { north, south, east, west } = bounds;
   const center = { lat: (north + south) / 2, lng: (east + west) / 2 };

@@ -12,33 +12,33 @@ import { useDevicePosition } from '@/ui';
 
 import type { BusinessFilters } from '../filters';
 import { useBusinessMap, useFilterQuery } from '../hooks';
-import { extendBounds, fitCamera } from './mapGeometry';
+import { centerBounds, extendBounds, fitCamera } from './mapGeometry';
 
 const CITY_ZOOM = 11;
 const MAX_OVERVIEW_ZOOM = 15;
 
-/** The device's position if it is in the city, or else the city centre. */
-function useOrigin(): Coordinates {
-  const city = useCurrentCity();
+/** The device's position, or null when it is unknown or outside `city`. */
+function usePositionInCity(city: Coordinates): Coordinates | null {
   const position = useDevicePosition();
   const isInCity = position && getDistanceMeters(city, position) <= MAX_DISTANCE_FROM_CITY_METERS;
-  return isInCity ? position : city;
+  return isInCity ? position : null;
 }
 
 /**
- * A camera that starts on the origin, then frames it together with the results of each new search.
- * It stays where it is while the search is limited to an area.
+ * A camera that shows the results of each new search: together with the device's position, or
+ * without one, centred on the city centre. It stays while the search is limited to an area.
  */
 export function useMapCamera(
   text: string,
   filters: BusinessFilters,
 ): [MapCamera, (camera: MapCamera) => void] {
-  const origin = useOrigin();
+  const city = useCurrentCity();
+  const position = usePositionInCity(city);
   const size = useWindowDimensions();
   const filterQuery = useFilterQuery(text, { ...filters, area: null });
   const overview = useBusinessMap(filterQuery);
   const [camera, setCamera] = useState<MapCamera>(
-    filters.area ?? { center: origin, zoom: CITY_ZOOM },
+    filters.area ?? { center: position ?? city, zoom: CITY_ZOOM },
   );
   const [framedKey, setFramedKey] = useState<string | null>(null);
 
@@ -46,7 +46,8 @@ export function useMapCamera(
   const bounds = overview.isPlaceholderData ? null : overview.data?.bounds;
   if (searchKey !== framedKey && bounds) {
     setFramedKey(searchKey);
-    if (!filters.area) setCamera(fitCamera(extendBounds(bounds, origin), size, MAX_OVERVIEW_ZOOM));
+    const framedBounds = position ? extendBounds(bounds, position) : centerBounds(bounds, city);
+    if (!filters.area) setCamera(fitCamera(framedBounds, size, MAX_OVERVIEW_ZOOM));
   }
   return [camera, setCamera];
 }

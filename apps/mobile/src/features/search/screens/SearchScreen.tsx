@@ -1,12 +1,12 @@
 import { memo, useCallback, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { ListingResults } from '@/features/listings';
+import { ListingFilterButton, ListingResults, useListingFilters } from '@/features/listings';
 import { navigateBack, useDebouncedValue } from '@/lib';
 import { IconButton, Screen, SearchBar, SegmentedControl, type Option } from '@/ui';
 
+import { BusinessFilterButton } from '../components/BusinessFilterButton';
 import { BusinessResults } from '../components/BusinessResults';
-import { FilterButton } from '../components/FilterButton';
 import { Suggestions } from '../components/Suggestions';
 import { MapResults } from '../map/MapResults';
 import { useRecentSearches } from '../useRecentSearches';
@@ -23,6 +23,7 @@ const MemoizedListingResults = memo(ListingResults);
 
 export function SearchScreen(): ReactNode {
   const { tab, view, filters, setTab, setView, updateFilters } = useSearchState();
+  const [listingFilters, setListingFilters] = useListingFilters();
   const [typedText, setTypedText] = useState('');
   const text = useDebouncedValue(typedText.trim());
   const recentSearches = useRecentSearches();
@@ -32,6 +33,11 @@ export function SearchScreen(): ReactNode {
 
   const filterProps = { text, filters, onFiltersChange: updateFilters };
   const resultsProps = { ...filterProps, onViewChange: setView, onOpenBusiness: saveText };
+  const listingProps = {
+    filters: listingFilters,
+    searchText: text || undefined,
+    onFiltersChange: setListingFilters,
+  };
 
   const header = (
     <View className="min-h-14 flex-row items-center pr-4">
@@ -42,14 +48,20 @@ export function SearchScreen(): ReactNode {
         autoFocus={view === 'suggestions'}
         onChangeText={setTypedText}
         onSubmitEditing={() => addText(typedText.trim())}
-        className="flex-1"
+        className="mr-2 flex-1"
       />
-      {tab === 'businesses' ? <FilterButton {...filterProps} /> : null}
+      {tab === 'businesses' ? (
+        <BusinessFilterButton {...filterProps} />
+      ) : (
+        <ListingFilterButton {...listingProps} />
+      )}
     </View>
   );
 
   function renderContent(): ReactNode {
-    if (tab === 'listings') return <MemoizedListingResults query={text} onClearQuery={clearText} />;
+    if (tab === 'listings') {
+      return <MemoizedListingResults {...listingProps} onClearSearchText={clearText} />;
+    }
     if (text || view === 'list') {
       return <MemoizedBusinessResults {...resultsProps} onClearText={clearText} />;
     }

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
 import { formatCappedCount, useDisclosure } from '@/lib';
-import { Button, getDisplayData, IconButton, Sheet } from '@/ui';
+import { Button, FilterButton, getDisplayData, Sheet } from '@/ui';
 
 import {
   countActiveFilters,
@@ -25,14 +25,13 @@ function ApplyButton({ text, filters, onPress }: ApplyButtonProps): ReactNode {
 }
 
 /** Opens the sheet of all filters, whose changes apply together. */
-export function FilterButton({
+export function BusinessFilterButton({
   text,
   filters,
   onFiltersChange,
 }: FilterProps & { text: string }): ReactNode {
   const sheet = useDisclosure();
   const [draft, setDraft] = useState(filters);
-  const activeCount = countActiveFilters(filters);
 
   function openSheet(): void {
     setDraft(filters);
@@ -46,14 +45,7 @@ export function FilterButton({
 
   return (
     <>
-      <IconButton
-        variant="card"
-        icon="options-outline"
-        label={activeCount > 0 ? `Filters, ${activeCount} on` : 'Filters'}
-        badgeCount={activeCount}
-        onPress={openSheet}
-        className="ml-2"
-      />
+      <FilterButton activeCount={countActiveFilters(filters)} onPress={openSheet} />
       <Sheet
         {...sheet}
         size="full"
