@@ -10,10 +10,10 @@ import { listReviewedBusinessIds, updateAccountStatus, type AccountStatus } from
  */
 export async function saveAccountStatus(context: Context, status: AccountStatus): Promise<void> {
   const { db } = context;
-  if (status.suspendedAt || status.deletionRequestedAt) {
+  if (status.suspendedAt || status.deletionRequestedAt)
     await revokeUserSessions(context, status.id);
-    await closeUserQuotes(context, status.id);
-  }
+  // A suspension only hides requests and offers, so that reinstating brings them back.
+  if (status.deletionRequestedAt) await closeUserQuotes(context, status.id);
   await updateAccountStatus(db, status);
   await recomputeRatings(db, await listReviewedBusinessIds(db, status.id));
   await recomputeHireCounts(db, await listHiredBusinessIds(db, status.id));

@@ -42,7 +42,7 @@ const SANCTIONS = {
   suspend: {
     title: 'Suspend this account?',
     message:
-      'They’re signed out, their posts are hidden, and their open requests and offers close. They’ll see your reason at sign-in.',
+      'They’re signed out, and their posts are hidden until you reinstate them. They’ll see your reason at sign-in.',
     submitLabel: 'Suspend account',
     successMessage: 'Account suspended',
     sendRequest: suspendAccount,
