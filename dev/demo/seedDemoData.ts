@@ -7,6 +7,7 @@ import { seedBusinesses } from './businesses';
 import { seedListings } from './listings';
 import { seedChats } from './chat';
 import { seedNotifications } from './notifications';
+import { seedModeration } from './moderation';
 import { publishDemoPromotions, seedViews } from './promotions';
 import { seedQuotes } from './quotes';
 import { shiftContext } from './shiftContext';
@@ -23,6 +24,7 @@ async function seedChicago(context: Context): Promise<void> {
   await seedViews(context);
   await seedQuotes(context);
   await seedChats(context);
+  await seedModeration(context);
 }
 
 /** Fills an empty database with the demo city. A later run only renews expired promotions. */

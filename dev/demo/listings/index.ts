@@ -1,1 +1,2 @@
+export { storeListingPhoto } from './listingPhotos';
 export { findDemoListing, seedListings } from './seedListings';

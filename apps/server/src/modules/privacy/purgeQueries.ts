@@ -1,8 +1,5 @@
 import { queryRows, type Database } from '../../db/query';
 
-// An account with years of activity cascades to more rows than a request may take time for.
-const PURGE_STATEMENT_TIMEOUT = '5min';
-
 /**
  * What no foreign key removes with the `users` row. $1 is the user's id. A table that refers to an
  * account or its content without ON DELETE CASCADE needs a statement here.
@@ -48,7 +45,6 @@ export async function listUploadUrls(db: Database, userId: string): Promise<stri
 
 /** `db` must be a transaction. */
 export async function deleteUserRows(db: Database, userId: string): Promise<void> {
-  await db.query(`SET LOCAL statement_timeout = '${PURGE_STATEMENT_TIMEOUT}'`);
   for (const statement of PURGE_STATEMENTS) await db.query(statement, [userId]);
   await db.query('DELETE FROM users WHERE id = $1', [userId]);
 }

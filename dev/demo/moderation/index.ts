@@ -1,0 +1,1 @@
+export { seedModeration } from './seedModeration';
