@@ -21,7 +21,7 @@ test('Delete my data', async ({ page, backend }) => {
 });
 
 test('Sign-in with a pending deletion', async ({ page, backend }) => {
-  const user = await createTestUser(backend);
+  const user = await createTestUser(backend, { displayName: 'Jordan Pike' });
   await user.post('/me/delete-request');
   await openApp(page, backend, { path: '/sign-in' });
   await page.getByLabel('Email').fill(user.email);
@@ -50,7 +50,10 @@ test('Web privacy notice', async ({ page, backend }) => {
 });
 
 test('Web deletion', async ({ page, backend }) => {
-  const { email } = await createTestUser(backend, { email: 'robin.hale@example.com' });
+  const { email } = await createTestUser(backend, {
+    email: 'robin.hale@example.com',
+    displayName: 'Robin Hale',
+  });
   await page.goto(`${backend.apiUrl}/delete-account`);
   await captureScreen(page, 'web-deletion');
 

@@ -151,7 +151,12 @@ input {
   color: var(--main);
 }
 
+input:focus-visible {
+  outline-offset: -2px;
+}
+
 input[aria-invalid='true'] {
+  outline-color: var(--error);
   box-shadow: inset 0 0 0 1.5px var(--error);
 }
 

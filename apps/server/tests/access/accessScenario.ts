@@ -1,3 +1,4 @@
+import { createTestClaim, createUnclaimedBusiness } from '@townlane/dev/testing/factories/claims';
 import { randomUUID } from 'node:crypto';
 import path from 'node:path';
 
@@ -7,7 +8,6 @@ import { createTestReview } from '@townlane/dev/testing/factories/reviews';
 import { createTestUser } from '@townlane/dev/testing/factories/users';
 
 import { createContentScenario } from '../support/contentScenario';
-import { createPendingClaim } from '../support/fullAccount';
 import { listTargetActions } from '../support/moderation';
 
 /** The scenario's id that `:id` stands for after each path segment. */
@@ -44,6 +44,7 @@ export async function createAccessScenario(server) {
   const scenario = await createContentScenario(server);
   const { author, viewer, viewerBusiness, city, conversation, ids } = scenario;
   const answeredRequest = await createTestQuoteRequest(viewer, { cityId: city.id });
+  const unclaimedBusiness = await createUnclaimedBusiness(server);
   const records = {
     city,
     conversation,
@@ -55,7 +56,8 @@ export async function createAccessScenario(server) {
       businessId: viewerBusiness.id,
     }),
     savedSearch: (await author.post('/saved-searches', { cityId: city.id, q: 'sofa' })).body,
-    ...(await createPendingClaim(server, author)),
+    unclaimedBusiness,
+    claim: await createTestClaim(author, unclaimedBusiness.id),
     ...(await createModerationRecords(server, scenario)),
   };
   for (const [name, { id }] of Object.entries(records)) ids[name] = id;

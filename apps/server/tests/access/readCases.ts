@@ -22,6 +22,11 @@ export const READ_CASES = [
   ['GET /open', allowEveryone()],
   // No session replaces the token of an emailed link.
   ['GET /unsubscribe', allowEveryone(400)],
+  ['GET /share-settings', allowEveryone()],
+  ['GET /share/businesses/:id', allowEveryone()],
+  ['GET /share/listings/:id', allowEveryone()],
+  ['GET /share/campaigns/:id', allowEveryone()],
+  ['GET /share/events/:id', allowEveryone()],
   ['GET /assets/:fileName', allowEveryone()],
   ['GET /media/:fileName', [404, 404, 200, 404]],
 

@@ -1,9 +1,10 @@
 import { buildBusinessInput } from '@townlane/dev/testing/factories/businesses';
+import { CLAIM_INPUT } from '@townlane/dev/testing/factories/claims';
 import { buildListingInput } from '@townlane/dev/testing/factories/listings';
 import { createTestPeriod } from '@townlane/dev/testing/factories/promotions';
 import { buildOfferInput, buildQuoteRequestInput } from '@townlane/dev/testing/factories/quotes';
 
-import { CLAIM_INPUT, OPT_OUT_INPUT } from '../support/fullAccount';
+import { OPT_OUT_INPUT } from '../support/fullAccount';
 import {
   allowEveryone,
   allowModerator,

@@ -1,6 +1,6 @@
+import { createTestClaim, createUnclaimedBusiness } from '@townlane/dev/testing/factories/claims';
 import { randomUUID } from 'node:crypto';
 
-import { createTestBusiness } from '@townlane/dev/testing/factories/businesses';
 import { sendTestMessage } from '@townlane/dev/testing/factories/chat';
 import { buildListingInput, createTestListing } from '@townlane/dev/testing/factories/listings';
 import { createTestReport, hideTestReport } from '@townlane/dev/testing/factories/moderation';
@@ -16,17 +16,7 @@ import { createContentScenario } from './contentScenario';
 import { runQueuedJobs } from './jobs';
 import { requestSignInCode } from './signIn';
 
-export const CLAIM_INPUT = { phone: '+13125550142', proof: 'My name is on the lease.' };
 export const OPT_OUT_INPUT = { topic: 'messages', channel: 'email', isEnabled: false };
-
-export async function createPendingClaim(server, claimant, overrides = {}) {
-  const unclaimedBusiness = await createTestBusiness(claimant);
-  const { id } = unclaimedBusiness;
-  await server.dependencies.pool.query('UPDATE businesses SET owner_id = NULL WHERE id = $1', [id]);
-  const input = { ...CLAIM_INPUT, ...overrides };
-  const { body: claim } = await claimant.post(`/businesses/${id}/claims`, input).expect(201);
-  return { unclaimedBusiness, claim };
-}
 
 function postWithKey(user, path, body) {
   return user.post(path, body).set('Idempotency-Key', randomUUID()).expect(201);
@@ -37,7 +27,8 @@ async function addPrivateRecords(server, { author, city, marker }) {
   await author.put('/me/push-token', { platform: 'ios', token: marker }).expect(204);
   await author.patch('/me/notification-settings', OPT_OUT_INPUT).expect(204);
   await author.post('/saved-searches', { cityId: city.id, q: marker }).expect(201);
-  await createPendingClaim(server, author, { proof: `${marker} proof` });
+  const unclaimedBusiness = await createUnclaimedBusiness(server);
+  await createTestClaim(author, unclaimedBusiness.id, { proof: `${marker} proof` });
   await requestSignInCode(server, author.email);
 }
 
