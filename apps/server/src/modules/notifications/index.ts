@@ -2,3 +2,4 @@ export { notificationJobHandlers, notificationPeriodicJobs, pushUnreadMessagesJo
 export { notificationPageRoutes } from './pageRoutes';
 export { insertNotifications, type Recipient } from './queries';
 export { notificationRoutes } from './routes';
+export { createUnsubscribeToken } from './unsubscribeTokens';
