@@ -2,7 +2,7 @@ import { CHICAGO_ID, MONTEVIDEO_ID } from '@townlane/dev/testing/cityIds';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { migrateDatabase } from '../../src/db/migrate';
-import { getCity } from '../../src/modules/cities';
+import { findCityById } from '../../src/modules/cities';
 import { fetchGeocode, importTestAddresses } from '../support/imports';
 import { setUpTestServer } from '../support/setUpTestServer';
 
@@ -21,7 +21,7 @@ describe('start-up with unchanged bundled files', () => {
 
     await migrateDatabase(server.dependencies);
 
-    expect(await getCity(pool, CHICAGO_ID)).toHaveProperty('name', 'Outdated');
+    expect(await findCityById(pool, CHICAGO_ID)).toHaveProperty('name', 'Outdated');
   });
 });
 
@@ -29,7 +29,7 @@ describe('start-up with changed bundled files', () => {
   beforeAll(async () => {
     await renameChicago();
     await pool.query(`UPDATE cities SET id = $1 WHERE name = 'Wasilla'`, [REMOVED_CITY_ID]);
-    const montevideo = await getCity(pool, MONTEVIDEO_ID);
+    const montevideo = await findCityById(pool, MONTEVIDEO_ID);
     await importTestAddresses(
       server,
       montevideo,
@@ -41,11 +41,11 @@ describe('start-up with changed bundled files', () => {
   });
 
   it('updates the stored rows', async () => {
-    expect(await getCity(pool, CHICAGO_ID)).toHaveProperty('name', 'Chicago');
+    expect(await findCityById(pool, CHICAGO_ID)).toHaveProperty('name', 'Chicago');
   });
 
   it('keeps a city that the files no longer list', async () => {
-    expect(await getCity(pool, REMOVED_CITY_ID)).toHaveProperty('name', 'Wasilla');
+    expect(await findCityById(pool, REMOVED_CITY_ID)).toHaveProperty('name', 'Wasilla');
   });
 
   it('keeps imported addresses', async () => {

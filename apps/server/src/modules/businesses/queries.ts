@@ -1,6 +1,6 @@
 import type { Business, Coordinates } from '@townlane/contract';
 
-import { queryRows, SqlParameters, type Database } from '../../db/query';
+import { queryRows, type Database } from '../../db/query';
 import { buildBusinessColumnsSql, BUSINESS_JOINS_SQL } from './businessColumns';
 
 export type OwnerBusinessKeyset = [createdAt: string, id: string];
@@ -27,26 +27,29 @@ export async function findBusinessById(
   return result.rows[0] ?? null;
 }
 
-export function listVisibleBusinesses(
+const LIST_BUSINESSES_SQL = `
+  SELECT ${buildBusinessColumnsSql({
+    nowSql: '$2',
+    originSql: 'CASE WHEN $3::float8 IS NULL THEN city.point ELSE to_unit_vector($3, $4) END',
+  })}
+  FROM unnest($1::uuid[]) WITH ORDINALITY requested (id, index)
+  JOIN businesses business ON business.id = requested.id ${BUSINESS_JOINS_SQL}
+  WHERE business.is_visible
+  ORDER BY requested.index`;
+
+export async function listVisibleBusinesses(
   db: Database,
   businessIds: string[],
   origin: Coordinates | null,
   now: Date,
 ): Promise<Business[]> {
-  const parameters = new SqlParameters();
-  const nowSql = parameters.addValue(now);
-  const originSql = origin
-    ? `to_unit_vector(${parameters.addValue(origin.lat)}, ${parameters.addValue(origin.lng)})`
-    : undefined;
-  return queryRows(
-    db,
-    `SELECT ${buildBusinessColumnsSql({ nowSql, originSql })}
-     FROM unnest(${parameters.addValue(businessIds)}::uuid[]) WITH ORDINALITY requested (id, index)
-     JOIN businesses business ON business.id = requested.id ${BUSINESS_JOINS_SQL}
-     WHERE business.is_visible
-     ORDER BY requested.index`,
-    parameters.values,
-  );
+  // Named, because planning this statement costs more than running it.
+  const result = await db.query<Business>({
+    name: 'list_businesses',
+    text: LIST_BUSINESSES_SQL,
+    values: [businessIds, now, origin?.lat, origin?.lng],
+  });
+  return result.rows;
 }
 
 /** The businesses of `ownerId`, hidden ones included, oldest first. */

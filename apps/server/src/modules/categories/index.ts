@@ -1,3 +1,2 @@
-export { listCategories } from './queries';
 export { categoryRoutes } from './routes';
-export { getLeafCategory, getLeafCategoryIds } from './service';
+export { getLeafCategory, getLeafCategoryIds, listCategories } from './service';

@@ -1,7 +1,7 @@
 import { categorySchema, createPageSchema } from '@townlane/contract';
 
 import { defineRoute, type Route } from '../../http/route';
-import { listCategories } from './queries';
+import { listCategories } from './service';
 
 export const categoryRoutes: Route[] = [
   defineRoute({

@@ -38,13 +38,10 @@ const IS_NEARBY_SQL = `city.lat BETWEEN $1::float8 - ${NEARBY_LATITUDE_DEGREES}
     AND $1::float8 + ${NEARBY_LATITUDE_DEGREES}
   AND ${DISTANCE_SQL} <= ${MAX_DISTANCE_FROM_CITY_METERS}`;
 
-export async function findCityById(db: Database, cityId: number): Promise<City | null> {
-  const result = await db.query<City>({
-    name: 'find_city',
-    text: `SELECT ${CITY_COLUMNS} FROM cities city WHERE city.id = $1`,
-    values: [cityId],
-  });
-  return result.rows[0] ?? null;
+export function findCityById(db: Database, cityId: number): Promise<City | null> {
+  return queryOptionalRow(db, `SELECT ${CITY_COLUMNS} FROM cities city WHERE city.id = $1`, [
+    cityId,
+  ]);
 }
 
 /** The city that `point` most likely lies in. A city's radius grows with √population. */

@@ -15,8 +15,9 @@ import { ApiError, createFieldError } from '../../ApiError';
 import { createPage, parseCursor } from '../../db/pagination';
 import type { Database } from '../../db/query';
 import { listDistricts } from './districtQueries';
+import { findCachedCity } from './findCachedCity';
 import { splitFoldedWords } from './foldName';
-import { findCityById, findSurroundingCity, getClosestCity } from './queries';
+import { findSurroundingCity, getClosestCity } from './queries';
 import { listCities } from './searchQueries';
 
 const cityKeysetSchema = z.tuple([z.int32(), z.boolean(), z.int32(), z.int32()]);
@@ -24,14 +25,14 @@ const districtKeysetSchema = z.tuple([z.boolean(), z.string().refine(isStorableT
 
 /** Returns the city that an input names, or throws an error for `fieldName`. */
 export async function getCity(db: Database, cityId: number, fieldName = 'cityId'): Promise<City> {
-  const city = await findCityById(db, cityId);
+  const city = await findCachedCity(db, cityId);
   if (!city) throw createFieldError(fieldName, 'Choose a city from the list.');
   return city;
 }
 
 /** Returns the city that a path names, or throws `not_found`. */
 export async function getCityOrNotFound(db: Database, cityId: number): Promise<City> {
-  const city = await findCityById(db, cityId);
+  const city = await findCachedCity(db, cityId);
   if (!city) throw new ApiError('not_found');
   return city;
 }

@@ -3,12 +3,12 @@ import { HOME_STORY_GROUP_COUNT, type City, type EmptyCity, type Home } from '@t
 import type { Context } from '../../context';
 import { listTopRatedBusinesses } from '../businessSearch';
 import { listFeaturedCampaigns } from '../campaigns';
+import { listCategories } from '../categories';
 import { getCityOrNotFound, listNearbyCities } from '../cities';
 import { listUpcomingEvents } from '../events';
 import { listNewestListings } from '../listings';
 import { countOpenRequests } from '../quotes';
 import { listStoryGroups } from '../stories';
-import { listTopLevelCategories } from './queries';
 
 const SECTION_SIZES = {
   storyGroups: HOME_STORY_GROUP_COUNT,
@@ -17,6 +17,12 @@ const SECTION_SIZES = {
   events: 4,
   listings: 8,
 };
+
+async function listTopLevelCategories({ db }: Context): Promise<Home['categories']> {
+  return (await listCategories(db))
+    .filter(({ parentId }) => parentId === null)
+    .map(({ id, name, icon }) => ({ id, name, icon }));
+}
 
 async function describeEmptyCity(context: Context, city: City): Promise<EmptyCity> {
   const [openRequestCount, nearbyCities] = await Promise.all([
@@ -31,7 +37,7 @@ export async function getHome(context: Context, cityId: number): Promise<Home> {
   const [storyGroups, categories, campaigns, topRatedBusinesses, events, listings] =
     await Promise.all([
       listStoryGroups(context, cityId, SECTION_SIZES.storyGroups),
-      listTopLevelCategories(context.db),
+      listTopLevelCategories(context),
       listFeaturedCampaigns(context, cityId, SECTION_SIZES.campaigns),
       listTopRatedBusinesses(context, city, null, SECTION_SIZES.businesses),
       listUpcomingEvents(context, cityId, SECTION_SIZES.events),
