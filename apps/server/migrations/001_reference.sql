@@ -12,6 +12,12 @@ CREATE FUNCTION to_unit_vector(lat double precision, lng double precision) RETUR
     sin(radians(lat))
   ]);
 
+-- A unit vector widened by micrometres, for GiST. cube splits a page of zero-volume points so
+-- unevenly that the index grows many times larger and inserts slow to milliseconds.
+CREATE FUNCTION to_indexable_point(lat double precision, lng double precision) RETURNS cube
+  LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN cube_enlarge(to_unit_vector(lat, lng), 1e-12, 0);
+
 CREATE FUNCTION convert_chord_to_meters(chord double precision) RETURNS double precision
   LANGUAGE sql IMMUTABLE PARALLEL SAFE
   RETURN 2 * 6371008.8 * asin(least(chord / 2, 1));

@@ -15,7 +15,7 @@ CREATE TABLE businesses (
   city_id integer NOT NULL REFERENCES cities,
   lat double precision NOT NULL,
   lng double precision NOT NULL,
-  point cube GENERATED ALWAYS AS (to_unit_vector(lat, lng)) STORED,
+  point cube GENERATED ALWAYS AS (to_indexable_point(lat, lng)) STORED,
   location_precision text NOT NULL
     CHECK (location_precision IN ('address', 'street', 'postcode', 'district', 'city')),
   travels_to_customers boolean NOT NULL DEFAULT false,

@@ -27,7 +27,7 @@ CREATE TABLE listings (
   -- Listings without a pin share a centre, and a distance page would have to read every tied row.
   -- An offset of about 10 cm, derived from id, gives them an order that the index knows.
   point cube GENERATED ALWAYS AS (
-    to_unit_vector(lat + uuid_hash(id) % 1000 / 1e9, lng + uuid_hash(id) / 1000 % 1000 / 1e9)
+    to_indexable_point(lat + uuid_hash(id) % 1000 / 1e9, lng + uuid_hash(id) / 1000 % 1000 / 1e9)
   ) STORED,
   attrs jsonb NOT NULL DEFAULT '{}',
   rooms integer GENERATED ALWAYS AS ((attrs -> 'rooms')::integer) STORED,

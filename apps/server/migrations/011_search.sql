@@ -52,6 +52,10 @@ ALTER TABLE businesses
   ADD COLUMN open_hour_buckets smallint[]
     GENERATED ALWAYS AS (list_hour_buckets(convert_hours_to_minutes(hours))) STORED;
 
+-- Keeps search_vector in the row, so that testing it needs no TOAST lookup or decompression.
+ALTER TABLE businesses SET (toast_tuple_target = 8160);
+ALTER TABLE listings SET (toast_tuple_target = 8160);
+
 -- The trailing columns let a scan apply the filters without reading the table.
 CREATE INDEX businesses_rating_idx ON businesses (city_id, rating_rank, id, category_id, rating_avg)
   INCLUDE (open_minutes) WHERE is_visible;
