@@ -1,29 +1,4 @@
-import type { ReportTargetType } from '@townlane/contract';
-
 import { queryOptionalRow, type Database } from '../../db/query';
-
-/** An account is suspended instead. */
-export type HideableType = Exclude<ReportTargetType, 'user'>;
-
-const TABLE_NAMES: Record<HideableType, string> = {
-  review: 'reviews',
-  listing: 'listings',
-  story: 'stories',
-  business: 'businesses',
-  campaign: 'campaigns',
-  event: 'events',
-  quote_request: 'quote_requests',
-  message: 'messages',
-};
-
-export async function updateHiddenReason(
-  db: Database,
-  type: HideableType,
-  id: string,
-  reason: string | null,
-): Promise<void> {
-  await db.query(`UPDATE ${TABLE_NAMES[type]} SET hidden_reason = $2 WHERE id = $1`, [id, reason]);
-}
 
 export async function isStoryUnexpired(db: Database, storyId: string, now: Date): Promise<boolean> {
   const result = await db.query('SELECT FROM stories WHERE id = $1 AND expires_at > $2', [

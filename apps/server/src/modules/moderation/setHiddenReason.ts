@@ -2,9 +2,9 @@ import type { Database } from '../../db/query';
 import { lockBusinesses } from '../businesses';
 import { publishConversationChange } from '../chat';
 import { listHiredBusinessIds, recomputeHireCounts } from '../quotes';
-import type { ReportableContent } from '../reports';
+import { type HideableType, type ReportableContent, updateHiddenReason } from '../reports';
 import { recomputeRatings } from '../reviews';
-import { findMessageConversationId, updateHiddenReason, type HideableType } from './contentQueries';
+import { findMessageConversationId } from './contentQueries';
 
 /** Hides a record, or restores it for a null `reason`, and updates what derives from it. */
 export async function setHiddenReason(

@@ -1,7 +1,8 @@
 import type { Message, ReportTargetType } from '@townlane/contract';
 
 import { runInTransaction, type Context } from '../../context';
-import { isUnspaced, splitWords } from '../textSearch';
+import { foldPhrase } from './foldPhrase';
+import { inheritHide } from './inheritHide';
 import {
   findReportableContent,
   hasScreeningReport,
@@ -11,15 +12,6 @@ import {
 import { storeReport } from './storeReport';
 import { getCachedTerms } from './termCache';
 
-const INVISIBLE_CHARACTER_PATTERN = /\p{Default_Ignorable_Code_Point}/gu;
-
-/** Folded words joined by spaces. In a script without spaces, each character counts as a word. */
-export function foldPhrase(text: string): string {
-  return splitWords(text.replace(INVISIBLE_CHARACTER_PATTERN, ''))
-    .flatMap((word) => (isUnspaced(word) ? Array.from(word) : word))
-    .join(' ');
-}
-
 /** Matches whole words, so that "gun" does not match "burgundy". */
 function findMatchingTerm(terms: ScreeningTerm[], text: string): ScreeningTerm | undefined {
   const paddedText = ` ${foldPhrase(text)} `;
@@ -27,20 +19,19 @@ function findMatchingTerm(terms: ScreeningTerm[], text: string): ScreeningTerm |
 }
 
 /**
- * Reports a published record that contains a watched term; the record stays visible. Call it in the
- * write's transaction, after the row is saved.
+ * Hides a published record that reposts a hidden one. Otherwise reports it if it contains a watched
+ * term, and leaves it visible. Call it in the write's transaction, after the row is saved.
  */
 export async function screenContent(
   context: Context,
   targetType: ReportTargetType,
   targetId: string,
 ): Promise<void> {
-  const terms = await listScreeningTerms(context.db);
-  if (terms.length === 0) return;
-
   const content = await findReportableContent(context.db, { targetType, targetId });
   if (!content?.isVisible) return;
+  if (await inheritHide(context, content)) return;
 
+  const terms = await listScreeningTerms(context.db);
   const { title, text, facts } = content.snapshot;
   const term = findMatchingTerm(terms, [title, text, ...facts].join(' '));
   if (!term || (await hasScreeningReport(context.db, content))) return;

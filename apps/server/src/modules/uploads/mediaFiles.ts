@@ -1,5 +1,5 @@
 import { randomBytes } from 'node:crypto';
-import { mkdir, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 
 import { getThumbnailUrl } from '@townlane/contract';
@@ -23,6 +23,12 @@ export async function writeMediaFiles(config: Config, image: ProcessedImage): Pr
     writeFile(getMediaFilePath(config, getThumbnailUrl(url)), image.thumbnail, { flush: true }),
   ]);
   return url;
+}
+
+/** True for two uploads of one file, because processing is deterministic. */
+export async function isSameImage(config: Config, url: string, otherUrl: string): Promise<boolean> {
+  const thumbnail = await readFile(getMediaFilePath(config, getThumbnailUrl(url)));
+  return thumbnail.equals(await readFile(getMediaFilePath(config, getThumbnailUrl(otherUrl))));
 }
 
 export async function deleteMediaFiles(config: Config, urls: string[]): Promise<void> {
