@@ -1,4 +1,9 @@
 import { createTestChat, sendTestMessage } from '@townlane/dev/testing/factories/chat';
+import {
+  createTestModerator,
+  createTestReport,
+  hideTestReport,
+} from '@townlane/dev/testing/factories/moderation';
 import { describe, expect, it } from 'vitest';
 
 import { publishConversationChange } from '../../src/modules/chat';
@@ -117,6 +122,22 @@ describe('a hidden message', () => {
     const { owner } = await createChatWithHiddenMessage();
 
     expect((await owner.get('/conversations')).body.items[0].lastMessage.text).toBe('B');
+  });
+
+  it('does not keep the badge once the recipient has read the rest', async () => {
+    const { owner, conversationId } = await createChatWithHiddenMessage();
+
+    expect((await markRead(owner, conversationId, 2)).unreadCount).toBe(0);
+  });
+
+  it('leaves the unread count as soon as a moderator hides it', async () => {
+    const { owner, path } = await createUnreadChat();
+    const { lastMessage } = (await owner.get(path)).body;
+    const report = await createTestReport(owner, 'message', lastMessage.id);
+
+    await hideTestReport(await createTestModerator(server), report);
+
+    expect((await owner.get(path)).body.unreadCount).toBe(2);
   });
 
   it('stays for its sender, with the reason', async () => {

@@ -8,12 +8,14 @@ import {
   coordinatesSchema,
   createNumberParamSchema,
   createPageSchema,
+  hasPairedCoordinates,
   latitudeParamSchema,
   latitudeSchema,
   longitudeParamSchema,
   longitudeSchema,
   pageQuerySchema,
   searchTextSchema,
+  UNPAIRED_COORDINATES_ISSUE,
 } from '../common';
 
 export const businessSortSchema = z.enum(['relevance', 'distance', 'rating', 'newest']);
@@ -63,10 +65,7 @@ export const businessSearchQuerySchema = businessFilterQuerySchema
     lat: latitudeParamSchema.optional(),
     lng: longitudeParamSchema.optional(),
   })
-  .refine(({ lat, lng }) => hasAllOrNone([lat, lng]), {
-    path: ['lat'],
-    error: 'Send both lat and lng, or neither.',
-  });
+  .refine(hasPairedCoordinates, UNPAIRED_COORDINATES_ISSUE);
 export type BusinessSearchQuery = z.infer<typeof businessSearchQuerySchema>;
 
 /** The text that was searched in place of a misspelled `q`. */

@@ -7,14 +7,16 @@ import {
   coordinatesSchema,
   createTextSchema,
   descriptionSchema,
+  hasPairedCoordinates,
   latitudeParamSchema,
   latitudeSchema,
   locationPrecisionSchema,
   longitudeParamSchema,
   longitudeSchema,
-  timestampSchema,
-  uuidSchema,
   type TextLimits,
+  timestampSchema,
+  UNPAIRED_COORDINATES_ISSUE,
+  uuidSchema,
 } from '../common';
 import { geocodeQuerySchema } from '../geocoding';
 import { weeklyHoursSchema } from '../hours';
@@ -92,17 +94,15 @@ export const businessFieldsSchema = z.object({
   photoUrls: createPhotoUrlsSchema(MAX_BUSINESS_PHOTOS).optional(),
 });
 
-function hasWholePin(input: { lat?: number | null; lng?: number | null }): boolean {
-  return (typeof input.lat === 'number') === (typeof input.lng === 'number');
-}
-const WHOLE_PIN_ISSUE = { path: ['lat'], error: 'Send both lat and lng, or neither.' };
-
-export const createBusinessSchema = businessFieldsSchema.refine(hasWholePin, WHOLE_PIN_ISSUE);
+export const createBusinessSchema = businessFieldsSchema.refine(
+  hasPairedCoordinates,
+  UNPAIRED_COORDINATES_ISSUE,
+);
 export type CreateBusinessInput = z.infer<typeof createBusinessSchema>;
 
 export const updateBusinessSchema = businessFieldsSchema
   .partial()
-  .refine(hasWholePin, WHOLE_PIN_ISSUE);
+  .refine(hasPairedCoordinates, UNPAIRED_COORDINATES_ISSUE);
 export type UpdateBusinessInput = z.infer<typeof updateBusinessSchema>;
 
 export const similarBusinessQuerySchema = z.object({

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { publicUserSchema } from '../accounts';
 import { timestampSchema, uuidSchema } from '../common';
-import { listingKindSchema, pricePeriodSchema } from '../listings';
+import { listingKindSchema, listingSchema, pricePeriodSchema } from '../listings';
 import { offerStatusSchema, quoteRequestStatusSchema } from '../quotes';
 import { messageSchema, sequenceNumberSchema } from './messages';
 
@@ -35,7 +35,7 @@ const conversationListingSchema = z.object({
   price: z.int().nullable(),
   pricePeriod: pricePeriodSchema.nullable(),
   currency: z.string(),
-  status: z.enum(['draft', 'active', 'closed', 'expired', 'hidden']),
+  status: listingSchema.shape.status,
 });
 export type ConversationListing = z.infer<typeof conversationListingSchema>;
 

@@ -22,6 +22,22 @@ export const longitudeParamSchema = createNumberParamSchema(longitudeSchema);
 export const coordinatesSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });
 export type Coordinates = z.infer<typeof coordinatesSchema>;
 
+type OptionalCoordinates = { lat?: number | null; lng?: number | null };
+
+/** The point of an input whose `lat` and `lng` are optional. */
+export function findPoint({ lat, lng }: OptionalCoordinates): Coordinates | null {
+  return typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;
+}
+
+export function hasPairedCoordinates({ lat, lng }: OptionalCoordinates): boolean {
+  return (typeof lat === 'number') === (typeof lng === 'number');
+}
+
+export const UNPAIRED_COORDINATES_ISSUE = {
+  path: ['lat'],
+  error: 'Send both lat and lng, or neither.',
+};
+
 export const locationPrecisionSchema = z.enum([
   'address',
   'street',

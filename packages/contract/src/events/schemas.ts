@@ -6,13 +6,15 @@ import {
   createTextSchema,
   dateSchema,
   descriptionSchema,
+  hasPairedCoordinates,
   latitudeSchema,
   locationPrecisionSchema,
   longitudeSchema,
+  type TextLimits,
   timestampSchema,
   titleSchema,
+  UNPAIRED_COORDINATES_ISSUE,
   uuidSchema,
-  type TextLimits,
 } from '../common';
 import { cityPromotionsQuerySchema, publisherSchema } from '../promotions';
 import { mediaUrlSchema } from '../uploads';
@@ -66,14 +68,18 @@ export const eventFieldsSchema = z.object({
 });
 export type EventFields = z.infer<typeof eventFieldsSchema>;
 
-export const createEventSchema = eventFieldsSchema.extend({
-  businessId: uuidSchema.nullish(),
-  /** By default the business's city. */
-  cityId: cityIdSchema.optional(),
-});
+export const createEventSchema = eventFieldsSchema
+  .extend({
+    businessId: uuidSchema.nullish(),
+    /** By default the business's city. */
+    cityId: cityIdSchema.optional(),
+  })
+  .refine(hasPairedCoordinates, UNPAIRED_COORDINATES_ISSUE);
 export type CreateEventInput = z.infer<typeof createEventSchema>;
 
-export const updateEventSchema = eventFieldsSchema.partial();
+export const updateEventSchema = eventFieldsSchema
+  .partial()
+  .refine(hasPairedCoordinates, UNPAIRED_COORDINATES_ISSUE);
 export type UpdateEventInput = z.infer<typeof updateEventSchema>;
 
 /** A date covers that whole day in the city's time zone. */

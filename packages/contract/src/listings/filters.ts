@@ -4,10 +4,12 @@ import {
   cityIdParamSchema,
   createNumberParamSchema,
   createPageSchema,
+  hasPairedCoordinates,
   latitudeParamSchema,
   longitudeParamSchema,
   pageQuerySchema,
   searchTextSchema,
+  UNPAIRED_COORDINATES_ISSUE,
   uuidSchema,
 } from '../common';
 import { currencySchema, priceSchema } from '../money';
@@ -62,10 +64,7 @@ export const listingQuerySchema = listingSearchSchema
     lat: latitudeParamSchema.optional(),
     lng: longitudeParamSchema.optional(),
   })
-  .refine(({ lat, lng }) => (lat === undefined) === (lng === undefined), {
-    path: ['lat'],
-    error: 'Send both a latitude and a longitude.',
-  });
+  .refine(hasPairedCoordinates, UNPAIRED_COORDINATES_ISSUE);
 export type ListingQuery = z.infer<typeof listingQuerySchema>;
 
 export const listingPageSchema = createPageSchema(listingSchema);

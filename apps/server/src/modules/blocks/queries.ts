@@ -1,5 +1,6 @@
 import type { BlockedUser, PublicUser } from '@townlane/contract';
 
+import type { TimeKeyset } from '../../db/pagination';
 import { queryOptionalRow, queryRows, SqlParameters, type Database } from '../../db/query';
 import { buildFirstNameUserSql, buildPublicUserSql } from '../account';
 
@@ -56,13 +57,12 @@ const IS_FULL_NAME_KNOWN_SQL = `EXISTS (
 export async function listBlockedUsers(
   db: Database,
   blockerId: string,
-  keyset: [blockedAt: string, id: string] | null,
+  after: TimeKeyset | null,
   limit: number,
 ): Promise<BlockedUser[]> {
   const parameters = new SqlParameters();
-  const keysetCondition = keyset
-    ? `AND (block.created_at, block.blocked_id)
-         < (${parameters.addValue(keyset[0])}, ${parameters.addValue(keyset[1])})`
+  const keysetCondition = after
+    ? `AND (block.created_at, block.blocked_id) < (${parameters.addValues(after)})`
     : '';
   const rows = await queryRows<{
     user: PublicUser;

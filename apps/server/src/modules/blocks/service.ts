@@ -21,7 +21,7 @@ export async function getBlockedUserPage(
   blockerId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<BlockedUser>> {
-  const keyset = parseCursor(cursor, timeKeysetSchema);
-  const users = await listBlockedUsers(context.db, blockerId, keyset, limit + 1);
+  const after = parseCursor(cursor, timeKeysetSchema);
+  const users = await listBlockedUsers(context.db, blockerId, after, limit + 1);
   return createPage(users, limit, (user) => [user.blockedAt, user.id]);
 }

@@ -1,4 +1,5 @@
 import { buildIsoTimestampSql } from '../../db/isoTimestamp';
+import { buildRunningCampaignSql } from '../../db/visibilitySql';
 
 interface BusinessColumnOptions {
   /** The placeholder of the current time, such as `$2`. */
@@ -43,8 +44,7 @@ export function buildBusinessColumnsSql({
         'endsAt', ${buildIsoTimestampSql('campaign.ends_at')}
       )
       FROM campaigns campaign
-      WHERE campaign.business_id = business.id AND campaign.is_visible
-        AND campaign.starts_at <= ${nowSql} AND campaign.ends_at > ${nowSql}
+      WHERE campaign.business_id = business.id AND ${buildRunningCampaignSql('campaign', nowSql)}
       ORDER BY campaign.ends_at
       LIMIT 1
     ) AS campaign,

@@ -1,9 +1,8 @@
 import type { Business, Coordinates } from '@townlane/contract';
 
+import type { TimeKeyset } from '../../db/pagination';
 import { queryRows, type Database } from '../../db/query';
 import { buildBusinessColumnsSql, BUSINESS_JOINS_SQL } from './businessColumns';
-
-export type OwnerBusinessKeyset = [createdAt: string, id: string];
 
 const FIND_BUSINESS_SQL = `
   SELECT ${buildBusinessColumnsSql({ nowSql: '$3', viewerIdSql: '$2' })}
@@ -56,7 +55,7 @@ export async function listVisibleBusinesses(
 export function listBusinessesByOwner(
   db: Database,
   ownerId: string,
-  after: OwnerBusinessKeyset | null,
+  after: TimeKeyset | null,
   rowCount: number,
   now: Date,
 ): Promise<Business[]> {

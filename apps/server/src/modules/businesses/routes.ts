@@ -10,7 +10,7 @@ import {
 
 import { defineRoute, type Route } from '../../http/route';
 import { createBusiness, deleteBusiness, updateBusiness } from './saveBusiness';
-import { getBusiness, listOwnedBusinesses } from './service';
+import { getBusiness, getOwnedBusinessPage } from './service';
 import { listSimilarBusinesses } from './similarBusinesses';
 
 export const businessRoutes: Route[] = [
@@ -70,6 +70,6 @@ export const businessRoutes: Route[] = [
     access: 'user',
     query: pageQuerySchema,
     response: createPageSchema(businessSchema),
-    handle: ({ context, user, query }) => listOwnedBusinesses(context, user.id, query),
+    handle: ({ context, user, query }) => getOwnedBusinessPage(context, user.id, query),
   }),
 ];

@@ -1,8 +1,8 @@
-import type {
-  Business,
-  Coordinates,
-  CreateBusinessInput,
-  UpdateBusinessInput,
+import {
+  type Business,
+  type CreateBusinessInput,
+  findPoint,
+  type UpdateBusinessInput,
 } from '@townlane/contract';
 
 import type { Context } from '../../context';
@@ -33,10 +33,6 @@ const OPTIONAL_FIELD_DEFAULTS = {
   photoUrls: [],
 };
 
-function getPin({ lat, lng }: UpdateBusinessInput): Coordinates | null {
-  return typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;
-}
-
 /** Stores `profile` through `writeRow`, which returns the row's id, with its words and images. */
 async function saveProfile(
   context: Context,
@@ -66,7 +62,7 @@ export async function createBusiness(
   const profile: BusinessProfile = {
     ...fields,
     ...parsePhoneField(input.phone, city),
-    ...(await locateBusiness(context.db, city, { ...fields, pin: getPin(input) })),
+    ...(await locateBusiness(context.db, city, { ...fields, pin: findPoint(input) })),
   };
 
   return saveProfile(context, ownerId, profile, (searchVector) =>
@@ -87,7 +83,7 @@ export async function updateBusiness(
   const profile: BusinessProfile = {
     ...fields,
     ...(changes.phone !== undefined && parsePhoneField(changes.phone, city)),
-    ...(await relocateBusiness(context.db, city, business, { ...fields, pin: getPin(changes) })),
+    ...(await relocateBusiness(context.db, city, business, { ...fields, pin: findPoint(changes) })),
   };
 
   return saveProfile(context, ownerId, profile, async (searchVector) => {

@@ -37,7 +37,7 @@ export async function listBusinessesByIds(
   return listVisibleBusinesses(context.db, businessIds, origin, context.now);
 }
 
-export async function listOwnedBusinesses(
+export async function getOwnedBusinessPage(
   context: Context,
   userId: string,
   { cursor, limit }: PageQuery,

@@ -8,6 +8,7 @@ import {
   SqlParameters,
   type Database,
 } from '../../db/query';
+import { buildRunningCampaignSql } from '../../db/visibilitySql';
 import { buildKeysetSql, buildPublisherSql } from '../promotions';
 
 const SELECT_CAMPAIGNS_SQL = `
@@ -18,10 +19,6 @@ const SELECT_CAMPAIGNS_SQL = `
     (SELECT time_zone FROM cities WHERE id = campaign.city_id) AS "timeZone",
     campaign.hidden_reason AS "hiddenReason"
   FROM campaigns campaign`;
-
-function buildRunningSql(alias: string, nowSql: string): string {
-  return `${alias}.is_visible AND ${alias}.starts_at <= ${nowSql} AND ${alias}.ends_at > ${nowSql}`;
-}
 
 /** A running campaign, or any campaign of a business that `viewerId` owns. */
 export function findCampaignById(
@@ -35,16 +32,16 @@ export function findCampaignById(
     `${SELECT_CAMPAIGNS_SQL}
      JOIN businesses business ON business.id = campaign.business_id
      WHERE campaign.id = $1 AND business.deleted_at IS NULL
-       AND (business.owner_id = $2 OR (${buildRunningSql('campaign', '$3')}))`,
+       AND (business.owner_id = $2 OR (${buildRunningCampaignSql('campaign', '$3')}))`,
     [campaignId, viewerId, now],
   );
 }
 
 const FEATURED_CAMPAIGNS_SQL = `${SELECT_CAMPAIGNS_SQL}
-  WHERE campaign.city_id = $1 AND ${buildRunningSql('campaign', '$2')}
+  WHERE campaign.city_id = $1 AND ${buildRunningCampaignSql('campaign', '$2')}
     AND NOT EXISTS (
       SELECT FROM campaigns earlier
-      WHERE earlier.business_id = campaign.business_id AND ${buildRunningSql('earlier', '$2')}
+      WHERE earlier.business_id = campaign.business_id AND ${buildRunningCampaignSql('earlier', '$2')}
         AND (earlier.ends_at, earlier.id) < (campaign.ends_at, campaign.id)
     )
   ORDER BY campaign.ends_at, campaign.id
@@ -85,7 +82,7 @@ export function listCampaigns(
       : `campaign.business_id = ${parameters.addValue(filter.businessId)}`,
   ];
   if (filter.scope !== 'owner') {
-    conditions.push(buildRunningSql('campaign', parameters.addValue(now)));
+    conditions.push(buildRunningCampaignSql('campaign', parameters.addValue(now)));
   }
   const keysetSql = buildKeysetSql(parameters, {
     timeColumn: 'campaign.ends_at',

@@ -14,7 +14,7 @@ import {
   deleteCampaign,
   getCampaign,
   getCampaignPage,
-  listBusinessCampaigns,
+  getBusinessCampaignPage,
   updateCampaign,
 } from './service';
 
@@ -38,7 +38,7 @@ export const campaignRoutes: Route[] = [
     query: businessPromotionsQuerySchema,
     response: createPageSchema(campaignSchema),
     handle: ({ context, user, params, query }) =>
-      listBusinessCampaigns(context, user?.id ?? null, params.id, query),
+      getBusinessCampaignPage(context, user?.id ?? null, params.id, query),
   }),
   defineRoute({
     method: 'post',

@@ -55,7 +55,7 @@ export async function getCampaignPage(
   return createPage(rows, limit, (row) => [row.endsAt, row.id]);
 }
 
-export async function listBusinessCampaigns(
+export async function getBusinessCampaignPage(
   context: Context,
   viewerId: string | null,
   businessId: string,

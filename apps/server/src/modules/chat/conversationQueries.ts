@@ -1,5 +1,6 @@
 import type { Conversation } from '@townlane/contract';
 
+import type { TimeKeyset } from '../../db/pagination';
 import { queryOptionalRow, queryRows, type Database } from '../../db/query';
 import { buildConversationSql } from './conversationSql';
 
@@ -20,10 +21,10 @@ export function findConversation(
 export function listConversations(
   db: Database,
   userId: string,
-  page: { keyset: [lastActivityAt: string, id: string] | null; limit: number },
+  page: { after: TimeKeyset | null; limit: number },
   now: Date,
 ): Promise<ConversationRow[]> {
-  const rangeCondition = page.keyset
+  const rangeCondition = page.after
     ? '(last_activity_at, conversation_id) < ($4, $5)'
     : 'last_activity_at IS NOT NULL';
   const membersSql = `
@@ -35,6 +36,6 @@ export function listConversations(
     userId,
     now,
     page.limit,
-    ...(page.keyset ?? []),
+    ...(page.after ?? []),
   ]);
 }

@@ -48,8 +48,8 @@ export async function getConversationPage(
   userId: string,
   { cursor, limit }: PageQuery,
 ): Promise<Page<Conversation>> {
-  const keyset = parseCursor(cursor, timeKeysetSchema);
-  const rows = await listConversations(db, userId, { keyset, limit: limit + 1 }, now);
+  const after = parseCursor(cursor, timeKeysetSchema);
+  const rows = await listConversations(db, userId, { after, limit: limit + 1 }, now);
   const page = createPage(rows, limit, (row) => [row.lastActivityAt, row.id]);
   const conversationIds = page.items.map((row) => row.id);
   const lastMessages = await listLastMessages(db, userId, conversationIds);

@@ -1,5 +1,7 @@
 // In these statements $1 is the member's id and $2 the current time.
+import { buildActiveListingSql } from '../../db/visibilitySql';
 import { buildFirstNameUserSql, buildPublicUserSql } from '../account';
+import { buildListingStatusSql } from '../listings';
 import { buildOfferStatusSql, buildRequestStatusSql, buildVisibleOfferSql } from '../quotes';
 
 // A business that its owner deleted keeps its name, so that customers recognize the chat.
@@ -27,15 +29,11 @@ const LISTING_SQL = `
     'price', listing.price,
     'pricePeriod', listing.price_period,
     'currency', listing.currency,
-    'status', CASE
-      WHEN listing.hidden_reason IS NOT NULL OR NOT listing.business_visible THEN 'hidden'
-      WHEN listing.status = 'active' AND listing.expires_at <= $2 THEN 'expired'
-      ELSE listing.status
-    END
+    'status', ${buildListingStatusSql('$2')}
   )
   FROM listings listing
   WHERE listing.id = conversation.listing_id
-    AND (listing.owner_id = $1 OR (listing.is_visible AND listing.expires_at > $2))`;
+    AND (listing.owner_id = $1 OR (${buildActiveListingSql('listing', '$2')}))`;
 
 const OFFER_SQL = `
   SELECT json_build_object(

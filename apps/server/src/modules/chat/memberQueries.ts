@@ -1,6 +1,7 @@
 import type { Conversation, UnreadMessageCount } from '@townlane/contract';
 
 import { queryOptionalRow, queryRow, queryRows, type Database } from '../../db/query';
+import { buildVisibleMessageSql } from '../../db/visibilitySql';
 
 export type ReadState = Pick<Conversation, 'unreadCount' | 'lastReadSequenceNumber'>;
 
@@ -58,6 +59,24 @@ export async function initializeLastActivity(
   );
 }
 
+// An earlier statement must lock out concurrent sends, or this one's snapshot could miss one.
+const RECOUNT_UNREAD_SQL = `
+  UPDATE conversation_members member
+  SET unread_count = (
+    SELECT count(*) FROM messages message
+    WHERE message.conversation_id = $1 AND message.sender_id <> member.user_id
+      AND message.sequence_number > member.last_read_sequence_number
+      AND ${buildVisibleMessageSql('message')}
+  )
+  WHERE conversation_id = $1`;
+
+/** Call it in the transaction that hides or restores a message. */
+export async function recountUnreadMessages(db: Database, conversationId: string): Promise<void> {
+  // A send locks the conversation before its members.
+  await db.query('SELECT FROM conversations WHERE id = $1 FOR NO KEY UPDATE', [conversationId]);
+  await db.query(RECOUNT_UNREAD_SQL, [conversationId]);
+}
+
 /** Never moves the position back. `db` must be a transaction. */
 export async function advanceReadPosition(
   db: Database,
@@ -65,7 +84,6 @@ export async function advanceReadPosition(
   userId: string,
   sequenceNumber: number,
 ): Promise<ReadState> {
-  // The first statement locks the row, so the second counts every message that has incremented it.
   await db.query(
     `UPDATE conversation_members
      SET last_read_sequence_number = greatest(last_read_sequence_number, $3)
@@ -74,12 +92,7 @@ export async function advanceReadPosition(
   );
   return queryRow(
     db,
-    `UPDATE conversation_members
-     SET unread_count = (
-       SELECT count(*) FROM messages
-       WHERE conversation_id = $1 AND sender_id <> $2 AND sequence_number > last_read_sequence_number
-     )
-     WHERE conversation_id = $1 AND user_id = $2
+    `${RECOUNT_UNREAD_SQL} AND user_id = $2
      RETURNING last_read_sequence_number AS "lastReadSequenceNumber",
        unread_count AS "unreadCount"`,
     [conversationId, userId],

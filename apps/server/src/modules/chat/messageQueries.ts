@@ -2,6 +2,7 @@ import type { Message } from '@townlane/contract';
 import pg from 'pg';
 
 import { queryOptionalRow, queryRows, type Database } from '../../db/query';
+import { buildVisibleMessageSql } from '../../db/visibilitySql';
 import { MEMBERSHIP_SQL, type ReadState } from './memberQueries';
 
 export interface MessageInput {
@@ -24,11 +25,8 @@ const MESSAGE_COLUMNS = `
   message.image_url AS "imageUrl", message.created_at AS "createdAt",
   message.hidden_reason AS "hiddenReason"`;
 
-// $1 is the reader's id. The images of an inactive account are not served, so they are left out.
-const IS_READABLE_SQL = `(message.sender_id = $1 OR (
-  message.hidden_reason IS NULL
-  AND (message.image_url IS NULL OR (SELECT is_active FROM users WHERE id = message.sender_id))
-))`;
+// $1 is the reader's id.
+const IS_READABLE_SQL = `(message.sender_id = $1 OR (${buildVisibleMessageSql('message')}))`;
 
 // Updating the conversations row locks it, so sequence numbers commit in order.
 const INSERT_MESSAGE_SQL = `

@@ -1,6 +1,8 @@
 import type { Conversation, ConversationSubject } from '@townlane/contract';
 
 import { queryOptionalRow, type Database } from '../../db/query';
+import { buildActiveListingSql } from '../../db/visibilitySql';
+import { buildOpenRequestSql } from '../quotes';
 
 /** What identifies a conversation: its subject and its two members. */
 export interface ResolvedSubject extends Pick<
@@ -25,7 +27,7 @@ const BUSINESS_SUBJECT_SQL = `
 const LISTING_SUBJECT_SQL = `
   SELECT 'listing' AS "subjectType", business_id AS "businessId", id AS "listingId",
     NULL AS "requestId", $2::uuid AS "customerId", owner_id AS "providerId",
-    is_visible AND expires_at > $3 AS "isVisible", false AS "isClosed"
+    ${buildActiveListingSql('listings', '$3')} AS "isVisible", false AS "isClosed"
   FROM listings
   WHERE id = $1`;
 
@@ -34,7 +36,7 @@ const QUOTE_REQUEST_SUBJECT_SQL = `
     request.id AS "requestId", request.customer_id AS "customerId",
     business.owner_id AS "providerId",
     request.is_visible AND business.is_visible AND (has_offer OR is_match) AS "isVisible",
-    NOT has_offer AND (request.status <> 'open' OR request.expires_at <= $3) AS "isClosed"
+    NOT has_offer AND NOT (${buildOpenRequestSql('$3')}) AS "isClosed"
   FROM quote_requests request, businesses business, (
     SELECT
       EXISTS (SELECT FROM offers WHERE request_id = $1 AND business_id = $2) AS has_offer,

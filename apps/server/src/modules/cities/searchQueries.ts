@@ -75,9 +75,7 @@ export function listCities(
       ? buildMatchSql(words, parameters)
       : buildUnfilteredSql(after, rowCount, parameters);
   const keysetSql = 'match.tier, match.is_empty, -match.population, match.id';
-  const afterSql = after
-    ? `(${keysetSql}) > (${after.map((value) => parameters.addValue(value)).join(', ')})`
-    : 'true';
+  const afterSql = after ? `(${keysetSql}) > (${parameters.addValues(after)})` : 'true';
   return queryRows(
     db,
     `WITH ${ACTIVE_CITIES_SQL},

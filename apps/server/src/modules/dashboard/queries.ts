@@ -1,6 +1,7 @@
 import type { Business, DailyActivity, DashboardSummary } from '@townlane/contract';
 
 import { queryRow, queryRows, type Database } from '../../db/query';
+import { buildActiveListingSql, buildRunningCampaignSql } from '../../db/visibilitySql';
 
 // $1 is the business's id, $2 its time zone, $3 the first date and $4 the number of days.
 const RANGE_START_SQL = '($3::date::timestamp AT TIME ZONE $2)';
@@ -56,7 +57,7 @@ export function countDashboardItems(
          AS "activeStoryCount",
        (
          SELECT count(*) FROM campaigns
-         WHERE business_id = $1 AND is_visible AND starts_at <= $2 AND ends_at > $2
+         WHERE business_id = $1 AND ${buildRunningCampaignSql('campaigns', '$2')}
        ) AS "runningCampaignCount",
        (SELECT count(*) FROM campaigns WHERE business_id = $1 AND is_visible AND starts_at > $2)
          AS "scheduledCampaignCount",
@@ -64,8 +65,10 @@ export function countDashboardItems(
          SELECT count(*) FROM events
          WHERE business_id = $1 AND is_visible AND cancelled_at IS NULL AND ends_at > $2
        ) AS "upcomingEventCount",
-       (SELECT count(*) FROM listings WHERE business_id = $1 AND is_visible AND expires_at > $2)
-         AS "activeListingCount",
+       (
+         SELECT count(*) FROM listings
+         WHERE business_id = $1 AND ${buildActiveListingSql('listings', '$2')}
+       ) AS "activeListingCount",
        (SELECT count(*) FROM reviews WHERE business_id = $1 AND is_visible AND reply_text IS NULL)
          AS "unansweredReviewCount"`,
     [businessId, now],

@@ -43,7 +43,7 @@ function parseRangeBound(bound: string, edge: 'start' | 'end', timeZone: string)
 }
 
 /** The events that have not ended and that overlap the range. */
-export async function listCityEvents(
+export async function getCityEventPage(
   context: Context,
   query: EventListQuery,
 ): Promise<Page<CityEvent>> {
@@ -56,7 +56,7 @@ export async function listCityEvents(
   return getEventPage(context, { scope: 'city', cityId, endsAfter, startsBefore: to }, query);
 }
 
-export async function listBusinessEvents(
+export async function getBusinessEventPage(
   context: Context,
   viewerId: string | null,
   businessId: string,
@@ -66,7 +66,7 @@ export async function listBusinessEvents(
   return getEventPage(context, { scope, businessId, endsAfter: context.now }, query);
 }
 
-export function listInterestedEvents(
+export function getInterestedEventPage(
   context: Context,
   userId: string,
   query: PageQuery,

@@ -1,4 +1,4 @@
-import type { Business, City, EventFields } from '@townlane/contract';
+import { type Business, type City, type EventFields, findPoint } from '@townlane/contract';
 
 import { createFieldError } from '../../ApiError';
 import type { Database } from '../../db/query';
@@ -19,12 +19,8 @@ export async function locateEvent(
   input: Pick<EventFields, 'address' | 'lat' | 'lng'>,
   fallback: EventLocation | null,
 ): Promise<EventLocation> {
-  const { address = '', lat, lng } = input;
-  if ((lat === undefined) !== (lng === undefined)) {
-    throw createFieldError('lat', 'Send both lat and lng, or neither.');
-  }
-
-  const pin = lat === undefined || lng === undefined ? null : { lat, lng };
+  const { address = '' } = input;
+  const pin = findPoint(input);
   if (!pin && !address) {
     if (!fallback) throw createFieldError('address', 'Fill this in.');
     return fallback;

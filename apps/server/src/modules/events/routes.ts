@@ -11,7 +11,7 @@ import {
 } from '@townlane/contract';
 
 import { defineRoute, type Route } from '../../http/route';
-import { listBusinessEvents, listCityEvents, listInterestedEvents } from './listService';
+import { getBusinessEventPage, getCityEventPage, getInterestedEventPage } from './listService';
 import {
   addInterest,
   cancelEvent,
@@ -32,7 +32,7 @@ export const eventRoutes: Route[] = [
     access: 'public',
     query: eventListQuerySchema,
     response: eventPageSchema,
-    handle: ({ context, query }) => listCityEvents(context, query),
+    handle: ({ context, query }) => getCityEventPage(context, query),
   }),
   defineRoute({
     method: 'get',
@@ -43,7 +43,7 @@ export const eventRoutes: Route[] = [
     query: businessPromotionsQuerySchema,
     response: eventPageSchema,
     handle: ({ context, user, params, query }) =>
-      listBusinessEvents(context, user?.id ?? null, params.id, query),
+      getBusinessEventPage(context, user?.id ?? null, params.id, query),
   }),
   defineRoute({
     method: 'get',
@@ -52,7 +52,7 @@ export const eventRoutes: Route[] = [
     access: 'user',
     query: pageQuerySchema,
     response: eventPageSchema,
-    handle: ({ context, user, query }) => listInterestedEvents(context, user.id, query),
+    handle: ({ context, user, query }) => getInterestedEventPage(context, user.id, query),
   }),
   defineRoute({
     method: 'post',

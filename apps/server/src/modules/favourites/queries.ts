@@ -1,5 +1,6 @@
 import type { Favourite, FavouriteTarget } from '@townlane/contract';
 
+import type { TimeKeyset } from '../../db/pagination';
 import { queryRows, SqlParameters, type Database } from '../../db/query';
 
 export type FavouriteRow = Omit<Favourite, 'business' | 'listing'>;
@@ -7,7 +8,7 @@ export type FavouriteRow = Omit<Favourite, 'business' | 'listing'>;
 interface FavouriteFilter {
   userId: string;
   targetType: FavouriteTarget['targetType'] | undefined;
-  after: [createdAt: string, targetId: string] | null;
+  after: TimeKeyset | null;
   rowCount: number;
 }
 

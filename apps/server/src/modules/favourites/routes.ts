@@ -8,7 +8,7 @@ import {
 
 import { defineRoute, type Route } from '../../http/route';
 import { deleteFavourite, listFavouriteIds } from './queries';
-import { addFavourite, listFavourites } from './service';
+import { addFavourite, getFavouritePage } from './service';
 
 export const favouriteRoutes: Route[] = [
   defineRoute({
@@ -18,7 +18,7 @@ export const favouriteRoutes: Route[] = [
     access: 'user',
     query: favouriteQuerySchema,
     response: createPageSchema(favouriteSchema),
-    handle: ({ context, user, query }) => listFavourites(context, user.id, query),
+    handle: ({ context, user, query }) => getFavouritePage(context, user.id, query),
   }),
   defineRoute({
     method: 'get',

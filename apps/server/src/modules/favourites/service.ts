@@ -17,7 +17,7 @@ function getTargetIds(rows: FavouriteRow[], targetType: FavouriteTarget['targetT
   return rows.filter((row) => row.targetType === targetType).map((row) => row.targetId);
 }
 
-export async function listFavourites(
+export async function getFavouritePage(
   context: Context,
   userId: string,
   { targetType, cursor, limit }: FavouriteQuery,

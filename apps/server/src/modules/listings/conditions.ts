@@ -1,6 +1,7 @@
 import type { ListingFilters } from '@townlane/contract';
 
 import type { SqlParameters } from '../../db/query';
+import { buildActiveListingSql } from '../../db/visibilitySql';
 import type { TextQuery } from '../textSearch';
 
 export interface ListingCriteria extends ListingFilters {
@@ -11,18 +12,13 @@ export interface ListingCriteria extends ListingFilters {
   now: Date;
 }
 
-/** The condition under which anyone may see the row aliased `listing`. */
-export function buildPublicCondition(nowSql: string): string {
-  return `listing.is_visible AND listing.expires_at > ${nowSql}`;
-}
-
 /** The conditions, on the alias `listing`, of the public listings that match `criteria`. */
 export function buildListingConditions(
   criteria: ListingCriteria,
   parameters: SqlParameters,
 ): string[] {
   const { minPrice, maxPrice, minRooms, minYear, maxYear, maxMileageKm, jobType } = criteria;
-  const conditions = [buildPublicCondition(parameters.addValue(criteria.now))];
+  const conditions = [buildActiveListingSql('listing', parameters.addValue(criteria.now))];
 
   function addComparison(comparisonSql: string, value: unknown): void {
     if (value !== undefined) conditions.push(`${comparisonSql} ${parameters.addValue(value)}`);

@@ -1,12 +1,15 @@
 import {
+  type DealTerms,
+  findPoint,
   getListingFields,
   hasDealType,
+  hasPairedCoordinates,
+  type Listing,
+  type ListingFields,
   normalizeDealTerms,
   roundCoordinates,
   selectKindAttrs,
-  type DealTerms,
-  type Listing,
-  type ListingFields,
+  UNPAIRED_COORDINATES_ISSUE,
   type UpdateListingInput,
 } from '@townlane/contract';
 
@@ -47,13 +50,15 @@ async function locateListing(
   isPinPrivate: boolean,
 ): Promise<ListingLocation> {
   const city = await getCity(context.db, cityId);
-  if (lat !== null && lng !== null) {
-    const pin = { lat, lng };
+  if (!hasPairedCoordinates({ lat, lng })) {
+    throw createFieldError('lat', UNPAIRED_COORDINATES_ISSUE.error);
+  }
+
+  const pin = findPoint({ lat, lng });
+  if (pin) {
     assertNearCity(city, pin);
     return { ...(isPinPrivate ? roundCoordinates(pin) : pin), locationSource: 'pin' };
   }
-  if (lat !== null || lng !== null)
-    throw createFieldError('lat', 'A pin needs both a latitude and a longitude.');
 
   const knownDistrict = district ? await findDistrictByName(context.db, cityId, district) : null;
   const centre = knownDistrict ?? city;

@@ -1,7 +1,7 @@
 import type { Listing, ListingLifecycle } from '@townlane/contract';
 
 import { queryRows, SqlParameters, type Database } from '../../db/query';
-import { buildPublicCondition } from './conditions';
+import { buildActiveListingSql } from '../../db/visibilitySql';
 import { buildLifecycleSql } from './queries';
 import type { NewestKeyset } from './searchQueries';
 
@@ -22,7 +22,7 @@ function buildSellerCondition(criteria: SellerCriteria, parameters: SqlParameter
   if (ownerId) conditions.push(`owner_id = ${parameters.addValue(ownerId)}`);
   if (businessId) conditions.push(`business_id = ${parameters.addValue(businessId)}`);
   if (businessId === null) conditions.push('business_id IS NULL');
-  if (isPublic) conditions.push(buildPublicCondition(parameters.addValue(now)));
+  if (isPublic) conditions.push(buildActiveListingSql('listing', parameters.addValue(now)));
   if (lifecycle) {
     const lifecycleSql = buildLifecycleSql(parameters.addValue(now));
     conditions.push(`${lifecycleSql} = ${parameters.addValue(lifecycle)}`);
@@ -76,7 +76,7 @@ export async function listNewestIds(
     db,
     `SELECT id
      FROM listings listing
-     WHERE city_id = $1 AND ${buildPublicCondition('$2')}
+     WHERE city_id = $1 AND ${buildActiveListingSql('listing', '$2')}
      ORDER BY published_at DESC, id DESC
      LIMIT $3`,
     [cityId, now, limit],
@@ -94,7 +94,7 @@ export async function listSimilarIds(
   const peersSql = `
     SELECT id, title, attrs, comparable_price
     FROM listings listing
-    WHERE ${buildPublicCondition('$2')} AND id <> $1
+    WHERE ${buildActiveListingSql('listing', '$2')} AND id <> $1
       AND city_id = $3 AND kind = $4 AND deal_type = $5 AND currency = $6`;
   const rows = await queryRows<{ id: string }>(
     db,

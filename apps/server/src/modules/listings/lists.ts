@@ -28,7 +28,7 @@ export async function listNewestListings(
   return listListingsByIds(context, await listNewestIds(context.db, cityId, context.now, limit));
 }
 
-export async function listSimilarListings(
+export async function getSimilarListingPage(
   context: Context,
   viewerId: string | undefined,
   listingId: string,
@@ -39,7 +39,7 @@ export async function listSimilarListings(
 }
 
 /** Without `isPublic`, `seller.ownerId` must be the caller. */
-export async function listSellerListings(
+export async function getSellerListingPage(
   { db, now }: Context,
   seller: Omit<SellerCriteria, 'now'>,
   { cursor, limit }: PageQuery,

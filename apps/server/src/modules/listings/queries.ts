@@ -1,13 +1,22 @@
 import type { Coordinates, Listing } from '@townlane/contract';
 
 import type { Database } from '../../db/query';
+import { buildActiveListingSql } from '../../db/visibilitySql';
 import { buildPublicUserSql } from '../account';
-import { buildPublicCondition } from './conditions';
 
 export function buildLifecycleSql(nowSql: string): string {
   return `CASE
     WHEN listing.status = 'active' AND listing.expires_at <= ${nowSql} THEN 'expired'
     ELSE listing.status
+  END`;
+}
+
+/** The `status` of a `Listing`, for the alias `listing`. */
+export function buildListingStatusSql(nowSql: string): string {
+  return `CASE
+    WHEN listing.hidden_reason IS NULL AND listing.business_visible AND listing.owner_active
+      THEN ${buildLifecycleSql(nowSql)}
+    ELSE 'hidden'
   END`;
 }
 
@@ -22,11 +31,7 @@ const SELECT_LISTINGS_SQL = `
       WHEN $4::float8 IS NULL THEN city.point ELSE to_unit_vector($4, $5)
     END)) AS "distanceMeters",
     listing.attrs, to_json(listing.photo_urls) AS "photoUrls",
-    CASE
-      WHEN listing.hidden_reason IS NOT NULL OR NOT listing.business_visible
-        OR NOT listing.owner_active THEN 'hidden'
-      ELSE ${buildLifecycleSql('$2')}
-    END AS status,
+    ${buildListingStatusSql('$2')} AS status,
     ${buildLifecycleSql('$2')} AS lifecycle, listing.hidden_reason AS "hiddenReason",
     ${buildPublicUserSql('seller')} AS seller, seller.created_at AS "sellerJoinedAt",
     (
@@ -43,7 +48,7 @@ const SELECT_LISTINGS_SQL = `
   JOIN listings listing ON listing.id = requested.id
   JOIN users seller ON seller.id = listing.owner_id
   JOIN cities city ON city.id = listing.city_id
-  WHERE ${buildPublicCondition('$2')} OR listing.owner_id = $3
+  WHERE ${buildActiveListingSql('listing', '$2')} OR listing.owner_id = $3
   ORDER BY requested.index`;
 
 interface ListingView {

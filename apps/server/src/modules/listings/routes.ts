@@ -15,7 +15,7 @@ import {
 } from '@townlane/contract';
 
 import { defineRoute, type Route } from '../../http/route';
-import { countOwnListings, listSellerListings, listSimilarListings } from './lists';
+import { countOwnListings, getSellerListingPage, getSimilarListingPage } from './lists';
 import { countListings, searchListings } from './search';
 import {
   closeListing,
@@ -72,7 +72,7 @@ export const listingRoutes: Route[] = [
     access: 'public',
     params: idParamsSchema,
     response: listingPageSchema,
-    handle: ({ context, user, params }) => listSimilarListings(context, user?.id, params.id),
+    handle: ({ context, user, params }) => getSimilarListingPage(context, user?.id, params.id),
   }),
   defineRoute({
     method: 'patch',
@@ -128,7 +128,7 @@ export const listingRoutes: Route[] = [
     response: listingPageSchema,
     handle({ context, user, query }) {
       const seller = { ownerId: user.id, businessId: query.businessId, lifecycle: query.status };
-      return listSellerListings(context, seller, query);
+      return getSellerListingPage(context, seller, query);
     },
   }),
   defineRoute({
@@ -149,7 +149,11 @@ export const listingRoutes: Route[] = [
     query: pageQuerySchema,
     response: listingPageSchema,
     handle: ({ context, params, query }) =>
-      listSellerListings(context, { ownerId: params.id, businessId: null, isPublic: true }, query),
+      getSellerListingPage(
+        context,
+        { ownerId: params.id, businessId: null, isPublic: true },
+        query,
+      ),
   }),
   defineRoute({
     method: 'get',
@@ -160,6 +164,6 @@ export const listingRoutes: Route[] = [
     query: pageQuerySchema,
     response: listingPageSchema,
     handle: ({ context, params, query }) =>
-      listSellerListings(context, { businessId: params.id, isPublic: true }, query),
+      getSellerListingPage(context, { businessId: params.id, isPublic: true }, query),
   }),
 ];

@@ -1,4 +1,10 @@
 import type { Database } from '../../db/query';
+import {
+  buildActiveListingSql,
+  buildActiveStorySql,
+  buildRunningCampaignSql,
+  buildVisibleMessageSql,
+} from '../../db/visibilitySql';
 import type { SessionUser } from '../../http/route';
 import { buildPhotoAccessSql } from '../quotes';
 
@@ -12,13 +18,15 @@ const READABLE_UPLOAD_SQL = `
     WHERE url = $1 AND CASE target_type
       WHEN 'user' THEN (SELECT is_active FROM users WHERE id = target_id)
       WHEN 'business' THEN (SELECT is_visible OR owner_id = $2 FROM businesses WHERE id = target_id)
-      WHEN 'listing' THEN (SELECT is_visible AND expires_at > $4 FROM listings WHERE id = target_id)
+      WHEN 'listing' THEN (
+        SELECT ${buildActiveListingSql('listings', '$4')} FROM listings WHERE id = target_id
+      )
       WHEN 'campaign' THEN (
-        SELECT (is_visible AND starts_at <= $4 AND ends_at > $4) OR ${OWNS_BUSINESS_SQL}
+        SELECT (${buildRunningCampaignSql('campaigns', '$4')}) OR ${OWNS_BUSINESS_SQL}
         FROM campaigns WHERE id = target_id
       )
       WHEN 'story' THEN (
-        SELECT (is_visible AND expires_at > $4) OR ${OWNS_BUSINESS_SQL}
+        SELECT (${buildActiveStorySql('stories', '$4')}) OR ${OWNS_BUSINESS_SQL}
         FROM stories WHERE id = target_id
       )
       WHEN 'event' THEN (SELECT is_visible OR ${OWNS_BUSINESS_SQL} FROM events WHERE id = target_id)
@@ -28,9 +36,8 @@ const READABLE_UPLOAD_SQL = `
         WHERE request.id = target_id
       )
       WHEN 'message' THEN (
-        SELECT message.hidden_reason IS NULL AND sender.is_active
+        SELECT ${buildVisibleMessageSql('message')}
         FROM messages message
-        JOIN users sender ON sender.id = message.sender_id
         JOIN conversation_members member
           ON member.conversation_id = message.conversation_id AND member.user_id = $2
         WHERE message.id = target_id

@@ -1,14 +1,14 @@
 import { queryOptionalRow, type Database } from '../../db/query';
+import { buildActiveStorySql, buildVisibleMessageSql } from '../../db/visibilitySql';
 
-export async function isStoryUnexpired(db: Database, storyId: string, now: Date): Promise<boolean> {
-  const result = await db.query('SELECT FROM stories WHERE id = $1 AND expires_at > $2', [
-    storyId,
-    now,
-  ]);
+export async function isStoryActive(db: Database, storyId: string, now: Date): Promise<boolean> {
+  const result = await db.query(
+    `SELECT FROM stories story WHERE id = $1 AND ${buildActiveStorySql('story', '$2')}`,
+    [storyId, now],
+  );
   return result.rowCount === 1;
 }
 
-/** The images of an inactive sender are not served, so they do not count as readable. */
 export async function canReadMessage(
   db: Database,
   userId: string,
@@ -17,9 +17,7 @@ export async function canReadMessage(
   const result = await db.query(
     `SELECT FROM messages message
      JOIN conversation_members member USING (conversation_id)
-     JOIN users sender ON sender.id = message.sender_id
-     WHERE message.id = $1 AND member.user_id = $2
-       AND (message.image_url IS NULL OR sender.is_active)`,
+     WHERE message.id = $1 AND member.user_id = $2 AND ${buildVisibleMessageSql('message')}`,
     [messageId, userId],
   );
   return result.rowCount === 1;

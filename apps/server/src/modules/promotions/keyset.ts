@@ -18,8 +18,7 @@ export function buildKeysetSql(
     LIMIT ${parameters.addValue(rowCount)}`;
   if (!after) return orderSql;
 
-  const [time, id] = after;
   return `AND (${timeColumn}, ${idColumn}) ${direction === 'ASC' ? '>' : '<'}
-      (${parameters.addValue(time)}, ${parameters.addValue(id)})
+      (${parameters.addValues(after)})
     ${orderSql}`;
 }

@@ -6,6 +6,7 @@ import {
   type InboxSummary,
 } from '@townlane/contract';
 
+import type { TimeKeyset } from '../../db/pagination';
 import { queryOptionalRow, queryRow, queryRows, type Database } from '../../db/query';
 import {
   buildOpenRequestSql,
@@ -22,7 +23,7 @@ export interface InboxRow extends Omit<InboxRequest, 'offer'> {
 interface InboxListOptions {
   state: InboxState | undefined;
   /** The `sortTime` and `id` of the last row of the previous page. */
-  after: [string, string] | null;
+  after: TimeKeyset | null;
   limit: number;
   now: Date;
 }
@@ -168,7 +169,7 @@ export async function isRequestMatch(
   return result.rowCount === 1;
 }
 
-export function getBusinessSummary(
+export function getBusinessInboxSummary(
   db: Database,
   businessId: string,
   now: Date,
@@ -179,7 +180,7 @@ export function getBusinessSummary(
   ]);
 }
 
-export function listOwnerSummaries(
+export function listOwnerInboxSummaries(
   db: Database,
   ownerId: string,
   now: Date,

@@ -15,9 +15,9 @@ import { insertDismissal } from './dismissalQueries';
 import {
   findInboxRow,
   findOwnerInboxRow,
-  getBusinessSummary,
+  getBusinessInboxSummary,
   listInboxRows,
-  listOwnerSummaries,
+  listOwnerInboxSummaries,
   type InboxRow,
 } from './inboxQueries';
 import { getOffer, listOffersByIds } from './offerQueries';
@@ -55,7 +55,7 @@ export async function getOwnerInboxRequest(
   return attachOffer(db, row, now);
 }
 
-export async function listInboxRequests(
+export async function getInboxPage(
   context: Context,
   ownerId: string,
   businessId: string,
@@ -88,11 +88,11 @@ export async function dismissRequest(
 
 /** The caller checks that the business exists and that the user owns it. */
 export function getInboxSummary({ db, now }: Context, businessId: string): Promise<InboxSummary> {
-  return getBusinessSummary(db, businessId, now);
+  return getBusinessInboxSummary(db, businessId, now);
 }
 
 export async function getQuoteSummary({ db, now }: Context, userId: string): Promise<QuoteSummary> {
   const openRequestIds = await listOpenRequestIds(db, userId, now);
-  const inboxes = await listOwnerSummaries(db, userId, now);
+  const inboxes = await listOwnerInboxSummaries(db, userId, now);
   return { openRequestCount: openRequestIds.length, inboxes };
 }

@@ -12,6 +12,7 @@ export {
 export { quoteRoutes } from './routes';
 export {
   buildOfferStatusSql,
+  buildOpenRequestSql,
   buildPhotoAccessSql,
   buildRequestStatusSql,
   buildVisibleOfferSql,

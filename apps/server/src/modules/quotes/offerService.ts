@@ -45,7 +45,7 @@ import {
 const priceKeysetSchema = z.tuple([priceSchema, uuidSchema]);
 
 /** The customer gets the offers to compare. A business owner gets only their own. */
-export async function listOffers(
+export async function getOfferPage(
   context: Context,
   userId: string,
   requestId: string,

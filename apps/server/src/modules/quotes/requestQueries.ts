@@ -1,5 +1,6 @@
 import type { CreateQuoteRequestInput, CustomerQuoteRequest } from '@townlane/contract';
 
+import type { TimeKeyset } from '../../db/pagination';
 import { queryOptionalRow, queryRow, queryRows, type Database } from '../../db/query';
 import {
   buildComparedOfferSql,
@@ -64,7 +65,7 @@ export function findCustomerRequest(
 export function listCustomerRequests(
   db: Database,
   customerId: string,
-  { after, limit, now }: { after: [string, string] | null; limit: number; now: Date },
+  { after, limit, now }: { after: TimeKeyset | null; limit: number; now: Date },
 ): Promise<CustomerRequestRow[]> {
   return queryRows(
     db,

@@ -70,7 +70,7 @@ export async function getQuoteRequest(
   return ownRequest ?? getOwnerInboxRequest(context, userId, requestId);
 }
 
-export async function listOwnRequests(
+export async function getOwnRequestPage(
   { db, now }: Context,
   customerId: string,
   { cursor, limit }: PageQuery,

@@ -17,19 +17,14 @@ import {
 import { z } from 'zod';
 
 import { defineRoute, type Route } from '../../http/route';
-import {
-  dismissRequest,
-  getInboxRequest,
-  getQuoteSummary,
-  listInboxRequests,
-} from './inboxService';
+import { dismissRequest, getInboxRequest, getQuoteSummary, getInboxPage } from './inboxService';
 import { getQuoteMarket } from './marketService';
-import { acceptOffer, listOffers, sendOffer, withdrawOffer } from './offerService';
+import { acceptOffer, getOfferPage, sendOffer, withdrawOffer } from './offerService';
 import {
   cancelQuoteRequest,
   createQuoteRequest,
   getQuoteRequest,
-  listOwnRequests,
+  getOwnRequestPage,
 } from './requestService';
 
 export const quoteRoutes: Route[] = [
@@ -40,7 +35,7 @@ export const quoteRoutes: Route[] = [
     access: 'user',
     query: pageQuerySchema,
     response: createPageSchema(customerQuoteRequestSchema),
-    handle: ({ context, user, query }) => listOwnRequests(context, user.id, query),
+    handle: ({ context, user, query }) => getOwnRequestPage(context, user.id, query),
   }),
   defineRoute({
     method: 'post',
@@ -78,7 +73,7 @@ export const quoteRoutes: Route[] = [
     params: idParamsSchema,
     query: pageQuerySchema,
     response: createPageSchema(comparedOfferSchema),
-    handle: ({ context, user, params, query }) => listOffers(context, user.id, params.id, query),
+    handle: ({ context, user, params, query }) => getOfferPage(context, user.id, params.id, query),
   }),
   defineRoute({
     method: 'post',
@@ -117,8 +112,7 @@ export const quoteRoutes: Route[] = [
     params: idParamsSchema,
     query: inboxQuerySchema,
     response: createPageSchema(inboxRequestSchema),
-    handle: ({ context, user, params, query }) =>
-      listInboxRequests(context, user.id, params.id, query),
+    handle: ({ context, user, params, query }) => getInboxPage(context, user.id, params.id, query),
   }),
   defineRoute({
     method: 'get',

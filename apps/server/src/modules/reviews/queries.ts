@@ -1,10 +1,9 @@
 import type { Review, ReviewSummary } from '@townlane/contract';
 
 import { buildIsoTimestampSql } from '../../db/isoTimestamp';
+import type { TimeKeyset } from '../../db/pagination';
 import { queryOptionalRow, queryRows, SqlParameters, type Database } from '../../db/query';
 import { buildPublicUserSql } from '../account';
-
-export type ReviewKeyset = [createdAt: string, id: string];
 
 const SELECT_REVIEWS_SQL = `
   SELECT review.id, review.business_id AS "businessId", review.author_id AS "authorId",
@@ -57,15 +56,14 @@ export function findReviewByAuthor(
 export function listVisibleReviews(
   db: Database,
   filter: { businessId: string; stars?: number },
-  after: ReviewKeyset | null,
+  after: TimeKeyset | null,
   rowCount: number,
 ): Promise<Review[]> {
   const parameters = new SqlParameters();
   const conditions = [`review.business_id = ${parameters.addValue(filter.businessId)}`];
   if (filter.stars) conditions.push(`review.stars = ${parameters.addValue(filter.stars)}`);
   if (after) {
-    const keysetSql = after.map((value) => parameters.addValue(value)).join(', ');
-    conditions.push(`(review.created_at, review.id) < (${keysetSql})`);
+    conditions.push(`(review.created_at, review.id) < (${parameters.addValues(after)})`);
   }
   return queryRows(
     db,

@@ -16,7 +16,7 @@ import {
   deleteReviewReply,
   getReview,
   getReviewSummary,
-  listReviews,
+  getReviewPage,
   saveReviewReply,
   updateReview,
 } from './service';
@@ -31,7 +31,7 @@ export const reviewRoutes: Route[] = [
     query: reviewListQuerySchema,
     response: createPageSchema(reviewSchema),
     handle: ({ context, user, params, query }) =>
-      listReviews(context, user?.id ?? null, params.id, query),
+      getReviewPage(context, user?.id ?? null, params.id, query),
   }),
   defineRoute({
     method: 'get',

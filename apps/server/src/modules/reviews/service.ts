@@ -61,7 +61,7 @@ async function lockReceivedReview(
   return review;
 }
 
-export async function listReviews(
+export async function getReviewPage(
   context: Context,
   viewerId: string | null,
   businessId: string,

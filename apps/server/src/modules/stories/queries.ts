@@ -8,6 +8,7 @@ import {
   SqlParameters,
   type Database,
 } from '../../db/query';
+import { buildActiveStorySql, buildRunningCampaignSql } from '../../db/visibilitySql';
 import { buildKeysetSql, buildPublisherSql } from '../promotions';
 
 const STORY_COLUMNS_SQL = `story.id, story.business_id AS "businessId",
@@ -19,7 +20,7 @@ const STORY_COLUMNS_SQL = `story.id, story.business_id AS "businessId",
 // Each statement that uses this join passes the current time as $1.
 const CAMPAIGN_JOIN_SQL = `LEFT JOIN campaigns campaign
   ON campaign.id = story.campaign_id
-    AND campaign.is_visible AND campaign.starts_at <= $1 AND campaign.ends_at > $1`;
+    AND ${buildRunningCampaignSql('campaign', '$1')}`;
 
 const SELECT_STORIES_SQL = `SELECT ${STORY_COLUMNS_SQL} FROM stories story ${CAMPAIGN_JOIN_SQL}`;
 
@@ -38,8 +39,8 @@ export function listCityStories(
   return queryRows(
     db,
     `${SELECT_STORIES_SQL}
-     WHERE story.expires_at > ${parameters.addValue(now)}
-       AND story.city_id = ${parameters.addValue(cityId)} AND story.is_visible
+     WHERE ${buildActiveStorySql('story', parameters.addValue(now))}
+       AND story.city_id = ${parameters.addValue(cityId)}
      ${buildKeysetSql(parameters, {
        timeColumn: 'story.expires_at',
        idColumn: 'story.id',
@@ -59,7 +60,7 @@ const LATEST_PUBLISHERS_STORIES_SQL = `
     SELECT story.id, story.business_id, story.expires_at,
       ${buildPublisherSql('story.business_id')} AS business
     FROM stories story
-    WHERE story.city_id = $2 AND story.is_visible AND story.expires_at > $1
+    WHERE story.city_id = $2 AND ${buildActiveStorySql('story', '$1')}
       AND (story.expires_at, story.id) < ($4, $5)
       AND NOT EXISTS (
         SELECT FROM stories newer
@@ -70,7 +71,7 @@ const LATEST_PUBLISHERS_STORIES_SQL = `
     LIMIT $3
   ) latest
   JOIN stories story
-    ON story.business_id = latest.business_id AND story.is_visible AND story.expires_at > $1
+    ON story.business_id = latest.business_id AND ${buildActiveStorySql('story', '$1')}
   ${CAMPAIGN_JOIN_SQL}
   ORDER BY latest.expires_at DESC, latest.id DESC, story.expires_at, story.id`;
 

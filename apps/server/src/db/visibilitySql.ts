@@ -1,0 +1,20 @@
+// The visibility rules that an is_visible column cannot hold, because they depend on the current
+// time or on another row. Each takes the alias of the row that it tests.
+
+export function buildActiveListingSql(alias: string, nowSql: string): string {
+  return `${alias}.is_visible AND ${alias}.expires_at > ${nowSql}`;
+}
+
+export function buildActiveStorySql(alias: string, nowSql: string): string {
+  return `${alias}.is_visible AND ${alias}.expires_at > ${nowSql}`;
+}
+
+export function buildRunningCampaignSql(alias: string, nowSql: string): string {
+  return `${alias}.is_visible AND ${alias}.starts_at <= ${nowSql} AND ${alias}.ends_at > ${nowSql}`;
+}
+
+/** Whether the recipient sees the message. An inactive sender's images are not served. */
+export function buildVisibleMessageSql(alias: string): string {
+  return `${alias}.hidden_reason IS NULL
+    AND (${alias}.image_url IS NULL OR (SELECT is_active FROM users WHERE id = ${alias}.sender_id))`;
+}
