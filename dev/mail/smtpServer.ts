@@ -44,7 +44,9 @@ export async function startSmtpServer({
     onRcptTo({ address }, _session, callback) {
       const responseCode = refusalCodes.get(address);
       callback(
-        responseCode ? Object.assign(new Error('Recipient refused'), { responseCode }) : null,
+        responseCode
+          ? Object.assign(new Error(`Recipient ${address} refused`), { responseCode })
+          : null,
       );
     },
     onData(stream, session, callback) {

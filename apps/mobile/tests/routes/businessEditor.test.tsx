@@ -15,10 +15,10 @@ async function dragPin(position: object) {
 }
 
 describe('registration', () => {
-  async function openLocationStep(name = 'Reed Plumbing') {
+  async function openLocationStep(name = 'Reed Plumbing', appOptions = {}) {
     const user = await createTestUser(backend);
     const city = (await user.get(`/cities/${CHICAGO_ID}`)).body;
-    await renderApp({ path: '/businesses/new', city, user });
+    await renderApp({ path: '/businesses/new', city, user, ...appOptions });
     await fillInput('Business name', name);
     await pressControl(/^Category/);
     await fillInput('Search categories', 'plum');
@@ -61,6 +61,15 @@ describe('registration', () => {
     await pressControl('Publish');
 
     expect(await screen.findByRole('button', { name: 'Edit' })).toBeOnTheScreen();
+  });
+
+  it('offers push notifications after publishing', async () => {
+    await openLocationStep('Quick Valve', { hasSeenPushPrompt: false });
+    await continueToPreview();
+
+    await pressControl('Publish');
+
+    expect(await screen.findByText('Turn on notifications?')).toBeOnTheScreen();
   });
 
   it('returns to a phone number that the server refuses', async () => {

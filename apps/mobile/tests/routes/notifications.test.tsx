@@ -4,14 +4,16 @@ import { createTestListing } from '@townlane/dev/testing/factories/listings';
 import { createReviewedBusiness } from '@townlane/dev/testing/factories/reviews';
 import { createTestUser } from '@townlane/dev/testing/factories/users';
 import { createQuoteScenario, sendTestOffer } from '@townlane/dev/testing/quoteScenarios';
+import { Platform } from 'react-native';
 
 import { backend } from '../support/backend';
 import { createTestServices } from '../support/createTestServices';
-import { pressControl, setOnline } from '../support/interactions';
+import { fillInput, pressControl, setOnline } from '../support/interactions';
 import { failRequests } from '../support/network';
 import { renderApp } from '../support/renderApp';
 
-const REQUEST_TITLE = /New Plumbing request from Dana/;
+const REQUEST_TITLE = /New quote request from Dana/;
+const SWITCH_VALUE_PROP = Platform.OS === 'ios' ? 'value' : 'on';
 
 async function renderUnreadRequest() {
   const { owner } = await createQuoteScenario(backend);
@@ -205,7 +207,9 @@ describe('notification settings', () => {
 
     await turnOffSwitch('Offers by email');
 
-    await waitFor(() => expect(screen.getByLabelText('Offers by email')).toBeChecked());
+    await waitFor(() =>
+      expect(screen.getByLabelText('Offers by email')).toHaveProp(SWITCH_VALUE_PROP, true),
+    );
   });
 });
 
@@ -219,6 +223,21 @@ describe('saved searches', () => {
     await screen.findByText('Turn on notifications?');
     const { body } = await act(async () => user.get('/saved-searches'));
     expect(body.items).toMatchObject([{ search: { kind: 'car', minYear: 2018 } }]);
+  });
+
+  it('saves the corrected text whose results are shown', async () => {
+    const city = await backend.allocateCity();
+    const user = await createTestUser(backend);
+    await createTestListing(user, { cityId: city.id });
+    await renderApp({ path: '/search?tab=listings', city, user });
+    await fillInput('Search listings', 'leathre');
+    await screen.findByText(/results for/);
+
+    await pressControl('Save search');
+
+    await screen.findByRole('button', { name: 'Remove saved search' });
+    const { body } = await act(async () => user.get('/saved-searches'));
+    expect(body.items).toMatchObject([{ search: { q: 'leather' } }]);
   });
 
   it('shows the matches of its own city, and marks the new ones', async () => {

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { ELECTRICAL_CATEGORY_ID, PLUMBING_CATEGORY_ID } from '@townlane/dev/testing/categoryIds';
 import { createTestQuoteRequest } from '@townlane/dev/testing/factories/quotes';
 import { uploadTestImage } from '@townlane/dev/testing/factories/uploads';
@@ -213,5 +213,17 @@ describe('comparing offers', () => {
 
     expect(await screen.findByText('Cancelled')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Accept $190 offer' })).toBeNull();
+  });
+});
+
+describe('push permission', () => {
+  it('is requested after the first request', async () => {
+    const user = await createTestUser(backend);
+    const services = await renderApp({ path: PRESET_FORM_PATH, user, hasSeenPushPrompt: false });
+    await submitRequestForm();
+
+    await pressControl('Turn on');
+
+    await waitFor(() => expect(services.push.permission).toBe('granted'));
   });
 });

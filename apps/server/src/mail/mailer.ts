@@ -1,4 +1,5 @@
 import { createTransport } from 'nodemailer';
+import { z } from 'zod';
 
 import type { Config } from '../config';
 
@@ -16,6 +17,20 @@ export interface Mailer {
   sendMail(mail: Mail): Promise<void>;
 }
 
+const smtpReplySchema = z.object({ command: z.string(), responseCode: z.number() });
+
+/** Omits the reply's text, which can hold the recipient's address and would reach the log. */
+export class SmtpReplyError extends Error {
+  /** The mailbox is refused for good, so no retry can succeed. */
+  readonly isRecipientRejected: boolean;
+
+  constructor({ command, responseCode }: z.infer<typeof smtpReplySchema>) {
+    super(`The SMTP server answered ${command} with ${responseCode}`);
+    this.name = 'SmtpReplyError';
+    this.isRecipientRejected = command === 'RCPT TO' && responseCode >= 500;
+  }
+}
+
 export function createSmtpMailer(config: Config): Mailer {
   const transport = createTransport({
     url: config.smtpUrl,
@@ -25,7 +40,10 @@ export function createSmtpMailer(config: Config): Mailer {
   });
   return {
     async sendMail(mail) {
-      await transport.sendMail({ ...mail, from: config.mailFrom });
+      await transport.sendMail({ ...mail, from: config.mailFrom }).catch((error: Error) => {
+        const reply = smtpReplySchema.safeParse(error).data;
+        throw reply ? new SmtpReplyError(reply) : error;
+      });
     },
   };
 }

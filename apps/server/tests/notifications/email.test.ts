@@ -32,7 +32,7 @@ describe('notification emails', () => {
 
     const [mail] = await collectMails(owner);
 
-    expect(mail?.subject).toBe('New Plumbing request from Dana');
+    expect(mail?.subject).toBe('New quote request from Dana');
     expect(mail?.text).toContain(
       `/open?path=/businesses/${owner.businessId}/quote-requests/${request.id}`,
     );
@@ -59,6 +59,18 @@ describe('notification emails', () => {
 
     expect(await collectMails(customer)).toHaveLength(expectedCount);
     expect(await collectPushes(customer.id)).toHaveLength(1);
+  });
+
+  it('keeps a refused address out of the job’s error', async () => {
+    const { customer } = await createPendingOffer();
+    server.smtpServer.refusalCodes.set(customer.email, 450);
+
+    await runQueuedJobs(server);
+
+    const { rows } = await server.dependencies.pool.query(
+      'SELECT last_error FROM graphile_worker.jobs',
+    );
+    expect(rows).toEqual([{ last_error: 'The SMTP server answered RCPT TO with 450' }]);
   });
 
   it.each([

@@ -19,7 +19,7 @@ describe('a new quote request', () => {
 
       expect(await collectNotifications(owner, 'quote_request')).toMatchObject([
         {
-          title: 'New Plumbing request from Dana',
+          title: 'New quote request from Dana',
           body: 'Replace kitchen faucet',
           path: `/businesses/${owner.businessId}/quote-requests/${request.id}`,
           isRead: false,

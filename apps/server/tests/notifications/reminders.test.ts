@@ -7,7 +7,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { runPeriodicJob } from '../support/jobs';
 import { setUpNotificationServer } from '../support/notifications';
 
-const { server, collectNotifications } = await setUpNotificationServer();
+const { server, collectNotifications, createPendingOffer } = await setUpNotificationServer();
 
 const TIME_ZONE = 'America/Chicago';
 const START_DATE = getLocalDate(new Date(), TIME_ZONE);
@@ -20,6 +20,7 @@ async function runReminders(day: number, time = '12:00') {
   server.clock.setTime(getCityTime(day, time));
   await runPeriodicJob(server, 'remind_expiring_listings');
   await runPeriodicJob(server, 'remind_upcoming_events');
+  await runPeriodicJob(server, 'announce_expired_requests');
 }
 
 /** A user who is interested in an event on the evening of day 3. */
@@ -93,7 +94,7 @@ describe('the event reminder', () => {
     await runReminders(2, '10:00');
 
     expect(await collectNotifications(user, 'event_reminder')).toMatchObject([
-      { title: `Tomorrow: ${event.title}`, path: `/events/${event.id}` },
+      { title: `“${event.title}” is tomorrow`, path: `/events/${event.id}` },
     ]);
     expect(await collectNotifications(owner, 'event_reminder')).toEqual([]);
   });
@@ -109,14 +110,14 @@ describe('the event reminder', () => {
     expect(await collectNotifications(user, 'event_reminder')).toEqual([]);
   });
 
-  it('reads "Today" on the day of the event', async () => {
+  it('reads "today" on the day of the event', async () => {
     const { user, event } = await createInterestedUser();
     await runReminders(2);
 
     server.clock.setTime(getCityTime(3, '08:00'));
 
     expect(await collectNotifications(user, 'event_reminder')).toMatchObject([
-      { title: `Today: ${event.title}` },
+      { title: `“${event.title}” is today` },
     ]);
   });
 });
@@ -129,7 +130,7 @@ describe('a cancelled event', () => {
     await owner.post(`/events/${event.id}/cancel`).expect(200);
 
     expect(await collectNotifications(user, 'event_cancelled')).toMatchObject([
-      { title: `Cancelled: ${event.title}` },
+      { title: `“${event.title}” was cancelled` },
     ]);
     expect(await collectNotifications(owner, 'event_cancelled')).toEqual([]);
   });
@@ -141,5 +142,20 @@ describe('a cancelled event', () => {
     await owner.post(`/events/${event.id}/cancel`);
 
     expect(await collectNotifications(user, 'event_reminder')).toEqual([]);
+  });
+});
+
+describe('an expired request', () => {
+  it.each([
+    [13, []],
+    [14, [{ title: 'Dana’s request expired without a hire' }]],
+  ])('on day %i gives a business with a pending offer %j', async (day, expectedNotifications) => {
+    const { owner } = await createPendingOffer();
+
+    await runReminders(day);
+
+    expect(await collectNotifications(owner, 'offer_rejected')).toMatchObject(
+      expectedNotifications,
+    );
   });
 });

@@ -1,4 +1,4 @@
-import { MAX_BADGE_COUNT } from '@townlane/contract';
+import { MAX_BADGE_COUNT, type ListingKind } from '@townlane/contract';
 
 import { describeClaim, describeHide, describeReport } from './describeDecisions';
 import type {
@@ -11,17 +11,26 @@ import type {
   Subject,
 } from './subjects';
 
+const SEARCH_NAMES: Record<ListingKind | 'all', string> = {
+  all: 'your saved search',
+  realestate: 'your real estate search',
+  car: 'your car search',
+  product: 'your product search',
+  service: 'your service search',
+  job: 'your job search',
+};
+
 function getInboxPath({ businessId, requestId }: QuoteRequestSubject | OfferSubject): string {
   return `/businesses/${businessId}/quote-requests/${requestId}`;
 }
 
 function describeRejectedOffer(offer: OfferSubject): Description {
-  const outcome = offer.isCancelled ? 'cancelled their request' : 'chose another offer';
-  return {
-    title: `${offer.customerName} ${outcome}`,
-    body: offer.title,
-    path: getInboxPath(offer),
+  const titles = {
+    awarded: `${offer.customerName} chose another offer`,
+    cancelled: `${offer.customerName} cancelled their request`,
+    open: `${offer.customerName}’s request expired without a hire`,
   };
+  return { title: titles[offer.requestStatus], body: offer.title, path: getInboxPath(offer) };
 }
 
 function describeReview(review: ReviewSubject): Description {
@@ -36,7 +45,7 @@ function describeReview(review: ReviewSubject): Description {
 
 function describeMatches(subject: SavedSearchSubject): Description {
   const { matchCount, searchText } = subject;
-  const searchName = searchText ? `“${searchText}”` : 'your saved search';
+  const searchName = searchText ? `“${searchText}”` : SEARCH_NAMES[subject.searchKind ?? 'all'];
   const countText = matchCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : matchCount;
   return {
     title: `${matchCount === 1 ? 'New match' : `${countText} new matches`} for ${searchName}`,
@@ -47,10 +56,10 @@ function describeMatches(subject: SavedSearchSubject): Description {
 }
 
 function describeEvent(event: EventSubject): Description {
-  const day = event.isToday ? 'Today' : 'Tomorrow';
+  const schedule = event.isToday ? 'is today' : 'is tomorrow';
   return {
-    title: `${event.type === 'event_cancelled' ? 'Cancelled' : day}: ${event.title}`,
-    body: event.venueName || 'You marked this event as interesting.',
+    title: `“${event.title}” ${event.type === 'event_cancelled' ? 'was cancelled' : schedule}`,
+    body: event.venueName || 'You said you’re interested.',
     path: `/events/${event.eventId}`,
     imageUrl: event.imageUrl,
   };
@@ -60,7 +69,7 @@ export function describeSubject(subject: Subject): Description {
   switch (subject.type) {
     case 'quote_request':
       return {
-        title: `New ${subject.categoryName} request from ${subject.customerName}`,
+        title: `New quote request from ${subject.customerName}`,
         body: subject.title,
         path: getInboxPath(subject),
         details: subject.description,

@@ -6,6 +6,7 @@ import { notifyUnreadMessages } from './notifyUnreadMessages';
 import {
   listAlertSubscribers,
   listClaimants,
+  listExpiredOfferOwners,
   listExpiringListingOwners,
   listHiddenContentAuthors,
   listInterestedUsers,
@@ -80,6 +81,14 @@ export const notificationPeriodicJobs: PeriodicJob[] = [
       const deadline = addHours(context.now, LISTING_EXPIRY_NOTICE_DAYS * 24);
       const owners = await listExpiringListingOwners(context.db, context.now, deadline);
       await notifyUsers(context, 'listing_expiring', owners);
+    },
+  },
+  {
+    name: 'announce_expired_requests',
+    schedule: '7 * * * *',
+    async run(context) {
+      const owners = await listExpiredOfferOwners(context.db, context.now);
+      await notifyUsers(context, 'offer_rejected', owners);
     },
   },
   {

@@ -47,6 +47,22 @@ export function listOfferOwners(
   );
 }
 
+/** Expiry rejects a request's sent offers without a write, so no job is enqueued for it. */
+export function listExpiredOfferOwners(db: Database, now: Date): Promise<Recipient[]> {
+  return queryRows(
+    db,
+    `SELECT business.owner_id AS "userId", offer.id AS "subjectId"
+     FROM quote_requests request
+     JOIN cities city ON city.id = request.city_id
+     JOIN offers offer ON offer.request_id = request.id AND offer.status = 'sent'
+     JOIN businesses business ON business.id = offer.business_id
+     WHERE request.status = 'open' AND request.is_visible
+       AND request.expires_at BETWEEN $1::timestamptz - interval '48 hours' AND $1
+       AND ${IS_DAYTIME_SQL}`,
+    [now],
+  );
+}
+
 /** A review that is deleted and posted again keeps its id, and gets a new `created_at`. */
 export function listReviewParties(
   db: Database,

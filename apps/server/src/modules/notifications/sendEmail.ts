@@ -1,9 +1,8 @@
 import { NOTIFICATION_TOPICS, type NotificationType } from '@townlane/contract';
-import { z } from 'zod';
 
 import type { Config } from '../../config';
 import type { Context } from '../../context';
-import type { Mail } from '../../mail/mailer';
+import { SmtpReplyError, type Mail } from '../../mail/mailer';
 import { renderTemplate } from '../../templates';
 import { deleteDeliveries } from './deliveryQueries';
 import { listSendableDeliveries, type Delivery } from './deliveryService';
@@ -15,12 +14,6 @@ const ACTION_LABELS: Partial<Record<NotificationType, string>> = {
   offer_accepted: 'See the job',
   message: 'Reply in Townlane',
 };
-
-/** nodemailer's error for a mailbox that is refused for good, which no retry can fix. */
-const recipientRejectionSchema = z.object({
-  command: z.literal('RCPT TO'),
-  responseCode: z.number().min(500),
-});
 
 function buildMail(config: Config, delivery: Delivery): Mail {
   const { title, body, details, priceText } = delivery;
@@ -37,7 +30,7 @@ function buildMail(config: Config, delivery: Delivery): Mail {
     details,
     `${actionLabel}: ${actionUrl}`,
     `Unsubscribe from emails about ${topicName}: ${unsubscribeUrl}`,
-    sender,
+    `Sent by ${sender}`,
   ];
 
   return {
@@ -70,9 +63,9 @@ export async function sendEmail(context: Context, deliveryId: string): Promise<v
   try {
     if (delivery) await context.mailer.sendMail(buildMail(context.config, delivery));
   } catch (error) {
-    const rejection = recipientRejectionSchema.safeParse(error).data;
-    if (!rejection) throw error;
-    context.logger.warn(rejection, 'The SMTP server rejected the recipient of a notification');
+    const isPermanent = error instanceof SmtpReplyError && error.isRecipientRejected;
+    if (!isPermanent) throw error;
+    context.logger.warn({ err: error }, 'The SMTP server rejected the recipient of a notification');
   }
   await deleteDeliveries(context.db, [deliveryId]);
 }

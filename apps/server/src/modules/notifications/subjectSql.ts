@@ -16,18 +16,16 @@ const CUSTOMER_NAME_SQL = `${buildFirstNameUserSql('customer')} ->> 'displayName
 
 const QUOTE_REQUEST_SQL = `
   SELECT request.id AS "requestId", request.title, request.description,
-    request_match.business_id AS "businessId", category.name AS "categoryName",
-    ${CUSTOMER_NAME_SQL} AS "customerName"
+    request_match.business_id AS "businessId", ${CUSTOMER_NAME_SQL} AS "customerName"
   FROM quote_requests request
   JOIN quote_request_matches request_match ON request_match.request_id = request.id
-  JOIN categories category ON category.id = request.category_id
   JOIN users customer ON customer.id = request.customer_id
   WHERE request.id = notification.subject_id AND request_match.owner_id = notification.user_id
   ORDER BY request_match.business_id
   LIMIT 1`;
 
 const OFFER_SQL = `
-  SELECT request.id AS "requestId", request.title, request.status = 'cancelled' AS "isCancelled",
+  SELECT request.id AS "requestId", request.title, request.status AS "requestStatus",
     business.id AS "businessId", business.name AS "businessName", offer.note,
     json_build_object('amount', offer.price, 'currency', request.currency) AS price,
     ${CUSTOMER_NAME_SQL} AS "customerName"
@@ -87,6 +85,7 @@ const LISTING_SQL = `
 
 const SAVED_SEARCH_ALERT_SQL = `
   SELECT saved_search.id AS "savedSearchId", saved_search.search ->> 'q' AS "searchText",
+    saved_search.search ->> 'kind' AS "searchKind",
     listing.title, listing.photo_urls[1] AS "imageUrl", count(*) OVER () AS "matchCount"
   FROM saved_search_alerts alert
   JOIN saved_searches saved_search ON saved_search.id = alert.saved_search_id

@@ -1,4 +1,4 @@
-import type { ReportTargetType, UserNotification } from '@townlane/contract';
+import type { ListingKind, ReportTargetType, UserNotification } from '@townlane/contract';
 
 export interface QuoteRequestSubject {
   type: 'quote_request';
@@ -6,7 +6,6 @@ export interface QuoteRequestSubject {
   businessId: string;
   title: string;
   description: string;
-  categoryName: string;
   customerName: string;
 }
 
@@ -19,7 +18,8 @@ export interface OfferSubject {
   price: UserNotification['price'];
   businessName: string;
   customerName: string;
-  isCancelled: boolean;
+  /** As stored, so an expired request is `open`. */
+  requestStatus: 'open' | 'awarded' | 'cancelled';
 }
 
 interface MessageSubject {
@@ -53,6 +53,7 @@ export interface SavedSearchSubject {
   type: 'saved_search_match';
   savedSearchId: string;
   searchText: string | null;
+  searchKind: ListingKind | null;
   matchCount: number;
   title: string;
   imageUrl: string | null;

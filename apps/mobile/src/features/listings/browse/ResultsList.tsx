@@ -28,6 +28,7 @@ export function ResultsList({
   const loadedCount = getPagedItems(query.data).length;
   const totalCount = useListingCount(search, query.hasNextPage).data?.count;
   const count = query.hasNextPage || query.isPlaceholderData ? totalCount : loadedCount;
+  const correctedQuery = query.data?.pages[0]?.correctedQuery ?? null;
   const layout = search.kind ? KINDS[search.kind].cardLayout : 'tile';
 
   return (
@@ -38,8 +39,12 @@ export function ResultsList({
       header={
         loadedCount > 0 ? (
           <>
-            <CorrectedQueryNotice text={query.data?.pages[0]?.correctedQuery ?? null} />
-            <ResultsHeader search={search} count={count} onSortChange={onSortChange} />
+            <CorrectedQueryNotice text={correctedQuery} />
+            <ResultsHeader
+              search={{ ...search, q: correctedQuery ?? search.q }}
+              count={count}
+              onSortChange={onSortChange}
+            />
           </>
         ) : null
       }

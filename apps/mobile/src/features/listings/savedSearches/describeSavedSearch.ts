@@ -3,6 +3,8 @@ import type { SavedSearch } from '@townlane/contract';
 import { FILTERS } from '../browse/filters';
 import { KINDS } from '../kinds';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 /** A title such as "Cars", and a summary such as "Chicago · For sale · Up to $18,000". */
 export function describeSavedSearch({ search, cityName, cityCurrency }: SavedSearch): {
   title: string;
@@ -18,6 +20,6 @@ export function describeSavedSearch({ search, cityName, cityCurrency }: SavedSea
   ];
   return {
     title: q ? `“${q}”` : (kindLabel ?? 'All listings'),
-    summary: facts.filter(Boolean).join(' · '),
+    summary: facts.flatMap((fact) => (fact ? fact.replace(/ /g, NO_BREAK_SPACE) : [])).join(' · '),
   };
 }
