@@ -1,0 +1,39 @@
+import { readSuccessBody } from '@townlane/dev/testing/apiClient';
+import { createTestConversation } from '@townlane/dev/testing/factories/chat';
+import { createUnclaimedBusiness } from '@townlane/dev/testing/factories/claims';
+import { createTestListing } from '@townlane/dev/testing/factories/listings';
+import {
+  createTestCampaign,
+  createTestEvent,
+  createTestPublisher,
+  createTestStory,
+} from '@townlane/dev/testing/factories/promotions';
+import { createTestQuoteRequest } from '@townlane/dev/testing/factories/quotes';
+import { createTestReview } from '@townlane/dev/testing/factories/reviews';
+import { createTestUser } from '@townlane/dev/testing/factories/users';
+
+import { backend } from './backend';
+
+/** One record of each kind that a route can show, and the users who may open them. */
+export async function createRouteFixture() {
+  const { owner, business, city } = await createTestPublisher(backend);
+  const customer = await createTestUser(backend);
+  const moderator = await createTestUser(backend, { role: 'moderator' });
+  const cityId = city.id;
+  const reportInput = { targetType: 'business', targetId: business.id, reason: 'Spam' };
+
+  const records = {
+    business,
+    unclaimed: await createUnclaimedBusiness(backend, { cityId, name: 'Lakeview Drain Co.' }),
+    review: await createTestReview(customer, business.id),
+    listing: await createTestListing(owner, { cityId, businessId: business.id }),
+    campaign: await createTestCampaign(owner, business),
+    event: await createTestEvent(owner, business),
+    story: await createTestStory(owner, business, { caption: 'Our new van' }),
+    request: await createTestQuoteRequest(customer, { cityId }),
+    conversation: await createTestConversation(customer, { businessId: business.id }),
+    report: await readSuccessBody(customer.post('/reports', reportInput)),
+    savedSearch: await readSuccessBody(customer.post('/saved-searches', { cityId, q: 'sofa' })),
+  };
+  return { city, users: { customer, owner, moderator }, records };
+}
