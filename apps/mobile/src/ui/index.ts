@@ -93,6 +93,7 @@ export { EmptyState } from './state/EmptyState';
 export { GuestState } from './state/GuestState';
 export { HiddenNotice } from './state/HiddenNotice';
 export { InvitationCard } from './state/InvitationCard';
+export { NotFoundScreen } from './state/NotFoundScreen';
 export { NotFoundState } from './state/NotFoundState';
 export { getDisplayData, QueryBoundary, QueryFallback } from './state/QueryBoundary';
 export { RefusalScreen } from './state/RefusalScreen';

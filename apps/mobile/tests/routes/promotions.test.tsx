@@ -26,6 +26,19 @@ describe('campaigns', () => {
     expect(await screen.findByText(campaign.body)).toBeOnTheScreen();
   });
 
+  it('loads an image that failed offline once the connection returns', async () => {
+    const { owner, business, city } = await createTestPublisher(backend);
+    const photoProps = { recyclingKey: (await createTestCampaign(owner, business)).imageUrl };
+    const services = await renderApp({ city, path: '/campaigns' });
+    const card = await screen.findByRole('button', { name: /Free leak check/ });
+    await setOnline(services, false);
+    await act(async () => card.findByProps(photoProps).props.onError());
+
+    await setOnline(services, true);
+
+    expect(card.findAllByProps(photoProps).length).toBeGreaterThan(0);
+  });
+
   it('invites owners when the city has none', async () => {
     await renderApp({ path: '/campaigns' });
 
@@ -87,6 +100,18 @@ describe('the event list', () => {
 
     expect(await screen.findByText('Nothing planned yet')).toBeOnTheScreen();
   });
+});
+
+it('offers its organiser Edit on an event that opens offline', async () => {
+  const { owner, business, city } = await createTestPublisher(backend);
+  const event = await createTestEvent(owner, business);
+  const services = await renderApp({ city, user: owner, path: '/events' });
+  await screen.findByText(event.title);
+  await setOnline(services, false);
+
+  await pressControl(new RegExp(event.title));
+
+  expect(await screen.findByRole('button', { name: 'Edit event' })).toBeOnTheScreen();
 });
 
 describe('an event', () => {

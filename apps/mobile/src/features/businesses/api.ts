@@ -3,7 +3,7 @@ import { MAX_PAGE_SIZE, type Business, type Page } from '@townlane/contract';
 import type { ApiClient } from '@/api';
 
 export function fetchBusiness(api: ApiClient, businessId: string): Promise<Business> {
-  return api.get(`/businesses/${encodeURIComponent(businessId)}`);
+  return api.get(`/businesses/${businessId}`);
 }
 
 /** Follows the cursor to the end, because pickers need every business. */

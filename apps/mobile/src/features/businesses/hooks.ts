@@ -36,7 +36,7 @@ export function useOpenBusiness(): (business: Business) => void {
   const queryClient = useQueryClient();
   return (business) => {
     queryClient.setQueryData(getBusinessQueryKey(business.id), business, { updatedAt: 1 });
-    router.push(hrefs.business(business.id));
+    router.navigate(hrefs.business(business.id));
   };
 }
 

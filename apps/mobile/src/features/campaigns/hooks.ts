@@ -85,7 +85,7 @@ export function useOpenCampaign(): (campaign: Campaign) => void {
   const queryClient = useQueryClient();
   return (campaign) => {
     queryClient.setQueryData(getCampaignQueryKey(campaign.id), campaign, { updatedAt: 1 });
-    router.push(hrefs.campaign(campaign.id));
+    router.navigate(hrefs.campaign(campaign.id));
   };
 }
 

@@ -9,6 +9,7 @@ import type { CityEvent, CreateEventInput, EventDetail } from '@townlane/contrac
 import { router } from 'expo-router';
 
 import {
+  getPagedItems,
   INLINE_ERROR_META,
   invalidateScopes,
   usePagedQuery,
@@ -36,6 +37,7 @@ import {
 import type { DateRange } from './dateFilter';
 
 const EVENT_SCOPES: QueryScope[] = ['events', 'dashboard', 'home'];
+const MY_EVENTS_QUERY_KEY: ScopedQueryKey = ['events', 'mine'];
 
 function getEventQueryKey(eventId: string): ScopedQueryKey {
   return ['events', 'detail', eventId];
@@ -58,7 +60,7 @@ export function useCityEvents(cityId: number, range: DateRange, now: Date): Page
 export function useMyEvents(now: Date): PagedQuery<CityEvent> {
   const api = useApi();
   return usePagedQuery({
-    queryKey: ['events', 'mine'],
+    queryKey: MY_EVENTS_QUERY_KEY,
     fetchPage: (cursor) => fetchMyEvents(api, cursor),
     selectPage: (page) => dropEndedPageItems(page, now),
     enabled: useCurrentUser() !== null,
@@ -92,13 +94,19 @@ export function useEvent(eventId: string): UseQueryResult<EventDetail> {
 /** Opens an event's screen, which paints at once from the list's copy and then refetches. */
 export function useOpenEvent(): (event: CityEvent) => void {
   const { queryClient } = useRuntime();
+  const user = useCurrentUser();
   return (event) => {
+    const myEvents = getPagedItems<CityEvent>(queryClient.getQueryData(MY_EVENTS_QUERY_KEY));
+    const isInterested = user !== null && myEvents.some(({ id }) => id === event.id);
+    const canManage = event.business
+      ? event.business.ownerId === user?.id
+      : user?.role === 'moderator';
     queryClient.setQueryData<EventDetail>(
       getEventQueryKey(event.id),
-      (cachedEvent) => ({ isInterested: false, canManage: false, ...cachedEvent, ...event }),
+      (cachedEvent) => ({ isInterested, ...cachedEvent, ...event, canManage }),
       { updatedAt: 1 },
     );
-    router.push(hrefs.event(event.id));
+    router.navigate(hrefs.event(event.id));
   };
 }
 

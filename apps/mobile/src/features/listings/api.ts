@@ -20,10 +20,6 @@ export interface Seller {
   id: string;
 }
 
-function getListingPath(listingId: string): string {
-  return `/listings/${encodeURIComponent(listingId)}`;
-}
-
 export function searchListings(
   api: ApiClient,
   query: Omit<ListingQuery, 'limit'>,
@@ -36,11 +32,11 @@ export function countListings(api: ApiClient, search: ListingSearch): Promise<Li
 }
 
 export function fetchListing(api: ApiClient, listingId: string): Promise<Listing> {
-  return api.get(getListingPath(listingId));
+  return api.get(`/listings/${listingId}`);
 }
 
 export function fetchSimilarListings(api: ApiClient, listingId: string): Promise<Page<Listing>> {
-  return api.get(`${getListingPath(listingId)}/similar`);
+  return api.get(`/listings/${listingId}/similar`);
 }
 
 export function fetchSellerListings(
@@ -49,7 +45,7 @@ export function fetchSellerListings(
   cursor?: string,
 ): Promise<Page<Listing>> {
   const collection = seller.type === 'business' ? 'businesses' : 'users';
-  return api.get(`/${collection}/${encodeURIComponent(seller.id)}/listings`, { cursor });
+  return api.get(`/${collection}/${seller.id}/listings`, { cursor });
 }
 
 export function fetchMyListings(
@@ -78,7 +74,7 @@ export function updateListing(
   listingId: string,
   changes: UpdateListingInput,
 ): Promise<Listing> {
-  return api.patch(getListingPath(listingId), changes);
+  return api.patch(`/listings/${listingId}`, changes);
 }
 
 export function transitionListing(
@@ -86,9 +82,9 @@ export function transitionListing(
   listingId: string,
   transition: ListingTransition,
 ): Promise<Listing> {
-  return api.post(`${getListingPath(listingId)}/${transition}`);
+  return api.post(`/listings/${listingId}/${transition}`);
 }
 
 export function deleteListing(api: ApiClient, listingId: string): Promise<void> {
-  return api.delete(getListingPath(listingId));
+  return api.delete(`/listings/${listingId}`);
 }

@@ -47,7 +47,7 @@ export function useOpenListing(): (listing: Listing) => void {
     const queryKey = getListingQueryKey(listing.id);
     queryClient.setQueryData(queryKey, listing);
     void queryClient.invalidateQueries({ queryKey });
-    router.push(hrefs.listing(listing.id));
+    router.navigate(hrefs.listing(listing.id));
   };
 }
 
@@ -120,5 +120,5 @@ export function useOpenListingForm(): (preset: {
   businessId?: string;
 }) => void {
   const guardWrite = useWriteGuard();
-  return (preset) => guardWrite(() => router.push(hrefs.newListing(preset)));
+  return (preset) => guardWrite(() => router.navigate(hrefs.newListing(preset)));
 }

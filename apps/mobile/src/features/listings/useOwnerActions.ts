@@ -38,7 +38,7 @@ export function useOwnerActions(listing: Listing, onDeleted?: () => void): Owner
   const transitionMutation = useTransitionListing();
   const deleteMutation = useDeleteListing();
 
-  const openForm = (): void => router.push(hrefs.editListing(listing.id));
+  const openForm = (): void => router.navigate(hrefs.editListing(listing.id));
   const runTransition = (transition: ListingTransition): void =>
     transitionMutation.mutate({ listingId: listing.id, transition });
 

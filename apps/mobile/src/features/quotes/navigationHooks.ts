@@ -9,7 +9,7 @@ import { getInboxRequestQueryKey, getRequestQueryKey } from './hooks';
 
 export function useOpenRequestForm(): () => void {
   const guardWrite = useWriteGuard();
-  return () => guardWrite(() => router.push(hrefs.newQuoteRequest()));
+  return () => guardWrite(() => router.navigate(hrefs.newQuoteRequest()));
 }
 
 /** The request paints at once from the list's copy, offline too, and then refetches. */
@@ -17,7 +17,7 @@ export function useOpenRequest(): (request: CustomerQuoteRequest) => void {
   const queryClient = useQueryClient();
   return (request) => {
     queryClient.setQueryData(getRequestQueryKey(request.id), request);
-    router.push(hrefs.quoteRequest(request.id));
+    router.navigate(hrefs.quoteRequest(request.id));
   };
 }
 
@@ -26,6 +26,6 @@ export function useOpenInboxRequest(): (request: InboxRequest) => void {
   const queryClient = useQueryClient();
   return (request) => {
     queryClient.setQueryData(getInboxRequestQueryKey(request.businessId, request.id), request);
-    router.push(hrefs.inboxRequest(request.businessId, request.id));
+    router.navigate(hrefs.inboxRequest(request.businessId, request.id));
   };
 }

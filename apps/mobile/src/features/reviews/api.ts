@@ -23,7 +23,7 @@ export function fetchReviewSummary(api: ApiClient, businessId: string): Promise<
 }
 
 export function fetchReview(api: ApiClient, reviewId: string): Promise<Review> {
-  return api.get(`/reviews/${encodeURIComponent(reviewId)}`);
+  return api.get(`/reviews/${reviewId}`);
 }
 
 export function createReview(

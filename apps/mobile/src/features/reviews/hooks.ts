@@ -75,7 +75,7 @@ export function useReview(reviewId: string): UseQueryResult<Review> {
 
 export function useOpenReviewForm(businessId: string): () => void {
   const guardWrite = useWriteGuard();
-  return () => guardWrite(() => router.push(hrefs.reviewForm(businessId)));
+  return () => guardWrite(() => router.navigate(hrefs.reviewForm(businessId)));
 }
 
 /** Edits the review with `reviewId`, or creates one without it. */
@@ -128,5 +128,5 @@ export function useDeleteReply(): UseMutationResult<void, Error, string> {
 
 export function useOpenReplyForm(reviewId: string): () => void {
   const guardWrite = useWriteGuard();
-  return () => guardWrite(() => router.push(hrefs.reviewReply(reviewId)));
+  return () => guardWrite(() => router.navigate(hrefs.reviewReply(reviewId)));
 }

@@ -6,6 +6,8 @@ import { useNotificationSync } from '@/features/notifications';
 import { usePendingSignInRestore } from '@/features/signIn';
 import { useDevicePositionRefresh } from '@/ui';
 
+import { RouteIdGate } from './RouteIdGate';
+
 const STACK_OPTIONS = { headerShown: false };
 
 // A native modal would cover the sheets and toasts at the root, so these are cards that slide up.
@@ -32,6 +34,9 @@ export function RootStack(): ReactNode {
         screenOptions={({ route }) =>
           route.name.startsWith('(modals)/') ? MODAL_OPTIONS : STACK_OPTIONS
         }
+        screenLayout={({ route, children }) => (
+          <RouteIdGate params={route.params}>{children}</RouteIdGate>
+        )}
       />
       <BackgroundTasks />
     </>

@@ -1,3 +1,2 @@
-export { NotFoundScreen } from './NotFoundScreen';
 export { RootLayout } from './RootLayout';
 export { TabsLayout } from './TabsLayout';

@@ -48,7 +48,7 @@ export function useOpenStoryViewer(): (groups: StoryGroup[], businessId: string)
       queryClient.setQueryData(getStoryGroupQueryKey(group.business.id), group, { updatedAt: 1 });
     }
     const playlist = groups.map((group) => group.business.id);
-    router.push(hrefs.storyViewer(businessId, playlist));
+    router.navigate(hrefs.storyViewer(businessId, playlist));
   };
 }
 

@@ -6,6 +6,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { isRetryableError, useIsOnline } from '@/api';
+import { navigateBack, showToast } from '@/lib';
 
 import { Footer } from '../layout/Footer';
 import { Header } from '../layout/Header';
@@ -49,6 +50,11 @@ function useDiscardConfirmation(isEnabled: boolean, onDiscard?: () => void): voi
   );
 }
 
+/** Leaving would lose the input on a failure, and on a success would close the next screen too. */
+function showSubmittingToast(): void {
+  showToast('info', 'Still sending. One moment.');
+}
+
 function getPrimaryLabel(flow: FormFlow, submitLabel: string): string {
   if (!flow.isLastStep) return 'Next';
   return isRetryableError(flow.error) ? 'Retry' : submitLabel;
@@ -89,13 +95,18 @@ export function FormScreen({
   const goToPreviousStep = (): void => flow.goToStep(flow.stepIndex - 1);
 
   useBackButton(isFocused && hasPreviousStep, goToPreviousStep);
+  useBackButton(isFocused && flow.isSubmitting, showSubmittingToast);
   useDiscardConfirmation(confirmsDiscard && flow.hasUnsavedChanges, onDiscard);
 
   return (
     <Screen
       background="card"
       header={
-        <Header variant="modal" title={title}>
+        <Header
+          variant="modal"
+          title={title}
+          onBack={flow.isSubmitting ? showSubmittingToast : navigateBack}
+        >
           {headerAction}
         </Header>
       }

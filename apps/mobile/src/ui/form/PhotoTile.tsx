@@ -42,6 +42,7 @@ function UploadOverlay({ url, label, onUploaded }: PhotoUploadProps): ReactNode 
     <Touchable
       aria-label={`Retry ${label}`}
       onPress={() => startUpload()}
+      fillsHeight
       containerClassName="absolute inset-0"
       className="items-center justify-center bg-scrim pt-3"
     >

@@ -2,6 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useIsOnline } from '@/api';
 import { selectByHash } from '@/lib';
 import { COVER_GRADIENTS } from '@/theme';
 
@@ -29,7 +30,9 @@ export function Cover({
   className,
   children,
 }: CoverProps): ReactNode {
-  const [failedUrl, setFailedUrl] = useState<string | null>(null);
+  // A photo that failed offline loads again when the connection returns.
+  const attemptKey = `${url}:${useIsOnline()}`;
+  const [failedAttemptKey, setFailedAttemptKey] = useState<string | null>(null);
   return (
     <View className={`overflow-hidden ${className}`}>
       <LinearGradient
@@ -38,8 +41,8 @@ export function Cover({
         end={{ x: 1, y: 1 }}
         style={StyleSheet.absoluteFill}
       />
-      {url && url !== failedUrl ? (
-        <Photo url={url} size={size} onError={() => setFailedUrl(url)} />
+      {url && attemptKey !== failedAttemptKey ? (
+        <Photo url={url} size={size} onError={() => setFailedAttemptKey(attemptKey)} />
       ) : (
         <View className="absolute inset-0 items-center justify-center">
           <Illustration name={illustration} size="58%" />

@@ -17,6 +17,8 @@ interface ActionSheetProps extends Pick<SheetProps, 'isOpen' | 'onClose' | 'titl
 
 export function ActionSheet({ actions, ...sheetProps }: ActionSheetProps): ReactNode {
   function runAction(action: SheetAction): void {
+    // The rows stay pressable while the sheet slides away.
+    if (!sheetProps.isOpen) return;
     sheetProps.onClose();
     action.onPress();
   }

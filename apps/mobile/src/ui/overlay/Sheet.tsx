@@ -4,6 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, type ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -95,7 +96,9 @@ function SheetBody({
 }
 
 export function Sheet(props: SheetProps): ReactNode {
-  const { isOpen, onClose, size = 'content' } = props;
+  const { onClose, size = 'content' } = props;
+  // Sheets are hosted above the navigator, where one would cover a screen that opens over its own.
+  const isOpen = useIsFocused() && props.isOpen;
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   // BottomSheetModal does not open again after a dismiss() that had no present().
@@ -138,7 +141,7 @@ export function Sheet(props: SheetProps): ReactNode {
       onDismiss={handleDismiss}
     >
       <IsInsideSheetContext value>
-        <SheetBody {...props} />
+        <SheetBody {...props} isOpen={isOpen} />
       </IsInsideSheetContext>
     </BottomSheetModal>
   );

@@ -59,7 +59,8 @@ export function ScreenQueryBoundary<Data>({
   children,
 }: ScreenQueryBoundaryProps<Data>): ReactNode {
   useRefetchOnFocus(query);
-  const data = getDisplayData(query);
+  // A form outlives a 404 from a refetch, so it keeps its input and its submission gives the reason.
+  const data = layout === 'form' ? query.data : getDisplayData(query);
   if (data !== undefined) return children(data);
 
   const { background, headerVariant, skeleton } = LAYOUTS[layout];

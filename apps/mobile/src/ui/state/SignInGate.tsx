@@ -1,4 +1,5 @@
-import { Fragment, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { useCurrentUser } from '@/auth';
 import { usePreference } from '@/runtime';
@@ -9,7 +10,7 @@ import { GuestState } from './GuestState';
 
 /**
  * Wraps a screen that needs an account, which a guest can still reach by a link. After a 401 the
- * screen stays mounted, so that a form keeps its input until the same user has signed in again.
+ * screen is hidden but stays mounted, so that a form keeps its input for the same user's return.
  */
 export function SignInGate({ children }: { children: ReactNode }): ReactNode {
   const user = useCurrentUser();
@@ -17,14 +18,22 @@ export function SignInGate({ children }: { children: ReactNode }): ReactNode {
   const [hasSeenSession, setHasSeenSession] = useState(false);
   if (user && !hasSeenSession) setHasSeenSession(true);
 
-  if (hasSeenSession && dataOwnerId) return <Fragment key={dataOwnerId}>{children}</Fragment>;
   return (
-    <Screen header={<Header />}>
-      <GuestState
-        illustration="key"
-        title="Sign in to continue"
-        message="All it takes is your email address."
-      />
-    </Screen>
+    <>
+      {hasSeenSession && dataOwnerId ? (
+        <View key={dataOwnerId} style={{ flex: 1, display: user ? 'flex' : 'none' }}>
+          {children}
+        </View>
+      ) : null}
+      {user ? null : (
+        <Screen header={<Header />}>
+          <GuestState
+            illustration="key"
+            title="Sign in to continue"
+            message="All it takes is your email address."
+          />
+        </Screen>
+      )}
+    </>
   );
 }

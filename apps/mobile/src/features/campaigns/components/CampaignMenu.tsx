@@ -44,7 +44,7 @@ export function CampaignMenu({ campaign, isOwner, now, variant }: CampaignMenuPr
       label: 'Announce in a story',
       icon: 'aperture-outline',
       onPress: () =>
-        guardWrite(() => router.push(hrefs.newStory(campaign.businessId, campaign.id))),
+        guardWrite(() => router.navigate(hrefs.newStory(campaign.businessId, campaign.id))),
     });
   }
   if (isOwner) {

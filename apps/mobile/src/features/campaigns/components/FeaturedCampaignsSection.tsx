@@ -19,7 +19,7 @@ export function FeaturedCampaignsSection({ campaigns }: { campaigns: Campaign[] 
       <SectionHeader
         variant="title"
         title="Featured campaigns"
-        onAction={hasCampaigns ? () => router.push(hrefs.campaigns) : undefined}
+        onAction={hasCampaigns ? () => router.navigate(hrefs.campaigns) : undefined}
         className="px-4"
       />
       {hasCampaigns ? (
@@ -32,7 +32,7 @@ export function FeaturedCampaignsSection({ campaigns }: { campaigns: Campaign[] 
           illustration="tag"
           title="No campaigns yet"
           message="Own a business? Put your special offer here for free."
-          onPress={() => router.push(hrefs.dashboard())}
+          onPress={() => router.navigate(hrefs.dashboard())}
           className="mx-4 mt-1"
         />
       )}

@@ -5,13 +5,7 @@ import { View } from 'react-native';
 
 import { useCurrentUser, useWriteGuard } from '@/auth';
 import { useOpenConversation } from '@/features/chat';
-import {
-  FactRow,
-  formatDayAndTime,
-  formatTimeZoneNote,
-  PublisherRow,
-  UnavailableScreen,
-} from '@/features/promotions';
+import { FactRow, formatDayAndTime, formatTimeZoneNote, PublisherRow } from '@/features/promotions';
 import { ShareButton } from '@/features/sharing';
 import { hrefs, useCurrentTime } from '@/lib';
 import {
@@ -20,6 +14,7 @@ import {
   DetailScreen,
   ExpandableText,
   HiddenNotice,
+  NotFoundScreen,
   ScreenQueryBoundary,
   SectionHeader,
   Text,
@@ -43,7 +38,7 @@ function CampaignFooter({
       <Button
         label="Edit campaign"
         icon="create-outline"
-        onPress={() => guardWrite(() => router.push(hrefs.editCampaign(campaign.id)))}
+        onPress={() => guardWrite(() => router.navigate(hrefs.editCampaign(campaign.id)))}
         className="flex-1"
       />
     );
@@ -59,7 +54,7 @@ function CampaignFooter({
       />
       <Button
         label="View business"
-        onPress={() => router.push(hrefs.business(campaign.businessId))}
+        onPress={() => router.navigate(hrefs.business(campaign.businessId))}
         className="shrink grow"
       />
     </>
@@ -76,7 +71,7 @@ function CampaignDetail({ campaign, onRefresh }: CampaignDetailProps): ReactNode
   const isOwner = useCurrentUser()?.id === campaign.business.ownerId;
   const { startsAt, endsAt, timeZone } = campaign;
 
-  if (!isOwner && getPeriodStatus(campaign, now) === 'ended') return <UnavailableScreen />;
+  if (!isOwner && getPeriodStatus(campaign, now) === 'ended') return <NotFoundScreen />;
   return (
     <DetailScreen
       title={campaign.title}

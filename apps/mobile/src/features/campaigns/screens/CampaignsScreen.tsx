@@ -25,7 +25,7 @@ export function CampaignsScreen(): ReactNode {
             message={`Special offers from businesses in ${city.name} will show up here.`}
             action={{
               label: 'Promote your business',
-              onPress: () => router.push(hrefs.dashboard()),
+              onPress: () => router.navigate(hrefs.dashboard()),
             }}
           />
         }

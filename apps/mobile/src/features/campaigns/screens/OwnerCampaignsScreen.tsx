@@ -13,7 +13,7 @@ function OwnerCampaigns({ businessId }: { businessId: string }): ReactNode {
   const query = useOwnerCampaigns(businessId);
   const now = useCurrentTime();
   const guardWrite = useWriteGuard();
-  const openForm = (): void => guardWrite(() => router.push(hrefs.newCampaign(businessId)));
+  const openForm = (): void => guardWrite(() => router.navigate(hrefs.newCampaign(businessId)));
 
   return (
     <Screen

@@ -19,7 +19,7 @@ import { groupCategories } from '../groupCategories';
 import { useCategories } from '../hooks';
 
 function openCategory(categoryId: number): void {
-  router.push(hrefs.search({ categoryId }));
+  router.navigate(hrefs.search({ categoryId }));
 }
 
 function CategoriesSkeleton(): ReactNode {

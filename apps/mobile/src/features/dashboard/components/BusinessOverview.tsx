@@ -36,12 +36,12 @@ export function BusinessOverview({
           value={
             unansweredCount > 0 ? `${formatInteger(unansweredCount)} awaiting reply` : undefined
           }
-          onPress={() => router.push(hrefs.reviews(business.id))}
+          onPress={() => router.navigate(hrefs.reviews(business.id))}
         />
         <Row
           icon="storefront-outline"
           label="View your page"
-          onPress={() => router.push(hrefs.business(business.id))}
+          onPress={() => router.navigate(hrefs.business(business.id))}
         />
       </RowGroup>
       <ProfileChecklist business={business} onEdit={onEdit} />

@@ -20,7 +20,7 @@ export function InboxBanner({ businessId, inbox }: InboxBannerProps): ReactNode 
 
   return (
     <Touchable
-      onPress={() => router.push(hrefs.inbox(businessId))}
+      onPress={() => router.navigate(hrefs.inbox(businessId))}
       className={`flex-row items-center gap-3 rounded-lg px-4 py-3.5 ${hasNewRequests ? 'bg-primary' : 'bg-primaryTint'}`}
     >
       <Icon

@@ -30,25 +30,25 @@ export function PromoteGroup({ businessId, summary }: PromoteGroupProps): ReactN
         icon="aperture-outline"
         label="Stories"
         value={summary && `${summary.activeStoryCount} of ${MAX_ACTIVE_STORIES} live`}
-        onPress={() => router.push(hrefs.ownerStories(businessId))}
+        onPress={() => router.navigate(hrefs.ownerStories(businessId))}
       />
       <Row
         icon="pricetag-outline"
         label="Campaigns"
         value={summary && formatCampaignCount(summary)}
-        onPress={() => router.push(hrefs.ownerCampaigns(businessId))}
+        onPress={() => router.navigate(hrefs.ownerCampaigns(businessId))}
       />
       <Row
         icon="calendar-outline"
         label="Events"
         value={summary && formatStatusCount(summary.upcomingEventCount, 'planned')}
-        onPress={() => router.push(hrefs.ownerEvents(businessId))}
+        onPress={() => router.navigate(hrefs.ownerEvents(businessId))}
       />
       <Row
         icon="cube-outline"
         label="Products and services"
         value={summary && formatStatusCount(summary.activeListingCount, 'listed')}
-        onPress={() => router.push(hrefs.myListings({ businessId }))}
+        onPress={() => router.navigate(hrefs.myListings({ businessId }))}
       />
     </RowGroup>
   );

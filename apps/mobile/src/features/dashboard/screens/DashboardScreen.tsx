@@ -48,7 +48,7 @@ export function DashboardScreen(): ReactNode {
   useRefetchOnFocus(query);
 
   function openRegistration(): void {
-    guardWrite(() => router.push(hrefs.newBusiness));
+    guardWrite(() => router.navigate(hrefs.newBusiness));
   }
 
   function refreshDashboard(): Promise<unknown> {
@@ -62,7 +62,8 @@ export function DashboardScreen(): ReactNode {
     const business = businesses.find(({ id }) => id === businessId) ?? businesses[0];
     if (!business) return <OwnerInvitation onRegister={openRegistration} />;
 
-    const openEditor = (): void => guardWrite(() => router.push(hrefs.editBusiness(business.id)));
+    const openEditor = (): void =>
+      guardWrite(() => router.navigate(hrefs.editBusiness(business.id)));
     return (
       <>
         <View className="flex-row items-center gap-2">

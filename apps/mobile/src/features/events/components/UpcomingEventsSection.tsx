@@ -17,7 +17,7 @@ export function UpcomingEventsSection({ events }: { events: CityEvent[] }): Reac
       <SectionHeader
         variant="title"
         title="Upcoming events"
-        onAction={() => router.push(hrefs.events)}
+        onAction={() => router.navigate(hrefs.events)}
       />
       {upcomingEvents.length > 0 ? (
         <View className="gap-3">
@@ -30,7 +30,7 @@ export function UpcomingEventsSection({ events }: { events: CityEvent[] }): Reac
           illustration="tickets"
           title="Nothing planned yet"
           message="Own a business? Invite the city to a class or a tasting."
-          onPress={() => router.push(hrefs.dashboard())}
+          onPress={() => router.navigate(hrefs.dashboard())}
         />
       )}
     </View>

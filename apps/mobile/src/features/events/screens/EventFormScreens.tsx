@@ -1,18 +1,24 @@
+import type { CityEvent } from '@townlane/contract';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useCurrentUser } from '@/auth';
 import { useCurrentCity } from '@/features/cities';
-import { OwnedBusinessGate, UnavailableScreen } from '@/features/promotions';
-import { ScreenQueryBoundary, SignInGate } from '@/ui';
+import { OwnedBusinessGate } from '@/features/promotions';
+import { NotFoundScreen, ScreenQueryBoundary, SignInGate } from '@/ui';
 
 import { EventForm } from '../components/EventForm';
 import { convertEventToValues, createEmptyValues } from '../eventFormValues';
 import { useEvent } from '../hooks';
 
+/** Only moderators manage community events, which have no business. */
+function CommunityEventGate({ children }: { children: ReactNode }): ReactNode {
+  if (useCurrentUser()?.role === 'user') return <NotFoundScreen />;
+  return <SignInGate>{children}</SignInGate>;
+}
+
 export function NewEventScreen(): ReactNode {
   const { businessId } = useLocalSearchParams<{ businessId?: string }>();
-  const user = useCurrentUser();
   const { id: cityId, name: cityName, timeZone } = useCurrentCity();
 
   if (businessId) {
@@ -29,39 +35,36 @@ export function NewEventScreen(): ReactNode {
     );
   }
 
-  // Only moderators post community events, which have no business.
-  if (user?.role === 'user') return <UnavailableScreen />;
   return (
-    <SignInGate>
+    <CommunityEventGate>
       <EventForm
         businessId={null}
         city={{ cityId, cityName, timeZone }}
         defaultValues={createEmptyValues(timeZone)}
       />
-    </SignInGate>
+    </CommunityEventGate>
   );
+}
+
+function EditEventForm({ event }: { event: CityEvent }): ReactNode {
+  const { id, businessId } = event;
+  const form = (
+    <EventForm
+      eventId={id}
+      businessId={businessId}
+      city={event}
+      defaultValues={convertEventToValues(event)}
+    />
+  );
+  if (!businessId) return <CommunityEventGate>{form}</CommunityEventGate>;
+  return <OwnedBusinessGate businessId={businessId}>{() => form}</OwnedBusinessGate>;
 }
 
 export function EditEventScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const user = useCurrentUser();
-  const query = useEvent(id);
   return (
-    <SignInGate>
-      <ScreenQueryBoundary query={query} layout="form">
-        {(event) =>
-          user && !event.canManage ? (
-            <UnavailableScreen />
-          ) : (
-            <EventForm
-              eventId={id}
-              businessId={event.businessId}
-              city={event}
-              defaultValues={convertEventToValues(event)}
-            />
-          )
-        }
-      </ScreenQueryBoundary>
-    </SignInGate>
+    <ScreenQueryBoundary query={useEvent(id)} layout="form">
+      {(event) => <EditEventForm event={event} />}
+    </ScreenQueryBoundary>
   );
 }

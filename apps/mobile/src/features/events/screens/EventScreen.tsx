@@ -91,7 +91,7 @@ export function EventScreen(): ReactNode {
       <Button
         label="Edit event"
         icon="create-outline"
-        onPress={() => guardWrite(() => router.push(hrefs.editEvent(id)))}
+        onPress={() => guardWrite(() => router.navigate(hrefs.editEvent(id)))}
         className="flex-1"
       />
     );

@@ -27,7 +27,7 @@ export function EventsScreen(): ReactNode {
         illustration="tickets"
         title="Nothing planned yet"
         message={`Classes, tastings and other events in ${city.name} will show up here.`}
-        action={{ label: 'Host an event', onPress: () => router.push(hrefs.dashboard()) }}
+        action={{ label: 'Host an event', onPress: () => router.navigate(hrefs.dashboard()) }}
       />
     ) : (
       <EmptyState
@@ -52,7 +52,7 @@ export function EventsScreen(): ReactNode {
               icon="add"
               label="New community event"
               color="primary"
-              onPress={() => guardWrite(() => router.push(hrefs.newEvent()))}
+              onPress={() => guardWrite(() => router.navigate(hrefs.newEvent()))}
             />
           ) : null}
         </Header>

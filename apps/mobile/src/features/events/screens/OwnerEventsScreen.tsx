@@ -13,7 +13,7 @@ function OwnerEvents({ businessId }: { businessId: string }): ReactNode {
   const query = useOwnerEvents(businessId);
   const now = useCurrentTime();
   const guardWrite = useWriteGuard();
-  const openForm = (): void => guardWrite(() => router.push(hrefs.newEvent(businessId)));
+  const openForm = (): void => guardWrite(() => router.navigate(hrefs.newEvent(businessId)));
 
   return (
     <Screen

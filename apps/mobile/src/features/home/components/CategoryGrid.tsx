@@ -20,14 +20,14 @@ export function CategoryGrid({
           key={id}
           name={name}
           icon={icon}
-          onPress={() => router.push(hrefs.search({ categoryId: id }))}
+          onPress={() => router.navigate(hrefs.search({ categoryId: id }))}
           className="w-1/4"
         />
       ))}
       <CategoryTile
         name="More"
         icon="sparkles"
-        onPress={() => router.push(hrefs.categories)}
+        onPress={() => router.navigate(hrefs.categories)}
         className="w-1/4"
       />
     </Card>

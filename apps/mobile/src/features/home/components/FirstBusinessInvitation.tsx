@@ -31,7 +31,7 @@ export function FirstBusinessInvitation({
       ) : null}
       <Button
         label="Register your business"
-        onPress={() => guardWrite(() => router.push(hrefs.newBusiness))}
+        onPress={() => guardWrite(() => router.navigate(hrefs.newBusiness))}
         className="mt-4 self-stretch"
       />
     </Card>

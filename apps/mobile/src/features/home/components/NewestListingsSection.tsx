@@ -27,7 +27,7 @@ export function NewestListingsSection({ listings }: { listings: Listing[] }): Re
           illustration="tag"
           title="No listings yet"
           message="Have something to sell or rent? Post it for free."
-          onPress={() => guardWrite(() => router.push(hrefs.newListing()))}
+          onPress={() => guardWrite(() => router.navigate(hrefs.newListing()))}
           className="mx-4 mt-1"
         />
       ) : (

@@ -10,7 +10,7 @@ export function SearchButton(): ReactNode {
   return (
     <Touchable
       aria-label={`Search: ${PLACEHOLDER}`}
-      onPress={() => router.push(hrefs.search())}
+      onPress={() => router.navigate(hrefs.search())}
       className="h-12 flex-row items-center gap-2 rounded-full bg-card px-4"
     >
       <Icon name="search" size={19} color="secondary" />

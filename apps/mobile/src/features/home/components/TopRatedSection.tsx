@@ -15,7 +15,7 @@ export function TopRatedSection({ businesses }: { businesses: Business[] }): Rea
       <SectionHeader
         variant="title"
         title={hasRatings ? 'Top rated' : 'Places to discover'}
-        onAction={() => router.push(hrefs.search({ sort: 'rating' }))}
+        onAction={() => router.navigate(hrefs.search({ sort: 'rating' }))}
         className="px-4"
       />
       <HorizontalList

@@ -44,7 +44,7 @@ export function QuickFilters({ children, ...filterProps }: QuickFiltersProps): R
             }
           />
         ) : null}
-        <Chip label={city.name} onPress={() => router.push(hrefs.cityPicker)} />
+        <Chip label={city.name} onPress={() => router.navigate(hrefs.cityPicker)} />
         {listFilterNames(filters.kind).map((name) => {
           const valueLabel = FILTERS[name].formatValue(filters, city.currency);
           return (

@@ -13,7 +13,7 @@ export function BusinessListingsSection({ businessId }: { businessId: string }):
     <ListingsSection
       title="Listings"
       listings={getPagedItems(query.data)}
-      onSeeAll={() => router.push(hrefs.sellerListings('business', businessId))}
+      onSeeAll={() => router.navigate(hrefs.sellerListings('business', businessId))}
     />
   );
 }

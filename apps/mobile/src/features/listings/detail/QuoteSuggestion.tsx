@@ -61,7 +61,7 @@ export function QuoteSuggestion({ listing }: { listing: Listing }): ReactNode {
         label={suggestion.label}
         description={suggestion.description}
         leading={<Illustration name={suggestion.illustration} size={40} />}
-        onPress={() => guardWrite(() => router.push(href))}
+        onPress={() => guardWrite(() => router.navigate(href))}
       />
     </View>
   );

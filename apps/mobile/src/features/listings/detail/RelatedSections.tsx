@@ -23,7 +23,7 @@ export function RelatedSections({ listing }: { listing: Listing }): ReactNode {
       <ListingsSection
         title={`More from ${getSellerName(listing)}`}
         listings={sellerListings.filter(({ id }) => id !== listing.id)}
-        onSeeAll={() => router.push(hrefs.sellerListings(seller.type, seller.id))}
+        onSeeAll={() => router.navigate(hrefs.sellerListings(seller.type, seller.id))}
       />
       <ListingsSection
         title="Similar listings"

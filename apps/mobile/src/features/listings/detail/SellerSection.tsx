@@ -42,7 +42,7 @@ export function SellerSection({ listing }: { listing: Listing }): ReactNode {
     : hrefs.sellerListings('user', listing.ownerId);
   return (
     <Touchable
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
       containerClassName="mx-4"
       className="flex-row items-center gap-3 rounded-lg border border-divider p-3"
     >

@@ -11,12 +11,10 @@ import { navigateBack, useCurrentTime } from '@/lib';
 import {
   DetailScreen,
   ExpandableText,
-  Header,
   LISTING_ILLUSTRATIONS,
-  NotFoundState,
+  NotFoundScreen,
   Notice,
   OverflowMenu,
-  Screen,
   ScreenQueryBoundary,
   Text,
 } from '@/ui';
@@ -50,13 +48,7 @@ function ListingDetail({ listing, onRefresh }: ListingDetailProps): ReactNode {
   const advice = getDepositAdvice(listing.kind);
 
   const isPublic = listing.status === 'active' && !isListingExpired(listing, now);
-  if (!isPublic && !isOwner) {
-    return (
-      <Screen background="card" header={<Header />}>
-        <NotFoundState />
-      </Screen>
-    );
-  }
+  if (!isPublic && !isOwner) return <NotFoundScreen />;
 
   return (
     <DetailScreen

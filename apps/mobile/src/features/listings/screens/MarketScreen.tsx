@@ -28,7 +28,7 @@ export function MarketScreen(): ReactNode {
             icon="search"
             variant="card"
             label="Search listings"
-            onPress={() => router.push(hrefs.search({ tab: 'listings' }))}
+            onPress={() => router.navigate(hrefs.search({ tab: 'listings' }))}
           />
           <Button size="small" icon="add" label="Post" onPress={() => openListingForm({ kind })} />
         </Header>

@@ -2,9 +2,7 @@ import type { Business } from '@townlane/contract';
 import type { ReactNode } from 'react';
 
 import { useMyBusinesses } from '@/features/businesses';
-import { ScreenQueryBoundary, SignInGate } from '@/ui';
-
-import { UnavailableScreen } from './UnavailableScreen';
+import { NotFoundScreen, ScreenQueryBoundary, SignInGate } from '@/ui';
 
 interface OwnedBusinessGateProps {
   businessId: string;
@@ -17,7 +15,7 @@ export function OwnedBusinessGate({ businessId, children }: OwnedBusinessGatePro
 
   function renderContent(businesses: Business[]): ReactNode {
     const business = businesses.find((candidate) => candidate.id === businessId);
-    return business ? children(business) : <UnavailableScreen />;
+    return business ? children(business) : <NotFoundScreen />;
   }
 
   return (

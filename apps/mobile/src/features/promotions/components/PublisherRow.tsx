@@ -11,7 +11,7 @@ import { Icon, RatingLine, Text, Touchable } from '@/ui';
 export function PublisherRow({ business }: { business: Publisher }): ReactNode {
   return (
     <Touchable
-      onPress={() => router.push(hrefs.business(business.id))}
+      onPress={() => router.navigate(hrefs.business(business.id))}
       className="flex-row items-center gap-3 rounded-md bg-page p-3"
     >
       <BusinessImage business={business} className="size-12 rounded-sm" />

@@ -37,7 +37,7 @@ export function ClosedRequestFooter({ request, now }: ClosedRequestFooterProps):
       <Button
         icon="refresh"
         label="Repost request"
-        onPress={() => guardWrite(() => router.push(hrefs.repostQuoteRequest(requestId)))}
+        onPress={() => guardWrite(() => router.navigate(hrefs.repostQuoteRequest(requestId)))}
         className="flex-1"
       />
     </Footer>

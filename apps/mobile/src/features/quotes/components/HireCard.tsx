@@ -59,7 +59,7 @@ export function HireCard(props: HireCardProps): ReactNode {
           variant="tinted"
           icon="star"
           label="Write a review"
-          onPress={() => guardWrite(() => router.push(hrefs.reviewForm(offer.businessId)))}
+          onPress={() => guardWrite(() => router.navigate(hrefs.reviewForm(offer.businessId)))}
         />
       ) : null}
     </Card>

@@ -30,7 +30,7 @@ export function InboxRequestFooter({ request, now }: InboxRequestFooterProps): R
         />
         <Button
           label="Send offer"
-          onPress={() => guardWrite(() => router.push(hrefs.offerForm(businessId, requestId)))}
+          onPress={() => guardWrite(() => router.navigate(hrefs.offerForm(businessId, requestId)))}
           className="flex-1"
         />
       </Footer>

@@ -106,7 +106,7 @@ export function OfferRow(props: OfferRowProps): ReactNode {
         <Touchable
           role="link"
           aria-label={`Profile of ${offer.business.name}`}
-          onPress={() => router.push(hrefs.business(offer.businessId))}
+          onPress={() => router.navigate(hrefs.business(offer.businessId))}
           containerClassName="absolute bottom-[3px] right-0"
           className="min-h-11 flex-row items-center gap-0.5 px-2.5"
         >

@@ -59,7 +59,7 @@ export function ReviewsSection({ business }: { business: Business }): ReactNode 
         <Button
           variant="secondary"
           label={`See all ${formatCount(business.ratingCount, 'review')}`}
-          onPress={() => router.push(hrefs.reviews(business.id))}
+          onPress={() => router.navigate(hrefs.reviews(business.id))}
         />
       ) : null}
     </View>

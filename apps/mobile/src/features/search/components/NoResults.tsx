@@ -49,7 +49,7 @@ export function NoResults({
       message="Own one? List it for free and be the first that neighbors find."
       action={{
         label: 'Register business',
-        onPress: () => guardWrite(() => router.push(hrefs.newBusiness)),
+        onPress: () => guardWrite(() => router.navigate(hrefs.newBusiness)),
       }}
     />
   );

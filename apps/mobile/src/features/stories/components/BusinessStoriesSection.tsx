@@ -20,7 +20,7 @@ export function BusinessStoriesSection({ businessId }: { businessId: string }): 
   const isUnseen = findUnseenStory(group, seenStoryExpiries) !== undefined;
   return (
     <Touchable
-      onPress={() => router.push(hrefs.storyViewer(businessId))}
+      onPress={() => router.navigate(hrefs.storyViewer(businessId))}
       className="flex-row items-center gap-3 px-4"
     >
       <StoryRing business={group.business} isUnseen={isUnseen} size={52} />

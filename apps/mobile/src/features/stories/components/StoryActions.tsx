@@ -35,7 +35,7 @@ export function StoryActions({
   return (
     <View className="flex-row items-center gap-1 px-3 py-2.5">
       <Touchable
-        onPress={() => router.push(hrefs.business(business.id))}
+        onPress={() => router.navigate(hrefs.business(business.id))}
         containerClassName="mr-1 flex-1"
         className="min-h-11 flex-row items-center justify-center gap-2 rounded-full bg-translucentWhite px-3"
       >

@@ -38,7 +38,7 @@ export function StoryCaption({ story }: { story: Story }): ReactNode {
       {campaignId && isCampaignRunning ? (
         <LightThemeScope>
           <TouchableCard
-            onPress={() => router.push(hrefs.campaign(campaignId))}
+            onPress={() => router.navigate(hrefs.campaign(campaignId))}
             className="flex-row items-center gap-3 p-3"
           >
             <IconCircle icon="pricetag" tone="highlight" />

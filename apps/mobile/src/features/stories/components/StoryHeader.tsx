@@ -25,7 +25,7 @@ export function StoryHeader({
   return (
     <View className="flex-row items-center pl-3 pr-1 pt-1.5">
       <Touchable
-        onPress={() => router.push(hrefs.business(business.id))}
+        onPress={() => router.navigate(hrefs.business(business.id))}
         containerClassName="flex-1"
         className="min-h-11 flex-row items-center gap-2.5"
       >

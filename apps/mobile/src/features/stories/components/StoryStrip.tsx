@@ -23,7 +23,7 @@ export function StoryStrip({ groups }: { groups: StoryGroup[] }): ReactNode {
         illustration="camera"
         title="No stories today"
         message="Own a business? Show your neighbors what’s new."
-        onPress={() => router.push(hrefs.dashboard())}
+        onPress={() => router.navigate(hrefs.dashboard())}
         className="mx-4"
       />
     );

@@ -25,7 +25,7 @@ function OwnerStories({ businessId }: { businessId: string }): ReactNode {
   const query = useStoryGroup(businessId);
   const now = useCurrentTime();
   const guardWrite = useWriteGuard();
-  const openComposer = (): void => guardWrite(() => router.push(hrefs.newStory(businessId)));
+  const openComposer = (): void => guardWrite(() => router.navigate(hrefs.newStory(businessId)));
   useRefetchOnFocus(query);
 
   return (
@@ -53,7 +53,7 @@ function OwnerStories({ businessId }: { businessId: string }): ReactNode {
                       variant="secondary"
                       icon="play"
                       label="Watch"
-                      onPress={() => router.push(hrefs.storyViewer(businessId))}
+                      onPress={() => router.navigate(hrefs.storyViewer(businessId))}
                       className="grow"
                     />
                     <Button

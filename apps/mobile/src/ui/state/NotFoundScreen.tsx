@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { Header, NotFoundState, Screen } from '@/ui';
+import { Header } from '../layout/Header';
+import { Screen } from '../layout/Screen';
+import { NotFoundState } from './NotFoundState';
 
 export function NotFoundScreen(): ReactNode {
   return (
