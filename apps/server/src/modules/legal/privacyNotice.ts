@@ -1,4 +1,9 @@
-import { PURGE_DELAY_DAYS, SIGN_IN_CODE_TTL_MINUTES, type LegalDocument } from '@townlane/contract';
+import {
+  NOTIFICATION_RETENTION_DAYS,
+  PURGE_DELAY_DAYS,
+  SIGN_IN_CODE_TTL_MINUTES,
+  type LegalDocument,
+} from '@townlane/contract';
 
 import { SESSION_IDLE_DAYS } from '../auth';
 import { UNUSED_UPLOAD_RETENTION_DAYS } from '../cleanup';
@@ -59,6 +64,7 @@ export const PRIVACY_NOTICE: LegalDocument = {
       items: [
         `Sign-in codes expire after ${SIGN_IN_CODE_TTL_MINUTES} minutes. A session and its push token end when you sign out, or after ${SESSION_IDLE_DAYS} days without use.`,
         'Network addresses are erased within a few hours, and the ids that count views when the day ends.',
+        `Notifications are erased after ${NOTIFICATION_RETENTION_DAYS} days.`,
         `Expired stories are erased within a day. A photo that nothing uses is erased once it’s ${UNUSED_UPLOAD_RETENTION_DAYS} days old.`,
         'A business that you delete leaves view, but its record stays with your account so that customers keep their offers and chats.',
         'Reports and moderators’ decisions, with their copy of the content, stay until its author’s account is deleted.',
