@@ -1,9 +1,11 @@
+import { randomUUID } from 'node:crypto';
+
 import { screen, waitFor } from '@testing-library/react-native';
 import { createTestModerator } from '@townlane/dev/testing/factories/moderation';
 import { createTestUser } from '@townlane/dev/testing/factories/users';
 
 import { backend } from '../support/backend';
-import { pressControl, signInByCode } from '../support/interactions';
+import { pressButtonNear, pressControl, signInByCode } from '../support/interactions';
 import { failRequests } from '../support/network';
 import { renderApp, restartApp } from '../support/renderApp';
 
@@ -54,13 +56,13 @@ describe('Delete my data', () => {
   });
 
   it('is completed early by a moderator', async () => {
-    const user = await createTestUser(backend, { displayName: 'Colleen Barry' });
+    const displayName = `Colleen ${randomUUID()}`;
+    const user = await createTestUser(backend, { displayName });
     await user.post('/me/delete-request').expect(200);
     await renderApp({ path: '/moderation', user: await createTestModerator(backend) });
 
     await pressControl(/Deletions/, 'radio');
-    await pressControl('Delete now');
-    await screen.findByText('Delete Colleen Barry now?');
+    await pressButtonNear(displayName, 'Delete now');
     await pressControl('Delete for good');
 
     await screen.findByText('Account deleted');

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { backend } from './backend';
 import type { TestServices } from './createTestServices';
@@ -7,6 +7,13 @@ import type { TestServices } from './createTestServices';
 export async function pressControl(name: string | RegExp, role = 'button') {
   const controls = await screen.findAllByRole(role, { name });
   await act(async () => void fireEvent.press(controls.at(-1)));
+}
+
+/** Presses the button that is closest to `text`, in a list that other tests also add to. */
+export async function pressButtonNear(text: string, name: string) {
+  let element = await screen.findByText(text);
+  while (within(element).queryAllByRole('button', { name }).length === 0) element = element.parent;
+  await act(async () => void fireEvent.press(within(element).getByRole('button', { name })));
 }
 
 export async function fillInput(label: string | RegExp, text: string) {
