@@ -83,8 +83,8 @@ CREATE TABLE reports (
 );
 CREATE UNIQUE INDEX reports_open_key ON reports (target_id, reporter_id) NULLS NOT DISTINCT
   WHERE status = 'open';
-CREATE INDEX reports_queue_idx ON reports (created_at, id) WHERE status = 'open';
-CREATE INDEX reports_target_idx ON reports (target_id, status, created_at, id);
+CREATE INDEX reports_queue_idx ON reports (created_at, id) INCLUDE (target_id) WHERE status = 'open';
+CREATE INDEX reports_target_idx ON reports (target_id, status, created_at, id) INCLUDE (reason);
 CREATE INDEX reports_reporter_idx ON reports (reporter_id);
 CREATE INDEX reports_resolver_idx ON reports (resolver_id);
 CREATE INDEX reports_author_idx ON reports (author_id);
@@ -111,7 +111,8 @@ CREATE TABLE moderation_actions (
 CREATE INDEX moderation_actions_history_idx ON moderation_actions (created_at, id);
 CREATE INDEX moderation_actions_target_idx ON moderation_actions (target_id) WHERE is_in_effect;
 CREATE INDEX moderation_actions_moderator_idx ON moderation_actions (moderator_id);
-CREATE INDEX moderation_actions_author_idx ON moderation_actions (author_id);
+CREATE INDEX moderation_actions_author_idx ON moderation_actions
+  (author_id, type, is_in_effect, target_id);
 CREATE INDEX moderation_actions_business_idx ON moderation_actions (business_id);
 
 CREATE TABLE watched_terms (

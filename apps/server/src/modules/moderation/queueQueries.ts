@@ -54,13 +54,14 @@ export function listReportGroups(
   after: TimeKeyset | null,
   limit: number,
 ): Promise<ReportGroup[]> {
-  const reportsSql = `
-    SELECT * FROM reports report
+  const idsSql = `
+    SELECT id FROM reports report
     WHERE status = 'open'
       AND id = (SELECT id FROM ${OPEN_REPORTS_SQL} ORDER BY created_at, id LIMIT 1)
       ${after ? 'AND (created_at, id) > ($2, $3)' : ''}
     ORDER BY created_at, id
     LIMIT $1`;
+  const reportsSql = `SELECT * FROM reports WHERE id = ANY (ARRAY(${idsSql}))`;
   return queryRows(db, buildGroupSql(reportsSql), [limit, ...(after ?? [])]);
 }
 

@@ -18,6 +18,7 @@ export interface ReportValues {
 export interface ScreeningTerm {
   text: string;
   foldedText: string;
+  firstWord: string;
 }
 
 /** The fields of `Report`, for the alias `report`. */
@@ -73,5 +74,9 @@ export async function hasScreeningReport(
 }
 
 export function listScreeningTerms(db: Database): Promise<ScreeningTerm[]> {
-  return queryRows(db, 'SELECT text, folded_text AS "foldedText" FROM watched_terms');
+  return queryRows(
+    db,
+    `SELECT text, folded_text AS "foldedText", split_part(folded_text, ' ', 1) AS "firstWord"
+     FROM watched_terms`,
+  );
 }

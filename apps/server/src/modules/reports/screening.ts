@@ -15,7 +15,10 @@ import { getCachedTerms } from './termCache';
 /** Matches whole words, so that "gun" does not match "burgundy". */
 function findMatchingTerm(terms: ScreeningTerm[], text: string): ScreeningTerm | undefined {
   const paddedText = ` ${foldPhrase(text)} `;
-  return terms.find((term) => paddedText.includes(` ${term.foldedText} `));
+  const words = new Set(paddedText.split(' '));
+  return terms.find(
+    (term) => words.has(term.firstWord) && paddedText.includes(` ${term.foldedText} `),
+  );
 }
 
 /**
