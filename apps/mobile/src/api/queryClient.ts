@@ -11,7 +11,9 @@ export const INLINE_ERROR_META = { showsErrorInline: true };
 export function createQueryClient(onMutationError: (error: Error) => void): QueryClient {
   return new QueryClient({
     mutationCache: new MutationCache({
-      onError(error, _variables, _result, mutation) {
+      onError(error, _variables, _result, mutation, { client }) {
+        // The server may have committed a write whose response was lost.
+        if (isRetryableError(error)) void client.invalidateQueries({ refetchType: 'none' });
         if (!mutation.meta?.showsErrorInline) onMutationError(error);
       },
     }),

@@ -38,3 +38,13 @@ declare module '@tanstack/react-query' {
 export function invalidateScopes(queryClient: QueryClient, scopes: QueryScope[]): void {
   for (const scope of scopes) void queryClient.invalidateQueries({ queryKey: [scope] });
 }
+
+/** Stores a list's copy of a record as stale, so that its screen paints at once and then refetches. */
+export function seedQuery<Data>(
+  queryClient: QueryClient,
+  queryKey: ScopedQueryKey,
+  data: Data,
+): void {
+  queryClient.setQueryData(queryKey, data);
+  void queryClient.invalidateQueries({ queryKey, refetchType: 'none' });
+}

@@ -14,6 +14,11 @@ export function formatInteger(value: number): string {
   return integerFormat.format(value);
 }
 
+/** "1,000+" for a `value` past `max`. */
+export function formatCappedInteger(value: number, max = MAX_EXACT_COUNT): string {
+  return value > max ? `${formatInteger(max)}+` : formatInteger(value);
+}
+
 /** One decimal place, as in a rating of "3.0". */
 export function formatDecimal(value: number): string {
   return decimalFormat.format(value);
@@ -30,7 +35,7 @@ export function formatCappedCount(
   singular: string,
   plural = `${singular}s`,
 ): string {
-  if (count > MAX_EXACT_COUNT) return `${formatInteger(MAX_EXACT_COUNT)}+ ${plural}`;
+  if (count > MAX_EXACT_COUNT) return `${formatCappedInteger(count)} ${plural}`;
   return formatCount(count, singular, plural);
 }
 

@@ -11,3 +11,5 @@ export * from './toast';
 export * from './useCurrentTime';
 export * from './useDebouncedValue';
 export * from './useDisclosure';
+export * from './useIsNarrow';
+export * from './useIsScreenActive';

@@ -29,6 +29,7 @@ export { TAB_BAR_HEIGHT, TabBar, type TabBarItem } from './layout/TabBar';
 export { BottomOverlayContext, useBottomPadding } from './layout/useBottomPadding';
 
 export { ChipRow } from './list/ChipRow';
+export { CityCenterNote } from './list/CityCenterNote';
 export { CorrectedQueryNotice } from './list/CorrectedQueryNotice';
 export { FilterButton } from './list/FilterButton';
 export { HorizontalList } from './list/HorizontalList';
@@ -55,6 +56,7 @@ export { Illustration } from './media/Illustration';
 export { getIllustrationName, type IllustrationName } from './media/illustrations';
 export { LISTING_ILLUSTRATIONS } from './media/listingIllustrations';
 export { Photo } from './media/Photo';
+export { PhotoGrid } from './media/PhotoGrid';
 export { PhotoViewer } from './media/PhotoViewer';
 
 export { ActionSheet, type SheetAction } from './overlay/ActionSheet';

@@ -6,7 +6,7 @@ import { router } from 'expo-router';
 
 import { backend } from '../support/backend';
 import { fillInput, pressControl } from '../support/interactions';
-import { suspendRequests } from '../support/network';
+import { failResponses, suspendRequests } from '../support/network';
 import { renderApp } from '../support/renderApp';
 
 /** Both taps arrive before the next render, as they do while the JavaScript thread is busy. */
@@ -61,6 +61,22 @@ it('keeps a form open while its submission is in flight', async () => {
   await pressControl('Close');
 
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Dana Kim');
+});
+
+it('lists a record whose response was lost, once its form closes', async () => {
+  const { owner, business } = await createTestPublisher(backend);
+  await renderApp({ path: `/businesses/${business.id}/events`, user: owner });
+  await pressControl('Create an event');
+  await fillInput('Title', 'Open house');
+  await pressControl('Next');
+  failResponses(/POST \/events/);
+  await pressControl('Publish event');
+  await screen.findByText('Retry');
+
+  await pressControl('Close');
+  await pressControl('Discard');
+
+  expect(await screen.findByText('Open house')).toBeOnTheScreen();
 });
 
 describe('an open sheet', () => {

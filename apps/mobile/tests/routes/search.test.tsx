@@ -5,6 +5,7 @@ import { createTestBusiness } from '@townlane/dev/testing/factories/businesses';
 import { createTestUser } from '@townlane/dev/testing/factories/users';
 import { Dimensions } from 'react-native';
 
+import { pressBackButton } from '../support/backButton';
 import { backend } from '../support/backend';
 import { createTestServices } from '../support/createTestServices';
 import { fillInput, pressControl, setOnline } from '../support/interactions';
@@ -195,6 +196,17 @@ describe('the map', () => {
     await pressControl('2 businesses');
 
     await waitForNames(['Beans', 'Brew']);
+  });
+
+  it('closes the preview, and keeps the map, on Android’s Back', async () => {
+    await openMap('coffee');
+    await pressControl('2 businesses');
+    await screen.findByTestId('map-preview');
+
+    await pressBackButton();
+
+    expect(screen.queryByTestId('map-preview')).toBeNull();
+    expect(screen.getByTestId('map')).toBeOnTheScreen();
   });
 
   it('limits the list to a searched area', async () => {

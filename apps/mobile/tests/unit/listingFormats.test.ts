@@ -1,4 +1,4 @@
-import { removeExpiredListings } from '@/features/listings/expiry';
+import { dropExpiredListings } from '@/features/listings/expiry';
 import { AREA_UNIT, MILEAGE_UNIT } from '@/features/listings/units';
 import { formatPrice } from '@/lib';
 
@@ -26,7 +26,5 @@ it('removes the listings that expired in the cache', () => {
   const liveListing = { expiresAt: '2027-03-01T00:00:01Z' };
   const page = { items: [{ expiresAt: '2027-03-01T00:00:00Z' }, liveListing], nextCursor: null };
 
-  expect(removeExpiredListings(page, new Date('2027-03-01T00:00:00Z')).items).toEqual([
-    liveListing,
-  ]);
+  expect(dropExpiredListings(page, new Date('2027-03-01T00:00:00Z')).items).toEqual([liveListing]);
 });

@@ -2,7 +2,7 @@ import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-q
 import type { Business } from '@townlane/contract';
 import { router } from 'expo-router';
 
-import type { ScopedQueryKey } from '@/api';
+import { seedQuery, type ScopedQueryKey } from '@/api';
 import { useCurrentUser } from '@/auth';
 import { hrefs } from '@/lib';
 import { useApi } from '@/runtime';
@@ -35,7 +35,7 @@ export function useMyBusinesses(): UseQueryResult<Business[]> {
 export function useOpenBusiness(): (business: Business) => void {
   const queryClient = useQueryClient();
   return (business) => {
-    queryClient.setQueryData(getBusinessQueryKey(business.id), business, { updatedAt: 1 });
+    seedQuery(queryClient, getBusinessQueryKey(business.id), business);
     router.navigate(hrefs.business(business.id));
   };
 }

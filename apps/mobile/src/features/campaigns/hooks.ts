@@ -11,6 +11,7 @@ import { router } from 'expo-router';
 import {
   INLINE_ERROR_META,
   invalidateScopes,
+  seedQuery,
   usePagedQuery,
   type CreateRequest,
   type PagedQuery,
@@ -84,7 +85,7 @@ export function useCampaign(campaignId: string): UseQueryResult<Campaign> {
 export function useOpenCampaign(): (campaign: Campaign) => void {
   const queryClient = useQueryClient();
   return (campaign) => {
-    queryClient.setQueryData(getCampaignQueryKey(campaign.id), campaign, { updatedAt: 1 });
+    seedQuery(queryClient, getCampaignQueryKey(campaign.id), campaign);
     router.navigate(hrefs.campaign(campaign.id));
   };
 }

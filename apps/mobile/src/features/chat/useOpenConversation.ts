@@ -8,25 +8,18 @@ import { useRuntime } from '@/runtime';
 
 import { chatKeys, openConversation } from './api';
 
-const MUTATION_KEY = ['openConversation'];
-
 /** Returns a function that opens the user's conversation about a subject, after sign-in if needed. */
 export function useOpenConversation(): (subject: ConversationSubject) => void {
   const { api, queryClient } = useRuntime();
   const guardWrite = useWriteGuard();
   const { mutate } = useMutation({
-    mutationKey: MUTATION_KEY,
     mutationFn: (subject: ConversationSubject) => openConversation(api, subject),
     onSuccess(conversation) {
       queryClient.setQueryData(chatKeys.conversation(conversation.id), conversation);
       void queryClient.invalidateQueries({ queryKey: chatKeys.conversationList });
-      router.push(hrefs.conversation(conversation.id));
+      router.navigate(hrefs.conversation(conversation.id));
     },
   });
 
-  return (subject) =>
-    guardWrite(() => {
-      // A double tap would push the screen twice.
-      if (!queryClient.isMutating({ mutationKey: MUTATION_KEY })) mutate(subject);
-    });
+  return (subject) => guardWrite(() => mutate(subject));
 }

@@ -1,8 +1,7 @@
-import { focusManager } from '@tanstack/react-query';
 import type { Conversation } from '@townlane/contract';
-import { useIsFocused } from 'expo-router';
-import { useEffect, useSyncExternalStore } from 'react';
+import { useEffect } from 'react';
 
+import { useIsScreenActive } from '@/lib';
 import { useRuntime } from '@/runtime';
 
 import { cacheReadPosition } from './cache/cacheUpdates';
@@ -12,16 +11,15 @@ import { useMessageQueue } from './chatStores';
 export function useReadReceipt(conversation: Conversation, sequenceNumber: number): void {
   const { queryClient } = useRuntime();
   const queue = useMessageQueue();
-  const isScreenFocused = useIsFocused();
-  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const isScreenActive = useIsScreenActive();
 
   useEffect(() => {
     const { unreadCount, lastReadSequenceNumber, lastMessage, peer } = conversation;
     const hasPeerMessage = unreadCount > 0 || lastMessage?.senderId === peer?.id;
     const hasUnread = hasPeerMessage && sequenceNumber > lastReadSequenceNumber;
     const isHistoryCurrent = sequenceNumber >= (lastMessage?.sequenceNumber ?? 0);
-    if (!hasUnread || !isHistoryCurrent || !isScreenFocused || !isAppActive) return;
+    if (!hasUnread || !isHistoryCurrent || !isScreenActive) return;
     queue.enqueueReadPosition(conversation.id, sequenceNumber);
     cacheReadPosition(queryClient, conversation, sequenceNumber);
-  }, [conversation, isAppActive, isScreenFocused, queryClient, queue, sequenceNumber]);
+  }, [conversation, isScreenActive, queryClient, queue, sequenceNumber]);
 }

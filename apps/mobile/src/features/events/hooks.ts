@@ -12,6 +12,7 @@ import {
   getPagedItems,
   INLINE_ERROR_META,
   invalidateScopes,
+  seedQuery,
   usePagedQuery,
   type CreateRequest,
   type PagedQuery,
@@ -101,11 +102,14 @@ export function useOpenEvent(): (event: CityEvent) => void {
     const canManage = event.business
       ? event.business.ownerId === user?.id
       : user?.role === 'moderator';
-    queryClient.setQueryData<EventDetail>(
-      getEventQueryKey(event.id),
-      (cachedEvent) => ({ isInterested, ...cachedEvent, ...event, canManage }),
-      { updatedAt: 1 },
-    );
+    const queryKey = getEventQueryKey(event.id);
+    const cachedEvent = queryClient.getQueryData<EventDetail>(queryKey);
+    seedQuery<EventDetail>(queryClient, queryKey, {
+      isInterested,
+      ...cachedEvent,
+      ...event,
+      canManage,
+    });
     router.navigate(hrefs.event(event.id));
   };
 }

@@ -8,7 +8,7 @@ export function isListingExpired({ expiresAt }: Listing, now: Date): boolean {
   return expiresAt !== null && new Date(expiresAt) <= now;
 }
 
-export function removeExpiredListings<ListingPage extends Page<Listing>>(
+export function dropExpiredListings<ListingPage extends Page<Listing>>(
   page: ListingPage,
   now: Date,
 ): ListingPage {

@@ -11,7 +11,7 @@ import type {
 } from '@townlane/contract';
 import { router } from 'expo-router';
 
-import { usePagedQuery, type PagedQuery, type ScopedQueryKey } from '@/api';
+import { seedQuery, usePagedQuery, type PagedQuery, type ScopedQueryKey } from '@/api';
 import { useCurrentUser, useWriteGuard } from '@/auth';
 import { hrefs, useCurrentTime } from '@/lib';
 import { useApi } from '@/runtime';
@@ -26,7 +26,7 @@ import {
   searchListings,
   type Seller,
 } from './api';
-import { removeExpiredListings } from './expiry';
+import { dropExpiredListings } from './expiry';
 
 export function getListingQueryKey(listingId: string): ScopedQueryKey {
   return ['listings', 'detail', listingId];
@@ -44,9 +44,7 @@ export function useListing(listingId: string): UseQueryResult<Listing> {
 export function useOpenListing(): (listing: Listing) => void {
   const queryClient = useQueryClient();
   return (listing) => {
-    const queryKey = getListingQueryKey(listing.id);
-    queryClient.setQueryData(queryKey, listing);
-    void queryClient.invalidateQueries({ queryKey });
+    seedQuery(queryClient, getListingQueryKey(listing.id), listing);
     router.navigate(hrefs.listing(listing.id));
   };
 }
@@ -59,7 +57,7 @@ export function useListingSearch(
   return usePagedQuery({
     queryKey: ['listings', 'search', query],
     fetchPage: (cursor) => searchListings(api, { ...query, cursor }),
-    selectPage: (page) => removeExpiredListings(page, now),
+    selectPage: (page) => dropExpiredListings(page, now),
     keepsPreviousData: true,
   });
 }
@@ -84,7 +82,7 @@ export function useSimilarListings(listingId: string): Listing[] {
     queryKey: ['listings', 'similar', listingId],
     queryFn: () => fetchSimilarListings(api, listingId),
   });
-  return data ? removeExpiredListings(data, now).items : [];
+  return data ? dropExpiredListings(data, now).items : [];
 }
 
 export function useSellerListings(seller: Seller): PagedQuery<Listing> {
@@ -93,7 +91,7 @@ export function useSellerListings(seller: Seller): PagedQuery<Listing> {
   return usePagedQuery({
     queryKey: ['listings', 'seller', seller],
     fetchPage: (cursor) => fetchSellerListings(api, seller, cursor),
-    selectPage: (page) => removeExpiredListings(page, now),
+    selectPage: (page) => dropExpiredListings(page, now),
   });
 }
 

@@ -17,7 +17,7 @@ export function getSellerName({ business, seller }: Listing): string {
   return business?.name ?? seller.displayName;
 }
 
-export function formatPlace({ district, cityName }: Listing): string {
+export function formatLocation({ district, cityName }: Listing): string {
   return district ? `${district}, ${cityName}` : cityName;
 }
 

@@ -7,7 +7,7 @@ import { useConfirmation, type IconName, type SheetAction } from '@/ui';
 
 import type { ListingTransition } from './api';
 import { isRenewalDue } from './expiry';
-import { useDeleteListing, useTransitionListing } from './mutations';
+import { useDeleteListing, useTransitionListing } from './mutationHooks';
 
 type ActionName = 'edit' | 'finish' | 'close' | 'renew' | 'relist' | 'remove';
 

@@ -1,6 +1,6 @@
-import { MAX_EXACT_COUNT, type QuoteSummary } from '@townlane/contract';
+import type { QuoteSummary } from '@townlane/contract';
 
-import { formatInteger } from '@/lib';
+import { formatCappedInteger } from '@/lib';
 
 export function countNewRequests(
   summary: QuoteSummary | undefined,
@@ -13,7 +13,5 @@ export function countNewRequests(
 
 /** "New (4)", or "New" for a count of 0. */
 export function appendCount(label: string, count: number): string {
-  if (count === 0) return label;
-  if (count > MAX_EXACT_COUNT) return `${label} (${formatInteger(MAX_EXACT_COUNT)}+)`;
-  return `${label} (${formatInteger(count)})`;
+  return count === 0 ? label : `${label} (${formatCappedInteger(count)})`;
 }

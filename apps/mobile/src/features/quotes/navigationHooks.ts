@@ -2,6 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import type { CustomerQuoteRequest, InboxRequest } from '@townlane/contract';
 import { router } from 'expo-router';
 
+import { seedQuery } from '@/api';
 import { useWriteGuard } from '@/auth';
 import { hrefs } from '@/lib';
 
@@ -16,7 +17,7 @@ export function useOpenRequestForm(): () => void {
 export function useOpenRequest(): (request: CustomerQuoteRequest) => void {
   const queryClient = useQueryClient();
   return (request) => {
-    queryClient.setQueryData(getRequestQueryKey(request.id), request);
+    seedQuery(queryClient, getRequestQueryKey(request.id), request);
     router.navigate(hrefs.quoteRequest(request.id));
   };
 }
@@ -25,7 +26,7 @@ export function useOpenRequest(): (request: CustomerQuoteRequest) => void {
 export function useOpenInboxRequest(): (request: InboxRequest) => void {
   const queryClient = useQueryClient();
   return (request) => {
-    queryClient.setQueryData(getInboxRequestQueryKey(request.businessId, request.id), request);
+    seedQuery(queryClient, getInboxRequestQueryKey(request.businessId, request.id), request);
     router.navigate(hrefs.inboxRequest(request.businessId, request.id));
   };
 }

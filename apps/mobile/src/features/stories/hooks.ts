@@ -11,6 +11,7 @@ import { router } from 'expo-router';
 import {
   INLINE_ERROR_META,
   invalidateScopes,
+  seedQuery,
   type CreateRequest,
   type QueryScope,
   type ScopedQueryKey,
@@ -45,7 +46,7 @@ export function useOpenStoryViewer(): (groups: StoryGroup[], businessId: string)
   const queryClient = useQueryClient();
   return (groups, businessId) => {
     for (const group of groups) {
-      queryClient.setQueryData(getStoryGroupQueryKey(group.business.id), group, { updatedAt: 1 });
+      seedQuery(queryClient, getStoryGroupQueryKey(group.business.id), group);
     }
     const playlist = groups.map((group) => group.business.id);
     router.navigate(hrefs.storyViewer(businessId, playlist));

@@ -1,11 +1,10 @@
+import { MAX_BADGE_COUNT } from '@townlane/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatInteger } from '@/lib';
+import { formatCappedInteger } from '@/lib';
 
 import { Text } from './Text';
-
-const MAX_SHOWN_COUNT = 99;
 
 /** Renders nothing for 0. */
 export function CountBadge({
@@ -21,7 +20,7 @@ export function CountBadge({
       className={`min-h-5 min-w-5 items-center justify-center rounded-full bg-highlight px-1.5 ${className}`}
     >
       <Text variant="caption" weight="bold" color="card" maxFontSizeMultiplier={1.2}>
-        {count > MAX_SHOWN_COUNT ? `${formatInteger(MAX_SHOWN_COUNT)}+` : formatInteger(count)}
+        {formatCappedInteger(count, MAX_BADGE_COUNT)}
       </Text>
     </View>
   );

@@ -1,9 +1,9 @@
 import type { Business } from '@townlane/contract';
 import { memo, type ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { FavouriteButton } from '@/features/favourites';
-import { useCurrentTime } from '@/lib';
+import { useCurrentTime, useIsNarrow } from '@/lib';
 import { Badge, RatingLine, RowsSkeleton, Text, TouchableCard } from '@/ui';
 
 import { formatBusinessDistance, getBusinessBadge } from '../formatBusiness';
@@ -11,11 +11,8 @@ import { useOpenBusiness } from '../hooks';
 import { BusinessImage } from './BusinessImage';
 import { OpenStatusLine } from './OpenStatusLine';
 
-const NARROW_SCREEN_WIDTH = 360;
-
 function useImageClassName(): string {
-  const { width } = useWindowDimensions();
-  return width < NARROW_SCREEN_WIDTH ? 'size-[76px] rounded-md' : 'size-[100px] rounded-md';
+  return useIsNarrow() ? 'size-[76px] rounded-md' : 'size-[100px] rounded-md';
 }
 
 interface BusinessRowProps {

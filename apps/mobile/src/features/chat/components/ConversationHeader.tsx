@@ -58,7 +58,7 @@ export function ConversationHeader({ conversation }: { conversation: Conversatio
       <IconButton icon="chevron-back" label="Back" onPress={navigateBack} />
       {business?.isAvailable ? (
         <Touchable
-          onPress={() => router.push(hrefs.business(business.id))}
+          onPress={() => router.navigate(hrefs.business(business.id))}
           containerClassName="flex-1"
         >
           {identity}

@@ -36,7 +36,7 @@ export function ConversationMenu({ conversation }: { conversation: Conversation 
     actions.push({
       label: 'View business',
       icon: 'storefront-outline',
-      onPress: () => router.push(hrefs.business(business.id)),
+      onPress: () => router.navigate(hrefs.business(business.id)),
     });
   }
   if (peerId) actions.push({ ...createReportAction('user', peerId), label: `Report ${name}` });

@@ -38,7 +38,7 @@ export function SubjectBar({ conversation }: { conversation: Conversation }): Re
 
   if (!href) return <View className={BAR_CLASS_NAME}>{content}</View>;
   return (
-    <Touchable onPress={() => router.push(href)} className={BAR_CLASS_NAME}>
+    <Touchable onPress={() => router.navigate(href)} className={BAR_CLASS_NAME}>
       {content}
       <Icon name="chevron-forward" size={18} color="subtle" />
     </Touchable>

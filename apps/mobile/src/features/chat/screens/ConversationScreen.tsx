@@ -1,19 +1,11 @@
-import { uuidSchema, type Conversation } from '@townlane/contract';
+import type { Conversation } from '@townlane/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
 import { View, type FlatList } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import {
-  getDisplayData,
-  Header,
-  NotFoundState,
-  QueryFallback,
-  Screen,
-  SignInGate,
-  useRefetchOnFocus,
-} from '@/ui';
+import { getDisplayData, Header, QueryFallback, Screen, SignInGate, useRefetchOnFocus } from '@/ui';
 
 import type { TimelineItem } from '../buildTimeline';
 import { ConversationFooter } from '../components/ConversationFooter';
@@ -75,15 +67,8 @@ function ConversationLoader({ id }: { id: string }): ReactNode {
 }
 
 export function ConversationScreen(): ReactNode {
-  // Parsing also lowercases the id, so that it matches the ids in frames.
-  const id = uuidSchema.safeParse(useLocalSearchParams().id).data;
-  if (!id) {
-    return (
-      <Screen header={<Header />}>
-        <NotFoundState />
-      </Screen>
-    );
-  }
+  // The ids in frames are lowercase.
+  const id = useLocalSearchParams<{ id: string }>().id.toLowerCase();
   return (
     <SignInGate>
       <ConversationLoader key={id} id={id} />

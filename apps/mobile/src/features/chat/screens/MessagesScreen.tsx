@@ -21,7 +21,7 @@ function ConversationList(): ReactNode {
           illustration="inbox"
           title="No messages yet"
           message="Ask a business or a seller a question, and the chat will show up here."
-          action={{ label: 'Find a business', onPress: () => router.push(hrefs.search()) }}
+          action={{ label: 'Find a business', onPress: () => router.navigate(hrefs.search()) }}
         />
       }
     />

@@ -2,28 +2,12 @@ import type { ListingSearch, ListingSort } from '@townlane/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useCurrentCity } from '@/features/cities';
 import { SaveSearchButton } from '@/features/savedSearches';
 import { formatCappedCount, useDisclosure } from '@/lib';
-import { Icon, OptionSheet, Text, Touchable, useDevicePosition, usePositionRequest } from '@/ui';
+import { CityCenterNote, Icon, OptionSheet, Text, Touchable, useDevicePosition } from '@/ui';
 
 import { listOptions } from '../attributes';
 import { getSortLabels } from './filters';
-
-function CityCentreNote(): ReactNode {
-  const city = useCurrentCity();
-  const { requestPosition } = usePositionRequest();
-  return (
-    <Touchable onPress={() => requestPosition()} className="min-h-11 justify-center pb-2">
-      <Text variant="meta" color="secondary">
-        Distances are from the center of {city.name}.{' '}
-        <Text weight="semibold" color="primary">
-          Use my location
-        </Text>
-      </Text>
-    </Touchable>
-  );
-}
 
 interface ResultsHeaderProps {
   search: ListingSearch;
@@ -55,7 +39,7 @@ export function ResultsHeader({ search, count, onSortChange }: ResultsHeaderProp
           </Text>
         </Touchable>
       </View>
-      {sort === 'distance' && !position ? <CityCentreNote /> : null}
+      {sort === 'distance' && !position ? <CityCenterNote className="-mt-2" /> : null}
       <OptionSheet
         {...sortSheet}
         title="Sort by"

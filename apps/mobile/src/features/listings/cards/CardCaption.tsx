@@ -5,13 +5,13 @@ import { Text } from '@/ui';
 
 import type { CardBodyProps } from './types';
 
-/** A long place name is cut short, and the detail after it stays whole. */
+/** A long location is cut short, and the detail after it stays whole. */
 export function CardCaption({ caption }: Pick<CardBodyProps, 'caption'>): ReactNode {
-  const [place, detail] = caption;
+  const [location, detail] = caption;
   return (
     <View className="flex-row gap-1">
       <Text variant="meta" color="subtle" numberOfLines={1} className="shrink">
-        {place}
+        {location}
       </Text>
       <Text variant="meta" color="subtle" numberOfLines={1} className="shrink-0">
         · {detail}

@@ -3,7 +3,7 @@ import type { ListingFields } from '@townlane/contract';
 /** A card's body takes fields and not a stored listing, so the form can preview it. */
 export interface CardBodyProps {
   listing: ListingFields;
-  caption: [place: string, detail: string];
+  caption: [location: string, detail: string];
   sellerName: string;
   logoUrl?: string | null;
 }

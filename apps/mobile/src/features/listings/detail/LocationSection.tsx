@@ -9,11 +9,11 @@ import { MapThumbnail, Text, useDevicePosition } from '@/ui';
 function describeLocation(
   listing: Listing,
   position: Coordinates | null,
-  cityCentre: Coordinates | undefined,
+  cityCenter: Coordinates | undefined,
 ): string {
   if (listing.locationSource === 'city') return 'The map shows the city center.';
 
-  const origin = position ?? cityCentre;
+  const origin = position ?? cityCenter;
   if (!origin) return 'Approximate area';
   const distance = formatDistance(getDistanceMeters(origin, listing));
   return `Approximate area, ${distance} from ${position ? 'you' : 'the city center'}`;

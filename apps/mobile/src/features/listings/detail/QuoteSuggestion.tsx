@@ -8,7 +8,7 @@ import { hrefs } from '@/lib';
 import { Illustration, Row, type IllustrationName } from '@/ui';
 
 import { listKeyFacts } from '../attributes';
-import { formatPlace } from '../listingText';
+import { formatLocation } from '../listingText';
 
 const CAR_INSPECTION_CATEGORY_ID = 402;
 const MOVERS_CATEGORY_ID = 701;
@@ -53,7 +53,7 @@ export function QuoteSuggestion({ listing }: { listing: Listing }): ReactNode {
     categoryId: suggestion.categoryId,
     cityId: listing.cityId,
     title: suggestion.requestTitle,
-    description: `${suggestion.requestIntro} ${formatPlace(listing)} (${facts.filter(Boolean).join(', ')}).`,
+    description: `${suggestion.requestIntro} ${formatLocation(listing)} (${facts.filter(Boolean).join(', ')}).`,
   });
   return (
     <View className="mx-4 rounded-lg bg-primaryTint py-1">

@@ -8,7 +8,7 @@ import { Badge, HiddenNotice, Notice, Text } from '@/ui';
 import { ListingPrice } from '../components/ListingPrice';
 import { StatusBadge } from '../components/StatusBadge';
 import { KINDS } from '../kinds';
-import { formatPlace, getDealLabel, getListingTitle } from '../listingText';
+import { formatLocation, getDealLabel, getListingTitle } from '../listingText';
 
 const PRIVATE_STATUS_MESSAGES = {
   draft: 'Finish this draft to publish it.',
@@ -50,7 +50,7 @@ export function SummarySection({
       </Text>
       <ListingPrice listing={listing} variant="display" />
       <Text variant="detail" color="subtle">
-        {formatPlace(listing)}
+        {formatLocation(listing)}
         {listing.publishedAt ? ` · Posted ${formatTimeAgo(listing.publishedAt)}` : ''}
       </Text>
       <VisibilityNotice listing={listing} />

@@ -24,7 +24,7 @@ export function PreviewStep({ form, onEditStep }: PreviewStepProps): ReactNode {
   const cityName = useCity(listing.cityId).data?.name ?? '';
   const business = useMyBusinesses().data?.find(({ id }) => id === listing.businessId);
   const sellerName = business?.name ?? user?.displayName ?? '';
-  const place = listing.district || cityName;
+  const location = listing.district || cityName;
   const layout = KINDS[listing.kind].cardLayout;
   const Body = CARD_BODIES[layout];
 
@@ -37,7 +37,7 @@ export function PreviewStep({ form, onEditStep }: PreviewStepProps): ReactNode {
         >
           <Body
             listing={listing}
-            caption={[place, 'just now']}
+            caption={[location, 'just now']}
             sellerName={sellerName}
             logoUrl={business?.logoUrl}
           />
@@ -59,7 +59,7 @@ export function PreviewStep({ form, onEditStep }: PreviewStepProps): ReactNode {
         <Row
           icon="location-outline"
           label="Location"
-          value={place}
+          value={location}
           onPress={() => onEditStep(STEP_INDEXES.location)}
         />
         <Row

@@ -13,7 +13,7 @@ import { useDeviceServices } from '@/device';
 import { hrefs, navigateBack, showToast } from '@/lib';
 import { useFormFlow, type FormFlow } from '@/ui';
 
-import { useSaveListing } from '../mutations';
+import { useSaveListing } from '../mutationHooks';
 import { STEPS } from './steps';
 import { readStoredInput, writeStoredInput } from './storedInput';
 import { createFormValues, normalizeFormValues, type ListingFormProps } from './values';

@@ -8,10 +8,8 @@ import type { ReactNode } from 'react';
 
 import { useWriteGuard } from '@/auth';
 import { useOpenConversation } from '@/features/chat';
-import { formatCount, formatPrice } from '@/lib';
+import { formatCount, formatPrice, useIsNarrow } from '@/lib';
 import { Button, Footer, Notice, useConfirmation } from '@/ui';
-
-import { useIsNarrow } from '../useIsNarrow';
 
 interface AcceptFooterProps {
   request: CustomerQuoteRequest;

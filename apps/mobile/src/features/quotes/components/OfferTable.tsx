@@ -2,10 +2,9 @@ import type { ComparedOffer, QuoteRequest } from '@townlane/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatCount, formatPrice } from '@/lib';
+import { formatCount, formatPrice, useIsNarrow } from '@/lib';
 import { Card, Icon, Skeleton, SkeletonBlock, Text } from '@/ui';
 
-import { useIsNarrow } from '../useIsNarrow';
 import { OfferRow, PRICE_COLUMN_CLASS_NAME } from './OfferRow';
 
 // A longer price leaves no room for a duration column.

@@ -1,9 +1,9 @@
 import type { QuoteRequest } from '@townlane/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatDate, formatPrice } from '@/lib';
-import { Cover, ExpandableText, Icon, PhotoViewer, Text, Touchable, type IconName } from '@/ui';
+import { ExpandableText, Icon, PhotoGrid, Text, type IconName } from '@/ui';
 
 type RequestContent = Pick<
   QuoteRequest,
@@ -16,26 +16,6 @@ type RequestContent = Pick<
   | 'budget'
   | 'currency'
 >;
-
-function RequestPhotos({ urls }: { urls: string[] }): ReactNode {
-  const [openIndex, setOpenIndex] = useState<number | null>(null);
-  return (
-    <View className="flex-row flex-wrap gap-2">
-      {urls.map((url, index) => (
-        <Touchable
-          key={url}
-          aria-label={`Open photo ${index + 1} of ${urls.length}`}
-          onPress={() => setOpenIndex(index)}
-        >
-          <Cover url={url} illustration="camera" gradientKey={url} className="size-20 rounded-md" />
-        </Touchable>
-      ))}
-      {openIndex === null ? null : (
-        <PhotoViewer urls={urls} initialIndex={openIndex} onClose={() => setOpenIndex(null)} />
-      )}
-    </View>
-  );
-}
 
 function Fact({ icon, label, value }: { icon: IconName; label: string; value: string }): ReactNode {
   return (
@@ -57,7 +37,7 @@ export function RequestDetails({ request }: { request: RequestContent }): ReactN
   return (
     <View className="gap-3">
       {description ? <ExpandableText text={description} /> : null}
-      {photoUrls.length > 0 ? <RequestPhotos urls={photoUrls} /> : null}
+      {photoUrls.length > 0 ? <PhotoGrid urls={photoUrls} /> : null}
       <Fact icon="grid-outline" label="Category" value={request.categoryName} />
       <Fact
         icon="location-outline"

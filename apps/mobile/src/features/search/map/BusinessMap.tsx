@@ -1,9 +1,10 @@
+import { useIsFocused } from 'expo-router';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useDeviceServices, type MapComponents, type MapMarker } from '@/device';
-import { IconButton, useDevicePosition, usePositionRequest } from '@/ui';
+import { IconButton, useBackButton, useDevicePosition, usePositionRequest } from '@/ui';
 
 import type { ResultsProps } from '../components/resultsProps';
 import { ViewToggle } from '../components/ViewToggle';
@@ -43,6 +44,8 @@ export function BusinessMap({ MapView, header, ...props }: BusinessMapProps): Re
     Keyboard.dismiss();
     setSelectedId(null);
   }
+
+  useBackButton(useIsFocused(), selectedCluster ? clearSelection : () => onViewChange('list'));
 
   function handleMarkerPress(marker: MapMarker): void {
     clearSelection();

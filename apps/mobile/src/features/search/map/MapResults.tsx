@@ -10,7 +10,7 @@ import { BusinessMap } from './BusinessMap';
 export function MapResults(props: ResultsProps & { header: ReactNode }): ReactNode {
   const { header, onViewChange } = props;
   const maps = useMaps();
-  useBackButton(useIsFocused(), () => onViewChange('list'));
+  useBackButton(useIsFocused() && !maps, () => onViewChange('list'));
 
   if (maps) return <BusinessMap {...props} MapView={maps.MapView} />;
   return (

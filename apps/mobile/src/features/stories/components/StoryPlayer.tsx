@@ -4,13 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
 
+import { useIsScreenActive } from '@/lib';
 import { usePreference } from '@/runtime';
 import { SCRIM_GRADIENT } from '@/theme';
-import { Button, Photo, Text } from '@/ui';
+import { Button, Photo, Text, useIsSheetOpen } from '@/ui';
 
 import { useMarkStorySeen } from '../hooks';
 import { findUnseenStory } from '../storyGroups';
-import { useIsViewerActive } from '../useIsViewerActive';
 import { StoryActions } from './StoryActions';
 import { StoryCaption } from './StoryCaption';
 import { StoryGestureArea, type Step } from './StoryGestureArea';
@@ -46,7 +46,8 @@ export function StoryPlayer({
   const { business, stories } = group;
   const seenStoryExpiries = usePreference('seenStoryExpiries');
   const markStorySeen = useMarkStorySeen();
-  const isViewerActive = useIsViewerActive();
+  const isSheetOpen = useIsSheetOpen();
+  const isViewerActive = useIsScreenActive() && !isSheetOpen;
   const [isHeld, setIsHeld] = useState(false);
   const [{ storyId, imageStatus, playCount }, setPlayback] = useState<Playback>({
     storyId: findUnseenStory(group, seenStoryExpiries)?.id,

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { usePositionRequest } from '../map/useDevicePosition';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+
+/** Says what a list's distances are measured from, and offers the device's position instead. */
+export function CityCenterNote({ className }: { className: string }): ReactNode {
+  const { isLocating, requestPosition } = usePositionRequest();
+  return (
+    <View className={`flex-row items-center gap-2 ${className}`}>
+      <Text variant="meta" color="subtle" className="flex-1">
+        Distances from the city center
+      </Text>
+      <Touchable
+        disabled={isLocating}
+        onPress={() => requestPosition()}
+        className="min-h-11 justify-center"
+      >
+        <Text variant="meta" weight="semibold" color="primary">
+          {isLocating ? 'Locating…' : 'Use my location'}
+        </Text>
+      </Touchable>
+    </View>
+  );
+}
