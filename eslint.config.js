@@ -113,6 +113,11 @@ export default defineConfig([
         { property: 'formatToParts' },
         { property: 'formatRange' },
         { property: 'toSorted' },
+        {
+          object: 'router',
+          property: 'push',
+          message: 'Use router.navigate, which opens a screen once for a double tap.',
+        },
       ],
       'no-restricted-syntax': [
         'error',

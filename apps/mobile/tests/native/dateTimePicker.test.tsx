@@ -16,6 +16,11 @@ jest.mock('@react-native-community/datetimepicker', () => ({
   DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
 }));
 
+jest.mock('expo-router', () => ({
+  ...jest.requireActual('expo-router'),
+  useIsFocused: () => true,
+}));
+
 const LATE_ON_MARCH_20 = new Date(2027, 2, 20, 23, 30);
 const props = {
   title: 'Needed by',

@@ -1,18 +1,18 @@
 import { screen } from '@testing-library/react-native';
+import { createClaimScenario } from '@townlane/dev/testing/factories/claims';
+import { createTestModerator, createTestReport } from '@townlane/dev/testing/factories/moderation';
 import {
   createTestCampaign,
   createTestEvent,
   createTestPeriod,
   createTestPublisher,
 } from '@townlane/dev/testing/factories/promotions';
-import type { TestUser } from '@townlane/dev/testing/factories/users';
+import { createTestUser, type TestUser } from '@townlane/dev/testing/factories/users';
 
 import { backend } from '../support/backend';
 import type { TestServices } from '../support/createTestServices';
 import { fillInput, pressControl, setOnline, signInByCode } from '../support/interactions';
 import { renderApp } from '../support/renderApp';
-
-afterEach(() => jest.restoreAllMocks());
 
 /** Reconnects after the stale time, which refetches every query on screen. */
 async function refetchQueries(services: TestServices) {
@@ -56,4 +56,56 @@ it.each([
   await signInByCode(owner.email);
 
   expect(await screen.findByLabelText('Title')).toHaveDisplayValue('A better title');
+});
+
+it('shows a guest none of the account’s claim', async () => {
+  const { business, claimant } = await createClaimScenario(backend);
+  const services = await renderApp({ path: `/businesses/${business.id}`, user: claimant });
+  await screen.findByText('We’re checking your claim');
+  await endSession(services, claimant);
+
+  await pressControl('Close');
+
+  expect(await screen.findByText('Own this business?')).toBeOnTheScreen();
+});
+
+it('shows a guest none of the account’s saved searches', async () => {
+  const user = await createTestUser(backend);
+  const city = await backend.allocateCity();
+  await user.post('/saved-searches', { cityId: city.id, kind: 'product' });
+  const services = await renderApp({ path: '/market', city, user });
+  await screen.findByText('Saved for new matches');
+  await endSession(services, user);
+
+  await pressControl('Close');
+
+  expect(await screen.findByText('Tell me about new matches')).toBeOnTheScreen();
+});
+
+it('returns to an open report sheet after sign-in', async () => {
+  const { business } = await createTestPublisher(backend);
+  const user = await createTestUser(backend);
+  const services = await renderApp({ path: `/businesses/${business.id}`, user });
+  await pressControl('Business options');
+  await pressControl(/Report business/);
+  await fillInput('Details', 'It closed last year.');
+  await endSession(services, user);
+
+  await signInByCode(user.email);
+
+  expect(await screen.findByLabelText('Details')).toHaveDisplayValue('It closed last year.');
+});
+
+it('keeps a moderator’s typed reason', async () => {
+  const { business } = await createTestPublisher(backend);
+  const moderator = await createTestModerator(backend);
+  const report = await createTestReport(moderator, 'business', business.id);
+  const services = await renderApp({ path: `/moderation/reports/${report.id}`, user: moderator });
+  await pressControl('Hide');
+  await fillInput('Reason', 'It closed last year.');
+  await endSession(services, moderator);
+
+  await signInByCode(moderator.email);
+
+  expect(await screen.findByLabelText('Reason')).toHaveDisplayValue('It closed last year.');
 });

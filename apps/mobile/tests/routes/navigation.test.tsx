@@ -52,6 +52,14 @@ it.each(['/campaigns/..%2Fme', '/quote-requests/%3F', '/stories/new?businessId=x
   },
 );
 
+it('returns to Home from a link with a malformed id', async () => {
+  await renderApp({ path: '/businesses/x' });
+
+  await pressControl('Go back');
+
+  expect(await screen.findByText('Newest listings')).toBeOnTheScreen();
+});
+
 it('keeps a form open while its submission is in flight', async () => {
   await renderApp({ path: '/settings/profile', user: await createTestUser(backend) });
   await fillInput('Name', 'Dana Kim');
@@ -88,6 +96,14 @@ describe('an open sheet', () => {
     await act(async () => router.navigate('/categories'));
 
     expect(screen.queryByRole('radio', { name: 'Dark' })).toBeNull();
+  });
+
+  it('hides the screen beneath it from a screen reader', async () => {
+    await renderApp({ path: '/profile' });
+
+    await pressControl(/Appearance/);
+
+    expect(screen.queryByRole('heading', { name: 'Profile' })).toBeNull();
   });
 
   it('runs an action once for a double tap', async () => {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { createTestUser } from '@townlane/dev/testing/factories/users';
 
+import { pressBackButton } from '../support/backButton';
 import { backend } from '../support/backend';
 import { fillInput, pressControl, setOnline, signInByCode } from '../support/interactions';
 import { failRequests } from '../support/network';
@@ -67,6 +68,15 @@ describe('sign-in', () => {
     await setOnline(services, false);
 
     expect(await screen.findByRole('button', { name: 'Send code' })).toBeDisabled();
+  });
+
+  it('returns to the email step on Android’s Back', async () => {
+    await renderApp({ path: '/sign-in' });
+    await requestCode();
+
+    await pressBackButton();
+
+    expect(screen.getByText('Sign in to Townlane')).toBeOnTheScreen();
   });
 
   it('returns to the code step after a restart', async () => {

@@ -2,6 +2,7 @@ import { readSuccessBody } from '@townlane/dev/testing/apiClient';
 import { createTestConversation } from '@townlane/dev/testing/factories/chat';
 import { createUnclaimedBusiness } from '@townlane/dev/testing/factories/claims';
 import { createTestListing } from '@townlane/dev/testing/factories/listings';
+import { createTestModerator, createTestReport } from '@townlane/dev/testing/factories/moderation';
 import {
   createTestCampaign,
   createTestEvent,
@@ -18,9 +19,8 @@ import { backend } from './backend';
 export async function createRouteFixture() {
   const { owner, business, city } = await createTestPublisher(backend);
   const customer = await createTestUser(backend);
-  const moderator = await createTestUser(backend, { role: 'moderator' });
+  const moderator = await createTestModerator(backend);
   const cityId = city.id;
-  const reportInput = { targetType: 'business', targetId: business.id, reason: 'Spam' };
 
   const records = {
     business,
@@ -32,7 +32,7 @@ export async function createRouteFixture() {
     story: await createTestStory(owner, business, { caption: 'Our new van' }),
     request: await createTestQuoteRequest(customer, { cityId }),
     conversation: await createTestConversation(customer, { businessId: business.id }),
-    report: await readSuccessBody(customer.post('/reports', reportInput)),
+    report: await createTestReport(customer, 'business', business.id),
     savedSearch: await readSuccessBody(customer.post('/saved-searches', { cityId, q: 'sofa' })),
   };
   return { city, users: { customer, owner, moderator }, records };

@@ -20,8 +20,9 @@ import {
   type CreateRequest,
   type ScopedQueryKey,
 } from '@/api';
+import { useCurrentUser } from '@/auth';
 import { showToast, useDebouncedValue } from '@/lib';
-import { useApi, usePreference, useRuntime } from '@/runtime';
+import { useApi, useRuntime } from '@/runtime';
 
 import { createClaim, fetchOwnClaim, searchBusinesses, withdrawClaim } from './api';
 
@@ -34,12 +35,10 @@ function getOwnClaimQueryKey(businessId: string): ScopedQueryKey {
 
 export function useOwnClaim(businessId: string): UseQueryResult<OwnClaim> {
   const api = useApi();
-  // Unlike the session's user, it survives a 401, and with it the open form.
-  const userId = usePreference('dataOwnerId');
   return useQuery({
     queryKey: getOwnClaimQueryKey(businessId),
     queryFn: () => fetchOwnClaim(api, businessId),
-    enabled: userId !== null,
+    enabled: useCurrentUser() !== null,
   });
 }
 

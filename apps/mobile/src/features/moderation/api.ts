@@ -26,7 +26,7 @@ export function fetchQueue(api: ApiClient, cursor?: string): Promise<Page<Report
 }
 
 export function fetchReport(api: ApiClient, reportId: string): Promise<ReportDetail> {
-  return api.get(`/reports/${encodeURIComponent(reportId)}`);
+  return api.get(`/reports/${reportId}`);
 }
 
 export function hideContent(api: ApiClient, { id, reason }: Sanction): Promise<void> {

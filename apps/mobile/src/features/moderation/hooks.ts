@@ -11,6 +11,7 @@ import { usePagedQuery, type ApiClient, type PagedQuery } from '@/api';
 import { useCurrentUser } from '@/auth';
 import { showToast } from '@/lib';
 import { useApi, useRuntime } from '@/runtime';
+import { useRefetchOnFocus } from '@/ui';
 
 import { fetchReport, fetchSummary } from './api';
 
@@ -20,13 +21,14 @@ export function useIsModerator(): boolean {
 
 export function useModerationSummary(): ModerationSummary | undefined {
   const api = useApi();
-  const { data } = useQuery({
+  const query = useQuery({
     queryKey: ['moderation', 'summary'],
     queryFn: () => fetchSummary(api),
     enabled: useIsModerator(),
     staleTime: 0,
   });
-  return data;
+  useRefetchOnFocus(query);
+  return query.data;
 }
 
 /** Other moderators work on the same lists, so each is fetched whenever it is shown. */

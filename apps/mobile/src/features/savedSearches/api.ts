@@ -7,7 +7,7 @@ export function fetchSavedSearches(api: ApiClient): Promise<Page<SavedSearch>> {
 }
 
 export function fetchSavedSearch(api: ApiClient, id: string): Promise<SavedSearch> {
-  return api.get(`/saved-searches/${encodeURIComponent(id)}`);
+  return api.get(`/saved-searches/${id}`);
 }
 
 /** Needs no idempotency key, because the server keeps one row for equivalent searches. */

@@ -34,9 +34,7 @@ export function RootStack(): ReactNode {
         screenOptions={({ route }) =>
           route.name.startsWith('(modals)/') ? MODAL_OPTIONS : STACK_OPTIONS
         }
-        screenLayout={({ route, children }) => (
-          <RouteIdGate params={route.params}>{children}</RouteIdGate>
-        )}
+        screenLayout={({ route, children }) => <RouteIdGate route={route}>{children}</RouteIdGate>}
       />
       <BackgroundTasks />
     </>

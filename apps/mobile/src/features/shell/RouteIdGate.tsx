@@ -9,11 +9,13 @@ const routeIdsSchema = z
   .partial();
 
 interface RouteIdGateProps {
-  params: object | undefined;
+  route: { name: string; params?: object };
   children: ReactNode;
 }
 
 /** Screens put these parameters into API paths, where a link's "../me" would reach another route. */
-export function RouteIdGate({ params = {}, children }: RouteIdGateProps): ReactNode {
-  return routeIdsSchema.safeParse(params).success ? children : <NotFoundScreen />;
+export function RouteIdGate({ route, children }: RouteIdGateProps): ReactNode {
+  // The tabs under a deep link receive a copy of its parameters.
+  if (route.name === '(tabs)') return children;
+  return routeIdsSchema.safeParse(route.params ?? {}).success ? children : <NotFoundScreen />;
 }

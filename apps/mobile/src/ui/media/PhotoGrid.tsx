@@ -12,7 +12,7 @@ export function PhotoGrid({ urls }: { urls: string[] }): ReactNode {
     <View className="flex-row flex-wrap gap-2">
       {urls.map((url, index) => (
         <Touchable
-          key={url}
+          key={index}
           aria-label={`Open photo ${index + 1} of ${urls.length}`}
           onPress={() => setOpenIndex(index)}
         >

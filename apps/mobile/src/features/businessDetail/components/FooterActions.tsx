@@ -13,7 +13,7 @@ export function FooterActions({ business }: { business: Business }): ReactNode {
   const guardWrite = useWriteGuard();
   const openConversation = useOpenConversation();
   const { id: businessId, categoryId, cityId } = business;
-  const openForm = (href: string): void => guardWrite(() => router.push(href));
+  const openForm = (href: string): void => guardWrite(() => router.navigate(href));
 
   if (isOwner) {
     return (
@@ -22,7 +22,7 @@ export function FooterActions({ business }: { business: Business }): ReactNode {
           variant="secondary"
           icon="stats-chart-outline"
           label="Dashboard"
-          onPress={() => router.push(hrefs.dashboard({ businessId }))}
+          onPress={() => router.navigate(hrefs.dashboard({ businessId }))}
           className="shrink"
         />
         <Button

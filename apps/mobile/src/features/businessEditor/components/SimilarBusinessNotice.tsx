@@ -22,7 +22,7 @@ function DuplicateWarning({ businesses }: { businesses: Business[] }): ReactNode
         <Touchable
           key={business.id}
           role="link"
-          onPress={() => router.push(hrefs.business(business.id))}
+          onPress={() => router.navigate(hrefs.business(business.id))}
           className="min-h-11 flex-row items-center gap-2"
         >
           <Text variant="detail" color="secondary" className="flex-1">

@@ -36,7 +36,7 @@ export function ConversationFooter({ conversation, onSend }: ConversationFooterP
         <Text variant="detail" color="secondary" numberOfLines={3} className="flex-1 self-center">
           You blocked {name}.
         </Text>
-        {peerId && (
+        {peerId ? (
           <Button
             label="Unblock"
             variant="tinted"
@@ -44,7 +44,7 @@ export function ConversationFooter({ conversation, onSend }: ConversationFooterP
             onPress={() => setUserBlocked({ userId: peerId, name, isBlocked: false })}
             className="self-center"
           />
-        )}
+        ) : null}
       </Footer>
     );
   }

@@ -23,12 +23,13 @@ const TEXTS_BY_STATUS = {
 /** Leads from the page of an unclaimed business to the claim form, or to the user's claim. */
 export function ClaimPrompt({ businessId }: { businessId: string }): ReactNode {
   const guardWrite = useWriteGuard();
-  const claim = useOwnClaim(businessId).data?.claim;
+  const { data, isEnabled } = useOwnClaim(businessId);
+  const claim = isEnabled ? data?.claim : null;
   const { title, message } = claim ? TEXTS_BY_STATUS[claim.status] : INVITATION;
 
   return (
     <Touchable
-      onPress={() => guardWrite(() => router.push(hrefs.claim(businessId)))}
+      onPress={() => guardWrite(() => router.navigate(hrefs.claim(businessId)))}
       containerClassName="mx-4"
       className="flex-row items-center gap-3 rounded-lg bg-primaryTint p-4"
     >

@@ -22,7 +22,7 @@ export function Hero({ cityName }: { cityName: string }): ReactNode {
         <Wordmark color="white" />
         <Touchable
           aria-label={`Change city, now ${cityName}`}
-          onPress={() => router.push(hrefs.cityPicker)}
+          onPress={() => router.navigate(hrefs.cityPicker)}
           containerClassName="ml-auto shrink py-1 pl-2"
           className="min-h-9 flex-row items-center gap-1.5 rounded-full bg-translucentWhite px-3"
         >

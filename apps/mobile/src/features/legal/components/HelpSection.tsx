@@ -22,17 +22,17 @@ export function HelpSection(): ReactNode {
       <Row
         icon="document-text-outline"
         label="Terms of use"
-        onPress={() => router.push(hrefs.terms)}
+        onPress={() => router.navigate(hrefs.terms)}
       />
       <Row
         icon="lock-closed-outline"
         label="Privacy notice"
-        onPress={() => router.push(hrefs.privacy)}
+        onPress={() => router.navigate(hrefs.privacy)}
       />
       <Row
         icon="information-circle-outline"
         label="About Townlane"
-        onPress={() => router.push(hrefs.about)}
+        onPress={() => router.navigate(hrefs.about)}
       />
     </RowGroup>
   );

@@ -82,7 +82,7 @@ export function ClaimCard({ claim }: ClaimProps): ReactNode {
     <Card className="gap-3 p-4">
       <Touchable
         role="link"
-        onPress={() => router.push(hrefs.business(business.id))}
+        onPress={() => router.navigate(hrefs.business(business.id))}
         className="border-b border-divider pb-3"
       >
         <BusinessSummary business={business} />

@@ -57,7 +57,7 @@ export function ContentSection({ detail }: { detail: ReportDetail }): ReactNode 
           label="View in the app"
           variant="tinted"
           size="small"
-          onPress={() => router.push(href)}
+          onPress={() => router.navigate(href)}
         />
       ) : null}
     </Card>

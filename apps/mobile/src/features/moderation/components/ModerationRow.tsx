@@ -25,7 +25,7 @@ export function ModerationRow(): ReactNode {
             ? `${formatCappedCount(waitingCount, 'item')} to review`
             : 'Reports, claims and deletion requests'
         }
-        onPress={() => router.push(hrefs.moderation)}
+        onPress={() => router.navigate(hrefs.moderation)}
       />
     </Card>
   );

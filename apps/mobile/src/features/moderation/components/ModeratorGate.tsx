@@ -1,22 +1,17 @@
 import type { ReactNode } from 'react';
 
+import { useCurrentUser } from '@/auth';
 import { RefusalScreen, SignInGate } from '@/ui';
 
-import { useIsModerator } from '../hooks';
-
 export function ModeratorGate({ children }: { children: ReactNode }): ReactNode {
-  const isModerator = useIsModerator();
-  return (
-    <SignInGate>
-      {isModerator ? (
-        children
-      ) : (
-        <RefusalScreen
-          illustration="lock"
-          title="For moderators only"
-          message="If you’ve seen something wrong, choose Report in its menu."
-        />
-      )}
-    </SignInGate>
-  );
+  if (useCurrentUser()?.role === 'user') {
+    return (
+      <RefusalScreen
+        illustration="lock"
+        title="For moderators only"
+        message="If you’ve seen something wrong, choose Report in its menu."
+      />
+    );
+  }
+  return <SignInGate>{children}</SignInGate>;
 }

@@ -28,7 +28,7 @@ function ReasonBadges({ group }: { group: ReportGroup }): ReactNode {
 export function ReportCard({ group }: { group: ReportGroup }): ReactNode {
   return (
     <Card className="gap-4 p-4">
-      <Touchable onPress={() => router.push(hrefs.report(group.id))} className="gap-3">
+      <Touchable onPress={() => router.navigate(hrefs.report(group.id))} className="gap-3">
         <CardHeading
           leading={<IconCircle icon={TARGET_ICONS[group.targetType]} />}
           title={TARGET_LABELS[group.targetType]}

@@ -1,10 +1,10 @@
 import type { ContentSnapshot } from '@townlane/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { StarRow } from '@/features/reviews';
 import { formatPrice } from '@/lib';
-import { Photo, PhotoViewer, Text, Touchable } from '@/ui';
+import { Photo, PhotoGrid, Text } from '@/ui';
 
 interface SnapshotProps {
   snapshot: ContentSnapshot;
@@ -62,28 +62,12 @@ export function SnapshotPreview({ snapshot }: SnapshotProps): ReactNode {
 }
 
 export function FullSnapshot({ snapshot }: SnapshotProps): ReactNode {
-  const [openIndex, setOpenIndex] = useState<number | null>(null);
-  const { imageUrls } = snapshot;
   return (
-    <View className="gap-1 rounded-md bg-page p-3">
-      <SnapshotText snapshot={snapshot} />
-      {imageUrls.length > 0 ? (
-        <View className="mt-2 flex-row flex-wrap gap-2">
-          {imageUrls.map((url, index) => (
-            <Touchable
-              key={`${index}-${url}`}
-              aria-label={`Open photo ${index + 1}`}
-              onPress={() => setOpenIndex(index)}
-              className="size-24 overflow-hidden rounded-sm bg-primaryTint"
-            >
-              <Photo url={url} />
-            </Touchable>
-          ))}
-        </View>
-      ) : null}
-      {openIndex === null ? null : (
-        <PhotoViewer urls={imageUrls} initialIndex={openIndex} onClose={() => setOpenIndex(null)} />
-      )}
+    <View className="gap-3 rounded-md bg-page p-3">
+      <View className="gap-1">
+        <SnapshotText snapshot={snapshot} />
+      </View>
+      {snapshot.imageUrls.length > 0 ? <PhotoGrid urls={snapshot.imageUrls} /> : null}
     </View>
   );
 }

@@ -9,7 +9,7 @@ import { Avatar, Icon, Text, TouchableCard } from '@/ui';
 export function AccountCard({ user }: { user: User }): ReactNode {
   return (
     <TouchableCard
-      onPress={() => router.push(hrefs.editProfile)}
+      onPress={() => router.navigate(hrefs.editProfile)}
       className="flex-row items-center gap-3.5 p-4"
     >
       <Avatar user={user} size={64} />

@@ -19,7 +19,7 @@ export function BusinessSection(): ReactNode {
         illustration="store"
         title="Register your business"
         message="It’s free. Get found, and receive quote requests."
-        onPress={() => guardWrite(() => router.push(hrefs.newBusiness))}
+        onPress={() => guardWrite(() => router.navigate(hrefs.newBusiness))}
       />
     );
   }
@@ -33,7 +33,7 @@ export function BusinessSection(): ReactNode {
             : formatCount(businesses.length, 'business', 'businesses')
         }
         leading={<BusinessImage business={firstBusiness} className="my-1 size-12 rounded-md" />}
-        onPress={() => router.push(hrefs.dashboard())}
+        onPress={() => router.navigate(hrefs.dashboard())}
       />
     </RowGroup>
   );

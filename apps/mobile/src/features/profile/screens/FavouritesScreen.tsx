@@ -25,7 +25,7 @@ const TARGET_TYPE_OPTIONS: Option<TargetType>[] = [
 ];
 
 const BROWSE_ACTIONS = {
-  business: { label: 'Find businesses', onPress: () => router.push(hrefs.search()) },
+  business: { label: 'Find businesses', onPress: () => router.navigate(hrefs.search()) },
   listing: { label: 'Browse the Market', onPress: () => router.dismissTo(hrefs.market) },
 };
 

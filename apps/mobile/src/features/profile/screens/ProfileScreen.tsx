@@ -23,7 +23,7 @@ interface LinkRowProps {
 }
 
 function LinkRow({ href, ...rowProps }: LinkRowProps): ReactNode {
-  return <Row {...rowProps} onPress={() => router.push(href)} />;
+  return <Row {...rowProps} onPress={() => router.navigate(href)} />;
 }
 
 export function ProfileScreen(): ReactNode {
@@ -67,7 +67,7 @@ export function ProfileScreen(): ReactNode {
               icon="trash-outline"
               label="Delete my data"
               isDestructive
-              onPress={() => router.push(hrefs.deleteData)}
+              onPress={() => router.navigate(hrefs.deleteData)}
             />
           </RowGroup>
         ) : null}

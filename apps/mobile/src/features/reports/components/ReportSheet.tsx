@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { createReportSchema, REPORT_DETAILS_LIMITS, type ReportTarget } from '@townlane/contract';
+import { usePathname } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { z } from 'zod';
 
-import { showToast } from '@/lib';
+import { hrefs, showToast } from '@/lib';
 import { ChoiceField, FormSheet, TextField, useFormFlow } from '@/ui';
 
 import { useCreateReport } from '../hooks';
@@ -21,6 +22,8 @@ const reportFormSchema = createReportSchema
 /** Opens when it mounts. */
 export function ReportSheet({ target }: { target: ReportTarget }): ReactNode {
   const [isOpen, setIsOpen] = useState(true);
+  // This sheet belongs to no screen, so after a 401 it would cover sign-in.
+  const isSigningIn = usePathname() === hrefs.signIn;
   const createReport = useCreateReport();
   const form = useForm({
     resolver: zodResolver(reportFormSchema),
@@ -43,7 +46,7 @@ export function ReportSheet({ target }: { target: ReportTarget }): ReactNode {
 
   return (
     <FormSheet
-      isOpen={isOpen}
+      isOpen={isOpen && !isSigningIn}
       onClose={() => setIsOpen(false)}
       title={formatReportTitle(target.targetType)}
       message={`${scope} We never say who sent a report.`}

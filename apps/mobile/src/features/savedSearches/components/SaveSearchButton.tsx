@@ -21,7 +21,9 @@ export function SaveSearchButton({ search, variant }: SaveSearchButtonProps): Re
   const saveSearch = useSaveSearch();
   const deleteSearch = useDeleteSavedSearch();
   const searchKey = getSearchKey(search);
-  const savedSearch = getPagedItems(useSavedSearches().data).find(
+  const { data, isEnabled } = useSavedSearches();
+  // After a 401 the cache still holds the account's searches, which a guest must not toggle.
+  const savedSearch = getPagedItems(isEnabled ? data : undefined).find(
     (candidate) => getSearchKey(candidate.search) === searchKey,
   );
   const isPending = saveSearch.isPending || deleteSearch.isPending;

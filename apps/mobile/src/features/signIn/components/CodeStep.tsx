@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { SIGN_IN_CODE_LENGTH, verifyCodeSchema, type Session } from '@townlane/contract';
+import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { View } from 'react-native';
 
-import { Button, FieldFrame, FormScreen, useFormFlow } from '@/ui';
+import { Button, FieldFrame, FormScreen, useBackButton, useFormFlow } from '@/ui';
 
 import { useVerifyCode } from '../hooks';
 import { CodeInput } from './CodeInput';
@@ -34,6 +35,8 @@ export function CodeStep({
     onSubmit: async (input) => onVerified(await verifyCode.mutateAsync(input)),
   });
   const { field, fieldState } = useController({ control: form.control, name: 'code' });
+
+  useBackButton(useIsFocused(), onChangeEmail);
 
   function handleCodeChange(code: string): void {
     if (code === field.value) return;

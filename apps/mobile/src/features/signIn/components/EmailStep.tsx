@@ -17,7 +17,7 @@ function LegalLink({ label, href }: { label: string; href: string }): ReactNode 
       weight="semibold"
       color="primary"
       className="underline"
-      onPress={() => router.push(href)}
+      onPress={() => router.navigate(href)}
     >
       {label}
     </Text>
