@@ -17,8 +17,10 @@ it('answers a code request with 503 while SMTP is down', async () => {
   expect(response.body.error.code).toBe('mail_unavailable');
 });
 
-it('signs in once SMTP is back', async () => {
-  await server.guest.post('/auth/request-code', { email: EMAIL }).expect(503);
+it('signs in once SMTP is back, after more retries than the hourly limit of codes', async () => {
+  for (let attempt = 1; attempt <= 11; attempt++) {
+    await server.guest.post('/auth/request-code', { email: EMAIL }).expect(503);
+  }
   const smtpServer = await startSmtpServer({ port: server.smtpServer.port });
   onTestFinished(smtpServer.stop);
 

@@ -90,6 +90,8 @@ export async function sendSignInCode(
     });
   } catch (error) {
     context.logger.error({ err: error }, 'SMTP delivery of a sign-in code failed');
+    // Retries during an outage must not lock the address out once it is over.
+    await createSharedLimiter(context.db, CODE_LIMIT).reward(getEmailKey(context, email));
     throw new ApiError('mail_unavailable');
   }
 }
