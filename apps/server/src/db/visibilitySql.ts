@@ -13,8 +13,8 @@ export function buildRunningCampaignSql(alias: string, nowSql: string): string {
   return `${alias}.is_visible AND ${alias}.starts_at <= ${nowSql} AND ${alias}.ends_at > ${nowSql}`;
 }
 
-/** Whether the recipient sees the message. An inactive sender's images are not served. */
+/** Whether the recipient sees the message. */
 export function buildVisibleMessageSql(alias: string): string {
   return `${alias}.hidden_reason IS NULL
-    AND (${alias}.image_url IS NULL OR (SELECT is_active FROM users WHERE id = ${alias}.sender_id))`;
+    AND (SELECT is_active FROM users WHERE id = ${alias}.sender_id)`;
 }

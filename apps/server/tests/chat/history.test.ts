@@ -3,10 +3,11 @@ import {
   createTestModerator,
   createTestReport,
   hideTestReport,
+  suspendTestUser,
 } from '@townlane/dev/testing/factories/moderation';
 import { describe, expect, it } from 'vitest';
 
-import { publishConversationChange } from '../../src/modules/chat';
+import { refreshConversations } from '../../src/modules/chat';
 import { setUpTestServer } from '../support/setUpTestServer';
 import { connectUser } from '../support/sockets';
 
@@ -152,7 +153,7 @@ describe('a hidden message', () => {
     const { owner, conversationId } = await createChatWithHiddenMessage();
     const socket = await connectUser(server, owner);
 
-    await publishConversationChange(pool, conversationId);
+    await refreshConversations(pool, [conversationId]);
 
     expect(await socket.takeFrame('conversation.changed')).toMatchObject({ conversationId });
   });
@@ -192,6 +193,32 @@ describe.each([
     await markRead(owner, conversationId, page.lastSequenceNumber);
 
     expect((await owner.get('/conversations/unread-count')).body).toEqual({ unreadCount: 0 });
+  });
+});
+
+describe('the unread messages of a suspended sender', () => {
+  async function createSuspendedChat() {
+    const chat = await createUnreadChat();
+    const moderator = await createTestModerator(server);
+    await suspendTestUser(moderator, chat.customer.id);
+    return { ...chat, moderator };
+  }
+
+  it('leave the recipient’s conversation and its badge', async () => {
+    const { owner, path } = await createSuspendedChat();
+
+    expect((await owner.get(path)).body).toMatchObject({ lastMessage: null, unreadCount: 0 });
+  });
+
+  it('return when the sender is reinstated', async () => {
+    const { customer, moderator, owner, path } = await createSuspendedChat();
+
+    await moderator.post(`/users/${customer.id}/reinstate`);
+
+    expect((await owner.get(path)).body).toMatchObject({
+      lastMessage: { text: 'C' },
+      unreadCount: 3,
+    });
   });
 });
 

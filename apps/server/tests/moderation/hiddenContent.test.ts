@@ -146,10 +146,7 @@ describe('a hidden record', () => {
   });
 });
 
-describe('the name and posts of an account', () => {
-  // The other member of a chat keeps its text messages until the purge.
-  const POST_TYPES = reportTargetTypeSchema.options.filter((type) => type !== 'message');
-
+describe('the name, posts and messages of an account', () => {
   it.each([
     ['a suspension', ({ moderator, author }) => suspendTestUser(moderator, author.id)],
     ['a deletion request', ({ author }) => author.post('/me/delete-request').expect(200)],
@@ -158,6 +155,6 @@ describe('the name and posts of an account', () => {
 
     await deactivateAuthor(scenario);
 
-    expect(await findPathsShowing(scenario, ...POST_TYPES)).toEqual([]);
+    expect(await findPathsShowing(scenario, ...reportTargetTypeSchema.options)).toEqual([]);
   });
 });

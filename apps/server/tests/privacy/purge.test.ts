@@ -9,6 +9,7 @@ import {
   hideTestReport,
 } from '@townlane/dev/testing/factories/moderation';
 import { createTestUser } from '@townlane/dev/testing/factories/users';
+import { createQuoteScenario } from '@townlane/dev/testing/quoteScenarios';
 import { beforeAll, describe, expect, it } from 'vitest';
 
 import { getMediaFilePath } from '../../src/modules/uploads';
@@ -186,6 +187,19 @@ describe('a purge', () => {
     await purgeAsModerator(user);
 
     expect(await listEmailKeys()).toEqual(expectedKeys);
+  });
+
+  it('deletes a business’s stored response about the user’s quote request', async () => {
+    const title = 'Unclog the attic drain';
+    const { customer, owner, request } = await createQuoteScenario(server, { title });
+    await owner
+      .post('/conversations', { requestId: request.id, businessId: owner.businessId })
+      .set('Idempotency-Key', 'question')
+      .expect(201);
+
+    await purgeAsModerator(customer);
+
+    expect(await findTablesContaining([title])).toEqual([]);
   });
 
   it('deletes a conversation with its last member', async () => {

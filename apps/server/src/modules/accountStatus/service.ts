@@ -1,5 +1,6 @@
 import type { Context } from '../../context';
 import { revokeUserSessions } from '../auth';
+import { listConversationIds, refreshConversations } from '../chat';
 import { closeUserQuotes, listHiredBusinessIds, recomputeHireCounts } from '../quotes';
 import { recomputeRatings } from '../reviews';
 import { listReviewedBusinessIds, updateAccountStatus, type AccountStatus } from './queries';
@@ -17,4 +18,5 @@ export async function saveAccountStatus(context: Context, status: AccountStatus)
   await updateAccountStatus(db, status);
   await recomputeRatings(db, await listReviewedBusinessIds(db, status.id));
   await recomputeHireCounts(db, await listHiredBusinessIds(db, status.id));
+  await refreshConversations(db, await listConversationIds(db, status.id));
 }

@@ -13,9 +13,9 @@ import { createPage, parseCursor, timeKeysetSchema } from '../../db/pagination';
 import type { Database } from '../../db/query';
 import { consumeDailyCap } from '../../rateLimits';
 import { isBlockedPair } from '../blocks';
-import { publishFrame } from '../realtime';
+import { publishEvents } from '../realtime';
 import { findConversation, listConversations, type ConversationRow } from './conversationQueries';
-import { initializeLastActivity, listMemberIds } from './memberQueries';
+import { initializeLastActivity, recountUnreadMessages } from './memberQueries';
 import { listLastMessages } from './messageQueries';
 import {
   findConversationId,
@@ -97,11 +97,18 @@ export async function openConversation(
   return getConversation(context, userId, conversationId);
 }
 
-/** Makes the members' apps fetch the conversation and its history again, as after a hide. */
-export async function publishConversationChange(
-  db: Database,
-  conversationId: string,
-): Promise<void> {
-  const memberIds = await listMemberIds(db, conversationId);
-  await publishFrame(db, memberIds, { type: 'conversation.changed', conversationId });
+/**
+ * Corrects the members' unread counts, and makes their apps fetch the conversations again. Call it
+ * in the transaction that changed which of their messages are visible.
+ */
+export async function refreshConversations(db: Database, conversationIds: string[]): Promise<void> {
+  const members = await recountUnreadMessages(db, conversationIds);
+  await publishEvents(
+    db,
+    members.map(({ conversationId, userId }) => ({
+      type: 'frame',
+      userIds: [userId],
+      frame: { type: 'conversation.changed', conversationId },
+    })),
+  );
 }

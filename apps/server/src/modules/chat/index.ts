@@ -1,7 +1,7 @@
-export { openConversation, publishConversationChange } from './conversationService';
+export { openConversation, refreshConversations } from './conversationService';
 export { handleChatFrame } from './frameHandlers';
 export { replyTimeJob } from './jobs';
-export { recountUnreadMessages } from './memberQueries';
+export { listConversationIds } from './memberQueries';
 export { markConversationRead, storeMessage } from './messageService';
 export { recomputeReplyTime } from './replyTimeQueries';
 export { chatRoutes } from './routes';

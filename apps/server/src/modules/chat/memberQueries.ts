@@ -36,13 +36,13 @@ export function findMembership(
   return queryOptionalRow(db, MEMBERSHIP_SQL, [conversationId, userId]);
 }
 
-export async function listMemberIds(db: Database, conversationId: string): Promise<string[]> {
-  const rows = await queryRows<{ userId: string }>(
+export async function listConversationIds(db: Database, userId: string): Promise<string[]> {
+  const rows = await queryRows<{ id: string }>(
     db,
-    'SELECT user_id AS "userId" FROM conversation_members WHERE conversation_id = $1',
-    [conversationId],
+    'SELECT conversation_id AS id FROM conversation_members WHERE user_id = $1',
+    [userId],
   );
-  return rows.map((row) => row.userId);
+  return rows.map((row) => row.id);
 }
 
 /** Adds a conversation without messages to the member's list. */
@@ -59,22 +59,29 @@ export async function initializeLastActivity(
   );
 }
 
-// An earlier statement must lock out concurrent sends, or this one's snapshot could miss one.
-const RECOUNT_UNREAD_SQL = `
-  UPDATE conversation_members member
-  SET unread_count = (
-    SELECT count(*) FROM messages message
-    WHERE message.conversation_id = $1 AND message.sender_id <> member.user_id
-      AND message.sequence_number > member.last_read_sequence_number
-      AND ${buildVisibleMessageSql('message')}
-  )
-  WHERE conversation_id = $1`;
+// An earlier statement must lock out concurrent sends, or this count could miss one.
+const UNREAD_COUNT_SQL = `(
+  SELECT count(*) FROM messages message
+  WHERE message.conversation_id = member.conversation_id AND message.sender_id <> member.user_id
+    AND message.sequence_number > member.last_read_sequence_number
+    AND ${buildVisibleMessageSql('message')}
+)`;
 
-/** Call it in the transaction that hides or restores a message. */
-export async function recountUnreadMessages(db: Database, conversationId: string): Promise<void> {
-  // A send locks the conversation before its members.
-  await db.query('SELECT FROM conversations WHERE id = $1 FOR NO KEY UPDATE', [conversationId]);
-  await db.query(RECOUNT_UNREAD_SQL, [conversationId]);
+/** Returns the members who have the conversations in their list. `db` must be a transaction. */
+export async function recountUnreadMessages(
+  db: Database,
+  conversationIds: string[],
+): Promise<{ conversationId: string; userId: string }[]> {
+  await db.query('SELECT FROM conversations WHERE id = ANY($1) ORDER BY id FOR NO KEY UPDATE', [
+    conversationIds,
+  ]);
+  return queryRows(
+    db,
+    `UPDATE conversation_members member SET unread_count = ${UNREAD_COUNT_SQL}
+     WHERE conversation_id = ANY($1) AND last_activity_at IS NOT NULL
+     RETURNING conversation_id AS "conversationId", user_id AS "userId"`,
+    [conversationIds],
+  );
 }
 
 /** Never moves the position back. `db` must be a transaction. */
@@ -92,7 +99,8 @@ export async function advanceReadPosition(
   );
   return queryRow(
     db,
-    `${RECOUNT_UNREAD_SQL} AND user_id = $2
+    `UPDATE conversation_members member SET unread_count = ${UNREAD_COUNT_SQL}
+     WHERE conversation_id = $1 AND user_id = $2
      RETURNING last_read_sequence_number AS "lastReadSequenceNumber",
        unread_count AS "unreadCount"`,
     [conversationId, userId],

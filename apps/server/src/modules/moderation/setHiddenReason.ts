@@ -1,6 +1,6 @@
 import type { Database } from '../../db/query';
 import { lockBusinesses } from '../businesses';
-import { publishConversationChange, recountUnreadMessages } from '../chat';
+import { refreshConversations } from '../chat';
 import { listHiredBusinessIds, recomputeHireCounts } from '../quotes';
 import { type HideableType, type ReportableContent, updateHiddenReason } from '../reports';
 import { recomputeRatings } from '../reviews';
@@ -23,8 +23,6 @@ export async function setHiddenReason(
   }
   if (type === 'message') {
     const conversationId = await findMessageConversationId(db, targetId);
-    if (!conversationId) return;
-    await recountUnreadMessages(db, conversationId);
-    await publishConversationChange(db, conversationId);
+    if (conversationId) await refreshConversations(db, [conversationId]);
   }
 }

@@ -12,10 +12,12 @@ const PURGE_STATEMENTS = [
      UNION ALL
      SELECT id FROM listings WHERE owner_id = $1
    )`,
-  // Other users' stored responses, such as a conversation that names the user or their business.
+  // Other users' stored responses, such as a conversation about the user's business or request.
   `DELETE FROM idempotency_keys
    WHERE response::text LIKE ANY (ARRAY(
      SELECT '%' || id || '%' FROM businesses WHERE owner_id = $1
+     UNION ALL
+     SELECT '%' || id || '%' FROM quote_requests WHERE customer_id = $1
      UNION ALL
      SELECT '%' || $1 || '%'
    ))`,

@@ -1,3 +1,3 @@
 export type { FrameContext, FrameHandler } from './frameProcessor';
-export { publishEvent, publishFrame } from './publish';
+export { publishEvent, publishEvents, publishFrame } from './publish';
 export { startSocketServer } from './socketServer';
