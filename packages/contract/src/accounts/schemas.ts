@@ -24,7 +24,6 @@ export const emailSchema = z
   .pipe(z.email('Enter an email address like name@example.com.'));
 
 export const requestCodeSchema = z.object({ email: emailSchema });
-export type RequestCodeInput = z.infer<typeof requestCodeSchema>;
 
 export const verifyCodeSchema = z.object({
   email: emailSchema,

@@ -1,3 +1,2 @@
-export { buildFirstNameUserSql, buildPublicUserSql, getUser } from './queries';
+export { buildFirstNameUserSql, buildPublicUserSql, getUser, lockUser } from './queries';
 export { accountRoutes } from './routes';
-export { updateProfile } from './service';

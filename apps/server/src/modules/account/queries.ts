@@ -60,3 +60,8 @@ export async function updateUser(
     ],
   );
 }
+
+/** Serializes a user's concurrent creates, so that a limit on their records holds. */
+export async function lockUser(db: Database, userId: string): Promise<void> {
+  await db.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
+}

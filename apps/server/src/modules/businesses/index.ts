@@ -1,4 +1,3 @@
-export { buildBusinessColumnsSql, BUSINESS_JOINS_SQL } from './businessColumns';
 export { roundListingPins } from './concealmentQueries';
 export { locateBusiness } from './location';
 export { parsePhone, parsePhoneField } from './phone';

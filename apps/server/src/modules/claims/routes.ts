@@ -11,7 +11,13 @@ import {
 
 import { defineRoute, type Route } from '../../http/route';
 import { findLatestClaim } from './queries';
-import { approveClaim, createClaim, listQueuedClaims, rejectClaim, withdrawClaim } from './service';
+import {
+  approveClaim,
+  createClaim,
+  getQueuedClaimPage,
+  rejectClaim,
+  withdrawClaim,
+} from './service';
 
 export const claimRoutes: Route[] = [
   defineRoute({
@@ -51,7 +57,7 @@ export const claimRoutes: Route[] = [
     access: 'moderator',
     query: pageQuerySchema,
     response: createPageSchema(queuedClaimSchema),
-    handle: ({ context, query }) => listQueuedClaims(context, query),
+    handle: ({ context, query }) => getQueuedClaimPage(context, query),
   }),
   defineRoute({
     method: 'post',

@@ -78,7 +78,7 @@ export async function withdrawClaim(db: Database, userId: string, claimId: strin
   await deleteAttachments(db, { type: 'claim', id: claimId });
 }
 
-export async function listQueuedClaims(
+export async function getQueuedClaimPage(
   context: Context,
   { cursor, limit }: PageQuery,
 ): Promise<Page<QueuedClaim>> {

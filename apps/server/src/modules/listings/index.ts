@@ -1,4 +1,4 @@
-export { buildListingConditions, type ListingCriteria } from './conditions';
+export { buildListingConditions } from './conditions';
 export { listListingsByIds, listNewestListings } from './lists';
 export { buildListingStatusSql } from './queries';
 export { listingRoutes } from './routes';

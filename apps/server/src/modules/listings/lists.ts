@@ -30,7 +30,7 @@ export async function listNewestListings(
 
 export async function getSimilarListingPage(
   context: Context,
-  viewerId: string | undefined,
+  viewerId: string | null,
   listingId: string,
 ): Promise<Page<Listing>> {
   const listing = await getListing(context, viewerId, listingId);

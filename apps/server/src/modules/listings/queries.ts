@@ -54,7 +54,7 @@ const SELECT_LISTINGS_SQL = `
 interface ListingView {
   now: Date;
   /** Also returns this user's listings that are not public. */
-  viewerId?: string;
+  viewerId?: string | null;
   origin?: Coordinates;
 }
 

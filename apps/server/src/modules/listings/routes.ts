@@ -63,7 +63,7 @@ export const listingRoutes: Route[] = [
     access: 'public',
     params: idParamsSchema,
     response: listingSchema,
-    handle: ({ context, user, params }) => getListing(context, user?.id, params.id),
+    handle: ({ context, user, params }) => getListing(context, user?.id ?? null, params.id),
   }),
   defineRoute({
     method: 'get',
@@ -72,7 +72,8 @@ export const listingRoutes: Route[] = [
     access: 'public',
     params: idParamsSchema,
     response: listingPageSchema,
-    handle: ({ context, user, params }) => getSimilarListingPage(context, user?.id, params.id),
+    handle: ({ context, user, params }) =>
+      getSimilarListingPage(context, user?.id ?? null, params.id),
   }),
   defineRoute({
     method: 'patch',

@@ -31,7 +31,7 @@ import {
 /** Throws `not_found` unless the listing is public or `viewerId` owns it. */
 export async function getListing(
   context: Context,
-  viewerId: string | undefined,
+  viewerId: string | null,
   listingId: string,
 ): Promise<Listing> {
   const [listing] = await selectListings(context.db, [listingId], { now: context.now, viewerId });

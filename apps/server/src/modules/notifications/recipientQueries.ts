@@ -1,5 +1,7 @@
 // These statements list candidates. insertNotifications applies visibility and blocks to them.
 import { queryRows, type Database } from '../../db/query';
+import { buildActiveListingSql } from '../../db/visibilitySql';
+import { buildOpenRequestSql } from '../quotes';
 import type { Recipient } from './queries';
 
 // Reminders go out between 09:00 and 21:00 in the city. $1 is the current time.
@@ -16,7 +18,7 @@ export function listMatchingOwners(
     `SELECT DISTINCT owner_id AS "userId", request.id AS "subjectId"
      FROM quote_requests request
      JOIN quote_request_matches ON request_id = request.id
-     WHERE request.id = $1 AND request.status = 'open' AND request.expires_at > $2`,
+     WHERE request.id = $1 AND ${buildOpenRequestSql('$2')}`,
     [requestId, now],
   );
 }
@@ -144,7 +146,7 @@ export function listExpiringListingOwners(
        listing.expires_at AS "subjectTime"
      FROM listings listing
      JOIN cities city ON city.id = listing.city_id
-     WHERE listing.is_visible AND listing.expires_at > $1 AND listing.expires_at <= $2
+     WHERE ${buildActiveListingSql('listing', '$1')} AND listing.expires_at <= $2
        AND ${IS_DAYTIME_SQL}
        AND NOT EXISTS (
          SELECT FROM notifications WHERE subject_id = listing.id AND subject_time = listing.expires_at

@@ -3,6 +3,7 @@
 // $1 is the current time.
 import type { NotificationType } from '@townlane/contract';
 
+import { buildActiveListingSql } from '../../db/visibilitySql';
 import { buildFirstNameUserSql, buildPublicUserSql } from '../account';
 
 function buildUnblockedSql(otherUserIdSql: string): string {
@@ -91,7 +92,7 @@ const SAVED_SEARCH_ALERT_SQL = `
   JOIN saved_searches saved_search ON saved_search.id = alert.saved_search_id
   JOIN listings listing ON listing.id = ANY (alert.listing_ids)
   WHERE alert.id = notification.subject_id
-    AND listing.is_visible AND listing.expires_at > $1 AND ${buildUnblockedSql('listing.owner_id')}
+    AND ${buildActiveListingSql('listing', '$1')} AND ${buildUnblockedSql('listing.owner_id')}
   ORDER BY listing.published_at DESC
   LIMIT 1`;
 

@@ -103,11 +103,6 @@ export async function listOpenRequestIds(
   return rows.map((row) => row.id);
 }
 
-/** Serializes a customer's concurrent creates, so that each counts the others' requests. */
-export async function lockCustomer(db: Database, customerId: string): Promise<void> {
-  await db.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [customerId]);
-}
-
 /**
  * Serializes the writes to a request and its offers. To avoid deadlocks, a transaction locks the
  * request first, then a business, then offers.

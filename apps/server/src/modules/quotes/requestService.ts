@@ -17,6 +17,7 @@ import { createPage, parseCursor, timeKeysetSchema } from '../../db/pagination';
 import type { Database } from '../../db/query';
 import { enqueueJob } from '../../jobs/enqueueJob';
 import { consumeDailyCap } from '../../rateLimits';
+import { lockUser } from '../account';
 import { getLeafCategory } from '../categories';
 import { getCity } from '../cities';
 import { screenContent } from '../reports';
@@ -34,7 +35,6 @@ import {
   insertRequest,
   listCustomerRequests,
   listOpenRequestIds,
-  lockCustomer,
   lockRequest,
   markRequestCancelled,
 } from './requestQueries';
@@ -100,7 +100,7 @@ export async function createQuoteRequest(
     throw createFieldError('neededBy', 'Choose today or a later date.');
   }
 
-  await lockCustomer(db, customerId);
+  await lockUser(db, customerId);
   const openRequestIds = await listOpenRequestIds(db, customerId, now);
   if (openRequestIds.length >= MAX_OPEN_QUOTE_REQUESTS) throw new ApiError('open_request_limit');
   await consumeDailyCap(context, customerId, 'quoteRequests');

@@ -29,11 +29,6 @@ export function findSavedSearchRow(
   ]);
 }
 
-/** Serializes a user's concurrent saves, so that the limit holds. */
-export async function lockSavedSearches(db: Database, userId: string): Promise<void> {
-  await db.query('SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
-}
-
 /** Returns the id of the new row, or of the user's equivalent search. */
 export async function upsertSavedSearch(
   db: Database,

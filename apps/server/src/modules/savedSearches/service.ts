@@ -7,6 +7,7 @@ import {
 
 import { ApiError, createFieldError } from '../../ApiError';
 import type { Context } from '../../context';
+import { lockUser } from '../account';
 import { getCity } from '../cities';
 import { parseTextQuery } from '../textSearch';
 import { listMatches, type Matches } from './matchQueries';
@@ -14,7 +15,6 @@ import {
   deleteSavedSearchRow,
   findSavedSearchRow,
   listSavedSearchRows,
-  lockSavedSearches,
   updateHasAlerts,
   updateSeenTime,
   upsertSavedSearch,
@@ -68,7 +68,7 @@ export async function saveSearch(
     throw createFieldError('q', 'Use at least one letter or number to save a search.');
   }
 
-  await lockSavedSearches(db, userId);
+  await lockUser(db, userId);
   const id = await upsertSavedSearch(db, userId, normalizeSearch(search), now);
   const rows = await listSavedSearchRows(db, userId);
   if (rows.length > MAX_SAVED_SEARCHES) throw new ApiError('saved_search_limit');

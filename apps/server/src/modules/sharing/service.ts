@@ -19,7 +19,7 @@ const APP_URL = 'townlane://';
 // Each record is read as a guest, whoever asks, so that a page shows only what is public.
 const PAGE_LOADERS: Record<ShareResource, (context: Context, id: string) => Promise<SharePage>> = {
   businesses: async (context, id) => createBusinessPage(await getBusiness(context, null, id)),
-  listings: async (context, id) => createListingPage(await getListing(context, undefined, id)),
+  listings: async (context, id) => createListingPage(await getListing(context, null, id)),
   campaigns: async (context, id) => createCampaignPage(await getCampaign(context, null, id)),
   events: async (context, id) => createEventPage(await getEvent(context, null, id), context.now),
 };

@@ -1,4 +1,4 @@
-export { pruneSearchWords, recordSearchWords } from './dictionary';
+export { recordSearchWords } from './dictionary';
 export { pruneSearchWordsJob } from './jobs';
 export { buildSearchVector, type SearchDocument } from './searchDocument';
 export { searchWithCorrection, type TextSearchResult } from './searchWithCorrection';
