@@ -28,7 +28,11 @@ const TYPE_DEFINITIONS: Record<NotificationType, TypeDefinition> = {
   offer_accepted: { icon: 'trophy', tone: 'success', scopes: ['quotes', 'dashboard'] },
   offer_rejected: { icon: 'close-circle', tone: 'neutral', scopes: ['quotes'] },
   message: { icon: 'chatbubble', tone: 'primary', scopes: [] },
-  review_received: { icon: 'star', tone: 'warning', scopes: ['reviews', 'businesses'] },
+  review_received: {
+    icon: 'star',
+    tone: 'warning',
+    scopes: ['reviews', 'businesses', 'dashboard'],
+  },
   review_replied: { icon: 'arrow-undo', tone: 'primary', scopes: ['reviews'] },
   listing_expiring: { icon: 'hourglass', tone: 'warning', scopes: ['listings'] },
   saved_search_match: { icon: 'bookmark', tone: 'primary', scopes: ['savedSearches', 'listings'] },

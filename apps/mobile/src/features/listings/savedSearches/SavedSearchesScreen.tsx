@@ -30,7 +30,7 @@ export function SavedSearchesScreen(): ReactNode {
       <Screen
         header={
           <Header title="Saved searches">
-            <IconButton icon="add" label="New search" onPress={openListingSearch} />
+            <IconButton icon="add" color="primary" label="New search" onPress={openListingSearch} />
           </Header>
         }
       >
