@@ -10,6 +10,7 @@ import { seedNotifications } from './notifications';
 import { seedModeration } from './moderation';
 import { publishDemoPromotions, seedViews } from './promotions';
 import { seedQuotes } from './quotes';
+import { seedFavourites } from './seedFavourites';
 import { shiftContext } from './shiftContext';
 
 // The seed writes years of activity at once, which must neither hit nor use up the daily caps.
@@ -21,6 +22,7 @@ async function seedChicago(context: Context): Promise<void> {
   }
   await seedBusinesses(context);
   await seedListings(context);
+  await seedFavourites(context);
   await seedViews(context);
   await seedQuotes(context);
   await seedChats(context);

@@ -18,7 +18,7 @@ export const DEMO_STORIES: DemoStory[] = [
   },
   {
     businessName: 'Rye & Co',
-    caption: 'Breakfast, sorted.',
+    caption: 'Breakfast is served.',
     ageMinutes: 95,
     hasCampaign: true,
     emojis: '🥐 ☕ 🧈',

@@ -21,7 +21,7 @@ interface DemoOffer {
   durationDays: number;
   note: string;
   validDays?: number;
-  isAccepted?: true;
+  isAccepted?: boolean;
 }
 
 export interface DemoRequest {

@@ -6,10 +6,12 @@ import { createDemoRequest } from './createDemoRequest';
 import { CUSTOMER_REQUESTS } from './customerRequests';
 import { RESIDENT_REQUESTS } from './residentRequests';
 import { seedPastHires } from './seedPastHires';
+import { seedRecentJobs } from './seedRecentJobs';
 
 /** Needs the demo businesses and their reviews. */
 export async function seedQuotes(context: Context): Promise<void> {
   await seedPastHires(context);
+  await seedRecentJobs(context);
 
   const customerId = await upsertDemoUser(context, DEMO_ACCOUNTS.customer);
   for (const request of CUSTOMER_REQUESTS) await createDemoRequest(context, customerId, request);

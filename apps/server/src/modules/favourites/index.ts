@@ -1,1 +1,2 @@
 export { favouriteRoutes } from './routes';
+export { addFavourite } from './service';
