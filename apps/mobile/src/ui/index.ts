@@ -21,7 +21,7 @@ export { useFormFlow, type FormFlow, type FormStep } from './form/useFormFlow';
 export { DetailScreen } from './layout/DetailScreen';
 export { Footer } from './layout/Footer';
 export { Header } from './layout/Header';
-export { LightStatusBar } from './layout/LightStatusBar';
+export { ScreenStatusBar } from './layout/ScreenStatusBar';
 export { OfflineBanner } from './layout/OfflineBanner';
 export { Screen } from './layout/Screen';
 export { SectionHeader } from './layout/SectionHeader';

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { navigateBack } from '@/lib';
@@ -10,11 +10,11 @@ import { PhotoCarousel, type PhotoCarouselProps } from '../media/PhotoCarousel';
 import { IconButton, type IconButtonVariant } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
 import { Footer } from './Footer';
+import { HeroStatusBar } from './HeroStatusBar';
 import { OfflineBanner } from './OfflineBanner';
+import { useHeroHeight } from './useHeroHeight';
 
 const HEADER_HEIGHT = 52;
-const HERO_ASPECT_RATIO = 4 / 3;
-const MAX_HERO_HEIGHT = 380;
 
 interface DetailScreenProps {
   /** Appears in the header once the hero has scrolled away. */
@@ -36,18 +36,21 @@ export function DetailScreen({
   children,
 }: DetailScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
-  const { width } = useWindowDimensions();
+  const heroHeight = useHeroHeight();
   const refreshControl = useRefreshControl(onRefresh);
   const [isHeaderSolid, setIsHeaderSolid] = useState(false);
 
-  const heroHeight = Math.min(width / HERO_ASPECT_RATIO, MAX_HERO_HEIGHT);
   const solidHeaderOffset = heroHeight - RADII.xl - insets.top - HEADER_HEIGHT;
   const buttonVariant = isHeaderSolid ? 'plain' : 'overlay';
 
   return (
     <View className="flex-1 bg-card">
       <View className="absolute inset-x-0 top-0 z-10" style={{ paddingTop: insets.top }}>
-        {isHeaderSolid ? <View className="absolute inset-0 bg-card" style={SHADOWS.card} /> : null}
+        {isHeaderSolid ? (
+          <View className="absolute inset-0 bg-card" style={SHADOWS.card} />
+        ) : (
+          <HeroStatusBar hasPhoto={hero.urls.length > 0} />
+        )}
         <View className="flex-row items-center px-3" style={{ height: HEADER_HEIGHT }}>
           <IconButton
             icon="chevron-back"

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCurrentCity } from '@/features/cities';
 import { SKYLINE_COLORS } from '@/theme';
 import {
-  LightStatusBar,
+  ScreenStatusBar,
   OfflineBanner,
   QueryBoundary,
   useBottomPadding,
@@ -32,7 +32,7 @@ function CityHome({ city }: { city: City }): ReactNode {
 
   return (
     <View className="flex-1">
-      <LightStatusBar />
+      <ScreenStatusBar style="light" />
       {/* Continues the sky above the hero when iOS overscrolls. */}
       <View
         className="absolute inset-x-0 top-0 h-1/2"

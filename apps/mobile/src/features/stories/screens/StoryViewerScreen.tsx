@@ -7,7 +7,15 @@ import { isNotFoundError } from '@/api';
 import { hrefs, navigateBack } from '@/lib';
 import { usePreference } from '@/runtime';
 import { useTheme } from '@/theme';
-import { EmptyState, Header, IconButton, LightStatusBar, Photo, QueryBoundary, Screen } from '@/ui';
+import {
+  EmptyState,
+  Header,
+  IconButton,
+  ScreenStatusBar,
+  Photo,
+  QueryBoundary,
+  Screen,
+} from '@/ui';
 
 import type { Step } from '../components/StoryGestureArea';
 import { StoryPlayer } from '../components/StoryPlayer';
@@ -77,7 +85,7 @@ export function StoryViewerScreen(): ReactNode {
       className="flex-1 bg-black"
       style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}
     >
-      <LightStatusBar />
+      <ScreenStatusBar style="light" />
       {nextBusinessId ? <StoryGroupPreloader businessId={nextBusinessId} /> : null}
       {group ? (
         <StoryPlayer
