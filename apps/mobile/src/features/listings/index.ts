@@ -2,6 +2,7 @@ export { ListingFilterButton } from './browse/ListingFilterButton';
 export { ListingResults } from './browse/ListingResults';
 export { useListingFilters } from './browse/useListingFilters';
 export { BusinessListingsSection } from './components/BusinessListingsSection';
+export { CardsSkeleton as ListingCardsSkeleton } from './cards/CardsSkeleton';
 export { ListingTile } from './cards/ListingCard';
 export { LISTING_TILE_WIDTH } from './components/ListingsSection';
 export { isListingExpired } from './expiry';

@@ -47,7 +47,7 @@ export function DetailScreen({
     <View className="flex-1 bg-card">
       <View className="absolute inset-x-0 top-0 z-10" style={{ paddingTop: insets.top }}>
         {isHeaderSolid ? (
-          <View className="absolute inset-0 bg-card" style={SHADOWS.card} />
+          <View className="absolute inset-0 border-b border-divider bg-card" style={SHADOWS.card} />
         ) : (
           <HeroStatusBar hasPhoto={hero.urls.length > 0} />
         )}

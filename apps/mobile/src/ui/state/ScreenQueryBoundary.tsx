@@ -3,24 +3,10 @@ import { View } from 'react-native';
 
 import { Header } from '../layout/Header';
 import { Screen } from '../layout/Screen';
+import { DetailSkeleton } from './DetailSkeleton';
 import { getDisplayData, QueryFallback, type QueryState } from './QueryBoundary';
 import { RowsSkeleton, Skeleton, SkeletonBlock } from './Skeleton';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
-
-function DetailSkeleton(): ReactNode {
-  return (
-    <Skeleton>
-      <View className="gap-3 px-4">
-        <SkeletonBlock className="h-40 rounded-lg" />
-        <SkeletonBlock className="mt-2 h-7 w-3/4 rounded-xs" />
-        <SkeletonBlock className="h-4 w-3/5 rounded-xs" />
-        <SkeletonBlock className="h-4 w-2/5 rounded-xs" />
-        <SkeletonBlock className="mt-2 h-16 rounded-md" />
-        <SkeletonBlock className="h-32 rounded-md" />
-      </View>
-    </Skeleton>
-  );
-}
 
 function FormSkeleton(): ReactNode {
   return (
@@ -40,7 +26,7 @@ function CardsSkeleton(): ReactNode {
 }
 
 const LAYOUTS = {
-  detail: { background: 'card', headerVariant: 'stack', skeleton: <DetailSkeleton /> },
+  detail: { background: 'card', headerVariant: 'stack', skeleton: null },
   form: { background: 'card', headerVariant: 'modal', skeleton: <FormSkeleton /> },
   cards: { background: 'page', headerVariant: 'stack', skeleton: <CardsSkeleton /> },
 } as const;
@@ -62,6 +48,8 @@ export function ScreenQueryBoundary<Data>({
   // A form outlives a 404 from a refetch, so it keeps its input and its submission gives the reason.
   const data = layout === 'form' ? query.data : getDisplayData(query);
   if (data !== undefined) return children(data);
+  // Its hero extends under the status bar, so this skeleton is a screen of its own.
+  if (layout === 'detail' && !query.error && !query.isPaused) return <DetailSkeleton />;
 
   const { background, headerVariant, skeleton } = LAYOUTS[layout];
   return (

@@ -18,7 +18,7 @@ function OwnerCampaigns({ businessId }: { businessId: string }): ReactNode {
   return (
     <Screen
       header={
-        <Header title="Your campaigns">
+        <Header title="My campaigns">
           <IconButton icon="add" label="New campaign" color="primary" onPress={openForm} />
         </Header>
       }

@@ -18,7 +18,7 @@ function OwnerEvents({ businessId }: { businessId: string }): ReactNode {
   return (
     <Screen
       header={
-        <Header title="Your events">
+        <Header title="Hosted events">
           <IconButton icon="add" label="New event" color="primary" onPress={openForm} />
         </Header>
       }

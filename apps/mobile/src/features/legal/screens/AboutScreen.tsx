@@ -20,7 +20,7 @@ import { useOperator } from '../hooks';
 const ATTRIBUTIONS: { icon: IconName; label: string; description: string; url: string }[] = [
   {
     icon: 'earth-outline',
-    label: 'Cities, districts and postcodes',
+    label: 'Cities, districts and ZIP codes',
     description: 'Adapted from GeoNames, CC BY 4.0',
     url: 'https://www.geonames.org',
   },

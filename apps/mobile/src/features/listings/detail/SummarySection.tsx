@@ -45,7 +45,7 @@ export function SummarySection({
         <Badge tone="primary" label={getDealLabel(listing) ?? KINDS[listing.kind].label} />
         {isOwner ? <StatusBadge listing={listing} /> : null}
       </View>
-      <Text role="heading" variant="title">
+      <Text role="heading" variant="title" weight="bold">
         {getListingTitle(listing)}
       </Text>
       <ListingPrice listing={listing} variant="display" />

@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 
 import { BusinessRowsSkeleton } from '@/features/businesses';
 import { useFavourites } from '@/features/favourites';
+import { ListingCardsSkeleton } from '@/features/listings';
 import { hrefs } from '@/lib';
 import {
   EmptyState,
@@ -31,12 +32,13 @@ const BROWSE_ACTIONS = {
 
 function FavouriteList({ targetType }: { targetType: TargetType }): ReactNode {
   const query = useFavourites(targetType);
+  const isGrid = targetType === 'listing';
   return (
     <PagedList
       query={query}
-      columnCount={targetType === 'listing' ? 2 : 1}
+      columnCount={isGrid ? 2 : 1}
       renderItem={(favourite) => <FavouriteItem favourite={favourite} />}
-      skeleton={<BusinessRowsSkeleton />}
+      skeleton={isGrid ? <ListingCardsSkeleton layout="tile" /> : <BusinessRowsSkeleton />}
       emptyState={
         <EmptyState
           illustration="heart"

@@ -76,7 +76,7 @@ export function InboxBusinessPicker({
           />
         </View>
       </Touchable>
-      <Sheet {...sheet} title="Your businesses">
+      <Sheet {...sheet} title="Switch business">
         {businesses.map((business) => (
           <Row
             key={business.id}

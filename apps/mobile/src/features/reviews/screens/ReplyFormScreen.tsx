@@ -41,7 +41,7 @@ function ReplyForm({ review }: { review: Review }): ReactNode {
         name="text"
         label="Your reply"
         hint="It appears under the review, where everyone can read it."
-        placeholder="Say thanks, or how you’ll put it right"
+        placeholder="Say thanks, or how you’ll make it right"
         characterLimit={REVIEW_REPLY_LIMITS.max}
         multiline
       />

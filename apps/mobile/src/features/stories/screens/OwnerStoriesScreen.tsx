@@ -29,7 +29,7 @@ function OwnerStories({ businessId }: { businessId: string }): ReactNode {
   useRefetchOnFocus(query);
 
   return (
-    <Screen header={<Header title="Your stories" />}>
+    <Screen header={<Header title="My stories" />}>
       <ScrollContent onRefresh={query.refetch}>
         <QueryBoundary
           query={query}
