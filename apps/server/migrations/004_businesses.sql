@@ -29,6 +29,8 @@ CREATE TABLE businesses (
   hire_count integer NOT NULL DEFAULT 0,
   -- NULL until the business has enough answered conversations.
   median_reply_seconds integer,
+  -- From then on, too few of those conversations are recent.
+  reply_time_expires_at timestamptz(3),
   verified_at timestamptz(3),
   attribution text,
   search_vector tsvector NOT NULL,

@@ -18,3 +18,8 @@ export function buildVisibleMessageSql(alias: string): string {
   return `${alias}.hidden_reason IS NULL
     AND (SELECT is_active FROM users WHERE id = ${alias}.sender_id)`;
 }
+
+/** A business's `medianReplySeconds`, which is null once it has expired. */
+export function buildReplySecondsSql(alias: string, nowSql: string): string {
+  return `CASE WHEN ${alias}.reply_time_expires_at > ${nowSql} THEN ${alias}.median_reply_seconds END`;
+}

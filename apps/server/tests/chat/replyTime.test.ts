@@ -43,12 +43,20 @@ describe('a business’s reply time', () => {
     expect(await fetchReplySeconds(business)).toBe(expectedSeconds);
   });
 
-  it('drops conversations older than 30 days', async () => {
+  it('disappears without a job once fewer than 3 conversations are within 30 days', async () => {
     const business = await createAnsweredBusiness([5, 10, 15]);
-    server.clock.advanceTime({ days: 30 });
+
+    server.clock.advanceTime({ days: 30, hours: -3 });
+
+    expect(await fetchReplySeconds(business)).toBeNull();
+  });
+
+  it('drops conversations older than 30 days from the median', async () => {
+    const business = await createAnsweredBusiness([600, 5, 10, 15]);
+    server.clock.advanceTime({ days: 30, hours: -5 });
 
     await runPeriodicJob(server, 'recompute_reply_times');
 
-    expect(await fetchReplySeconds(business)).toBeNull();
+    expect(await fetchReplySeconds(business)).toBe(600);
   });
 });

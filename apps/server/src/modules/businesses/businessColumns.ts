@@ -1,5 +1,5 @@
 import { buildIsoTimestampSql } from '../../db/isoTimestamp';
-import { buildRunningCampaignSql } from '../../db/visibilitySql';
+import { buildReplySecondsSql, buildRunningCampaignSql } from '../../db/visibilitySql';
 
 interface BusinessColumnOptions {
   /** The placeholder of the current time, such as `$2`. */
@@ -35,7 +35,7 @@ export function buildBusinessColumnsSql({
     business.hours, business.logo_url AS "logoUrl", to_json(business.photo_urls) AS "photoUrls",
     business.rating_avg AS "ratingAvg", business.rating_count AS "ratingCount",
     business.view_count AS "viewCount", business.hire_count AS "hireCount",
-    business.median_reply_seconds AS "medianReplySeconds",
+    ${buildReplySecondsSql('business', nowSql)} AS "medianReplySeconds",
     business.verified_at IS NOT NULL AS "isVerified", business.attribution,
     (
       SELECT json_build_object(

@@ -1,5 +1,5 @@
 // In these statements $1 is the member's id and $2 the current time.
-import { buildActiveListingSql } from '../../db/visibilitySql';
+import { buildActiveListingSql, buildReplySecondsSql } from '../../db/visibilitySql';
 import { buildFirstNameUserSql, buildPublicUserSql } from '../account';
 import { buildListingStatusSql } from '../listings';
 import { buildOfferStatusSql, buildRequestStatusSql, buildVisibleOfferSql } from '../quotes';
@@ -13,7 +13,8 @@ const BUSINESS_SQL = `
     'imageUrl',
       CASE WHEN business.is_visible THEN coalesce(business.logo_url, business.photo_urls[1]) END,
     'phone', CASE WHEN business.is_visible THEN business.phone END,
-    'medianReplySeconds', CASE WHEN business.is_visible THEN business.median_reply_seconds END,
+    'medianReplySeconds',
+      CASE WHEN business.is_visible THEN ${buildReplySecondsSql('business', '$2')} END,
     'isAvailable', business.is_visible
   )
   FROM businesses business

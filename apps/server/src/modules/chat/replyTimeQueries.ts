@@ -14,21 +14,34 @@ const MEDIAN_REPLY_SECONDS_SQL = `(
   HAVING count(*) >= ${MIN_CONVERSATION_COUNT}
 )`;
 
-const UPDATE_CHANGED_SQL = `
-  UPDATE businesses SET median_reply_seconds = ${MEDIAN_REPLY_SECONDS_SQL}
-  WHERE median_reply_seconds IS DISTINCT FROM ${MEDIAN_REPLY_SECONDS_SQL}`;
+const REPLY_TIME_EXPIRY_SQL = `(
+  SELECT inquired_at + interval '${WINDOW_HOURS} hours'
+  FROM conversations
+  WHERE business_id = businesses.id AND replied_at IS NOT NULL
+  ORDER BY inquired_at DESC
+  OFFSET ${MIN_CONVERSATION_COUNT - 1} LIMIT 1
+)`;
 
 export async function recomputeReplyTime(
   db: Database,
   businessId: string,
   now: Date,
 ): Promise<void> {
-  await db.query(`${UPDATE_CHANGED_SQL} AND id = $2`, [subHours(now, WINDOW_HOURS), businessId]);
+  await db.query(
+    `UPDATE businesses
+     SET median_reply_seconds = ${MEDIAN_REPLY_SECONDS_SQL},
+       reply_time_expires_at = ${REPLY_TIME_EXPIRY_SQL}
+     WHERE id = $2`,
+    [subHours(now, WINDOW_HOURS), businessId],
+  );
 }
 
 /** Drops the conversations that have left the window from every published reply time. */
 export async function recomputePublishedReplyTimes(db: Database, now: Date): Promise<void> {
-  await db.query(`${UPDATE_CHANGED_SQL} AND median_reply_seconds IS NOT NULL`, [
-    subHours(now, WINDOW_HOURS),
-  ]);
+  await db.query(
+    `UPDATE businesses SET median_reply_seconds = ${MEDIAN_REPLY_SECONDS_SQL}
+     WHERE median_reply_seconds IS NOT NULL
+       AND median_reply_seconds IS DISTINCT FROM ${MEDIAN_REPLY_SECONDS_SQL}`,
+    [subHours(now, WINDOW_HOURS)],
+  );
 }
