@@ -44,3 +44,8 @@ export function formatDistance(meters: number): string {
   const amount = distance < 10 ? formatDecimal(Math.max(distance, 0.1)) : formatInteger(distance);
   return `${amount} ${USES_MILES ? 'mi' : 'km'}`;
 }
+
+/** "New (4)", or "New" for a count of 0. */
+export function appendCount(label: string, count: number): string {
+  return count === 0 ? label : `${label} (${formatCappedInteger(count)})`;
+}

@@ -13,7 +13,9 @@ export { LightThemeScope, ThemeProvider, useTheme, type Appearance } from './The
 export {
   FONT_ASSETS,
   FONT_FAMILIES,
+  MAX_CONTROL_FONT_SCALE,
   MAX_FONT_SCALE,
+  MAX_TITLE_FONT_SCALE,
   TEXT_VARIANTS,
   type FontWeight,
   type TextVariant,

@@ -21,6 +21,10 @@ export const FONT_FAMILIES = {
 export type FontWeight = keyof typeof FONT_FAMILIES;
 
 export const MAX_FONT_SCALE = 2;
+/** For titles, whose words would otherwise be wider than a small phone. */
+export const MAX_TITLE_FONT_SCALE = 1.6;
+/** For the labels of controls that share a row and cannot wrap. */
+export const MAX_CONTROL_FONT_SCALE = 1.4;
 
 export const TEXT_VARIANTS = {
   display: { fontSize: 28, lineHeight: 33, letterSpacing: -0.5, weight: 'bold' },

@@ -194,9 +194,9 @@ describe('my listings', () => {
     await user.post(`/listings/${(await createTestListing(user)).id}/close`);
     await renderApp({ path: '/my-listings', user });
 
-    await pressControl('Closed 1', 'radio');
+    await pressControl('Closed (1)', 'radio');
     await pressControl('Relist');
-    await pressControl('Active 1', 'radio');
+    await pressControl('Active (1)', 'radio');
 
     expect(await screen.findByText('Active · 60 days left')).toBeOnTheScreen();
   });

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { TONES, useTheme, type Tone } from '@/theme';
+import { MAX_CONTROL_FONT_SCALE, TONES, useTheme, type Tone } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -30,6 +30,7 @@ export function Badge({ label, tone = 'neutral', icon, className = '' }: BadgePr
           weight="semibold"
           color={foreground}
           numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
           className="shrink"
         >
           {label}

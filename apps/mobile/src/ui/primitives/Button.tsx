@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { useTheme, type ColorName } from '@/theme';
+import { MAX_CONTROL_FONT_SCALE, useTheme, type ColorName } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -59,7 +59,13 @@ export function Button({
     >
       {isLoading ? <ActivityIndicator color={colors[color]} aria-hidden /> : null}
       {icon && !isLoading ? <Icon name={icon} size={18} color={color} /> : null}
-      <Text variant={textVariant} weight="semibold" color={color} className="shrink text-center">
+      <Text
+        variant={textVariant}
+        weight="semibold"
+        color={color}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        className="shrink text-center"
+      >
         {label}
       </Text>
     </Touchable>

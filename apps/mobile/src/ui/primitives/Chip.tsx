@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { useDeviceServices } from '@/device';
+import { MAX_CONTROL_FONT_SCALE } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -40,7 +41,14 @@ export function Chip({
       className={`min-h-9 min-w-11 flex-row items-center justify-center gap-1.5 rounded-full border px-3 ${isSelected ? 'border-primary bg-primaryTint' : 'border-divider bg-card'}`}
     >
       {icon ? <Icon name={icon} size={15} color={color} /> : null}
-      <Text variant="detail" weight="medium" color={color} numberOfLines={1} className="shrink">
+      <Text
+        variant="detail"
+        weight="medium"
+        color={color}
+        numberOfLines={1}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        className="shrink"
+      >
         {label}
       </Text>
       {role === 'button' ? <Icon name="chevron-down" size={14} color={color} /> : null}

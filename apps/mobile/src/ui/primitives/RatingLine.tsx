@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { formatDecimal, formatInteger } from '@/lib';
+import { MAX_FONT_SCALE } from '@/theme';
 
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -21,12 +22,13 @@ export function RatingLine({
   details = [],
   numberOfLines = 2,
 }: RatingLineProps): ReactNode {
+  const starScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
   const countText = ratingAvg === null ? 'No reviews yet' : ` (${formatInteger(ratingCount)})`;
   return (
     <View className="flex-row gap-1">
       {ratingAvg === null ? null : (
-        <View className="pt-0.5">
-          <Icon name="star" size={13} color="star" />
+        <View style={{ paddingTop: 2 * starScale }}>
+          <Icon name="star" size={13 * starScale} color="star" />
         </View>
       )}
       <Text variant="meta" color="subtle" numberOfLines={numberOfLines} className="shrink">

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View, type TextInputProps } from 'react-native';
 
-import { SHADOWS } from '@/theme';
+import { MAX_CONTROL_FONT_SCALE, SHADOWS } from '@/theme';
 
 import { Icon } from './Icon';
 import { TextInput } from './TextInput';
@@ -35,6 +35,7 @@ export function SearchBar({
         autoCorrect={false}
         enterKeyHint="search"
         maxLength={MAX_QUERY_LENGTH}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         {...inputProps}
       />
       {inputProps.value ? (

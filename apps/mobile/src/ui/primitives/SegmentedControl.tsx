@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useDeviceServices } from '@/device';
-import { SHADOWS } from '@/theme';
+import { MAX_CONTROL_FONT_SCALE, SHADOWS } from '@/theme';
 
 import type { Option } from './option';
 import { Text } from './Text';
@@ -57,7 +57,7 @@ export function SegmentedControl<Value>({
               weight={isSelected ? 'semibold' : 'medium'}
               color={isSelected ? 'main' : 'secondary'}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.4}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             >
               {option.label}
             </Text>

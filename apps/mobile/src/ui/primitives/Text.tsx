@@ -4,6 +4,7 @@ import { Text as NativeText, type TextProps as NativeTextProps } from 'react-nat
 import {
   FONT_FAMILIES,
   MAX_FONT_SCALE,
+  MAX_TITLE_FONT_SCALE,
   TEXT_VARIANTS,
   useTheme,
   type ColorName,
@@ -32,11 +33,12 @@ export function Text(props: NativeTextProps & TextAppearance): ReactNode {
   const { colors } = useTheme();
   const { weight: variantWeight, ...metrics } = TEXT_VARIANTS[variant];
   const fontFamily = FONT_FAMILIES[weight ?? variantWeight];
+  const isTitle = variant === 'display' || variant === 'title';
 
   return (
     <ParentTextContext value={{ variant, weight, color }}>
       <NativeText
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
         {...textProps}
         style={[{ ...metrics, fontFamily, color: colors[color] }, style]}
       />

@@ -23,13 +23,12 @@ export function FooterActions({ business }: { business: Business }): ReactNode {
           icon="stats-chart-outline"
           label="Dashboard"
           onPress={() => router.navigate(hrefs.dashboard({ businessId }))}
-          className="shrink"
         />
         <Button
           icon="create-outline"
           label="Edit"
           onPress={() => openForm(hrefs.editBusiness(businessId))}
-          className="shrink grow"
+          className="flex-1"
         />
       </>
     );
@@ -41,12 +40,11 @@ export function FooterActions({ business }: { business: Business }): ReactNode {
         icon="chatbubble-outline"
         label="Message"
         onPress={() => openConversation({ businessId })}
-        className="shrink"
       />
       <Button
         label="Request quote"
         onPress={() => openForm(hrefs.newQuoteRequest({ categoryId, cityId }))}
-        className="shrink grow"
+        className="flex-1"
       />
     </>
   );

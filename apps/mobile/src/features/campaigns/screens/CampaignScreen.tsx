@@ -50,12 +50,11 @@ function CampaignFooter({
         icon="chatbubble-outline"
         label="Message"
         onPress={() => openConversation({ businessId: campaign.businessId })}
-        className="shrink"
       />
       <Button
         label="View business"
         onPress={() => router.navigate(hrefs.business(campaign.businessId))}
-        className="shrink grow"
+        className="flex-1"
       />
     </>
   );

@@ -46,13 +46,13 @@ function Statistics({ statistics, metric, onMetricChange }: StatisticsProps): Re
         </Text>
       </View>
       <DailyChart key={statistics.days} days={statistics.daily} metric={metric} />
-      <View className="flex-row gap-2 border-t border-divider pt-3">
+      <View className="flex-row flex-wrap gap-x-4 gap-y-2 border-t border-divider pt-3">
         {METRICS.filter((otherMetric) => otherMetric !== metric).map((otherMetric) => (
           <Touchable
             key={otherMetric}
             accessibilityHint="Shows it in the chart"
             onPress={() => onMetricChange(otherMetric)}
-            containerClassName="flex-1"
+            containerClassName="grow"
             className="min-h-11"
           >
             <Text variant="title">{formatInteger(statistics[otherMetric])}</Text>

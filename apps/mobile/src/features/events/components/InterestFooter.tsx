@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { useWriteGuard } from '@/auth';
 import { formatInteger } from '@/lib';
+import { MAX_CONTROL_FONT_SCALE } from '@/theme';
 import { Icon, Text, Touchable } from '@/ui';
 
 import { useSetInterest } from '../hooks';
@@ -19,10 +20,10 @@ export function InterestFooter({ event }: { event: EventDetail }): ReactNode {
   return (
     <>
       <View className="flex-1 justify-center">
-        <Text weight="semibold">
+        <Text weight="semibold" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
           {count === 0 ? 'Be the first' : `${formatInteger(count)} interested`}
         </Text>
-        <Text variant="meta" color="subtle">
+        <Text variant="meta" color="subtle" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
           {isInterested ? 'Including you' : 'Save it for later'}
         </Text>
       </View>
@@ -30,11 +31,16 @@ export function InterestFooter({ event }: { event: EventDetail }): ReactNode {
         role="switch"
         aria-checked={isInterested}
         onPress={() => guardWrite(() => mutation.mutate(!isInterested))}
-        containerClassName="flex-1"
+        containerClassName="min-w-[48%]"
         className={`min-h-[52px] flex-row items-center justify-center gap-2 rounded-md px-3 ${isInterested ? 'bg-primaryTint' : 'bg-primary'}`}
       >
         <Icon name={isInterested ? 'star' : 'star-outline'} size={18} color={color} />
-        <Text weight="semibold" color={color} maxFontSizeMultiplier={1.3} className="shrink">
+        <Text
+          weight="semibold"
+          color={color}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          className="shrink"
+        >
           Interested
         </Text>
       </Touchable>

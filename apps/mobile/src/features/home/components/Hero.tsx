@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { NotificationBell } from '@/features/notifications';
 import { hrefs } from '@/lib';
-import { LightThemeScope } from '@/theme';
+import { LightThemeScope, MAX_CONTROL_FONT_SCALE } from '@/theme';
 import { Icon, Skyline, Text, Touchable, Wordmark } from '@/ui';
 
 import { SearchButton } from './SearchButton';
@@ -32,6 +32,7 @@ export function Hero({ cityName }: { cityName: string }): ReactNode {
             weight="semibold"
             color="white"
             numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
             className="shrink"
           >
             {cityName}

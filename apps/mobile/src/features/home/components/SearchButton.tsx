@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { hrefs } from '@/lib';
+import { MAX_CONTROL_FONT_SCALE } from '@/theme';
 import { Icon, Text, Touchable } from '@/ui';
 
 const PLACEHOLDER = 'Plumbers, pizza, apartments, jobs';
@@ -18,7 +19,7 @@ export function SearchButton(): ReactNode {
         variant="label"
         color="subtle"
         numberOfLines={1}
-        maxFontSizeMultiplier={1.4}
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         className="flex-1"
       >
         {PLACEHOLDER}

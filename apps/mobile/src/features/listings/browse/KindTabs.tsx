@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useDeviceServices } from '@/device';
+import { MAX_CONTROL_FONT_SCALE } from '@/theme';
 import { Illustration, Text, Touchable } from '@/ui';
 
 import { KINDS } from '../kinds';
@@ -45,6 +46,7 @@ export function KindTabs({ value, onChange }: KindTabsProps): ReactNode {
                   variant="meta"
                   weight={isSelected ? 'semibold' : 'medium'}
                   color={isSelected ? 'main' : 'subtle'}
+                  maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                 >
                   {KINDS[kind].pluralLabel}
                 </Text>

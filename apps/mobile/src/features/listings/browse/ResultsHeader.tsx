@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { SaveSearchButton } from '@/features/savedSearches';
 import { formatCappedCount, useDisclosure } from '@/lib';
+import { MAX_CONTROL_FONT_SCALE } from '@/theme';
 import { CityCenterNote, Icon, OptionSheet, Text, Touchable, useDevicePosition } from '@/ui';
 
 import { listOptions } from '../attributes';
@@ -24,7 +25,12 @@ export function ResultsHeader({ search, count, onSortChange }: ResultsHeaderProp
   return (
     <View className="-mb-3 -mt-1.5">
       <View className="flex-row flex-wrap items-center gap-x-3">
-        <Text variant="detail" color="secondary" className="mr-auto">
+        <Text
+          variant="detail"
+          color="secondary"
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          className="mr-auto"
+        >
           {count === undefined ? 'Listings' : formatCappedCount(count, 'listing')}
         </Text>
         <SaveSearchButton search={search} variant="compact" />
@@ -34,7 +40,12 @@ export function ResultsHeader({ search, count, onSortChange }: ResultsHeaderProp
           className="min-h-11 flex-row items-center gap-1"
         >
           <Icon name="swap-vertical" size={16} color="primary" />
-          <Text variant="detail" weight="semibold" color="primary">
+          <Text
+            variant="detail"
+            weight="semibold"
+            color="primary"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {sortLabels[sort]}
           </Text>
         </Touchable>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 
 import { getPagedItems } from '@/api';
 import { SaveSearchButton } from '@/features/savedSearches';
-import { CorrectedQueryNotice, PagedList, useDevicePosition } from '@/ui';
+import { CorrectedQueryNotice, PagedList, SkeletonBlock, useDevicePosition } from '@/ui';
 
 import { CardsSkeleton } from '../cards/CardsSkeleton';
 import { ListingCard } from '../cards/ListingCard';
@@ -51,7 +51,12 @@ export function ResultsList({
       renderItem={(listing) => (
         <ListingCard listing={listing} layout={layout} showsDistance={isSortedByDistance} />
       )}
-      skeleton={<CardsSkeleton layout={layout} />}
+      skeleton={
+        <>
+          <SkeletonBlock className="mb-3.5 mt-2 h-4 w-20 rounded-xs" />
+          <CardsSkeleton layout={layout} />
+        </>
+      }
       emptyState={
         <>
           <NoListings search={search} {...clearHandlers} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useDeviceServices } from '@/device';
+import { MAX_CONTROL_FONT_SCALE } from '@/theme';
 import { Illustration, Text, Touchable, useField } from '@/ui';
 
 import { KINDS } from '../kinds';
@@ -40,7 +41,7 @@ export function KindField({ form }: ListingFormProps): ReactNode {
                 variant="detail"
                 weight="semibold"
                 color={isSelected ? 'primary' : 'main'}
-                maxFontSizeMultiplier={1.4}
+                maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
                 className="text-center"
               >
                 {KINDS[kind].label}

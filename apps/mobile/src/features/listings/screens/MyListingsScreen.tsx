@@ -2,7 +2,7 @@ import { listingLifecycleSchema, type ListingLifecycle } from '@townlane/contrac
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
-import { formatInteger } from '@/lib';
+import { appendCount } from '@/lib';
 import {
   Chip,
   ChipRow,
@@ -69,7 +69,7 @@ function MyListings(): ReactNode {
 
   function formatTabLabel(tab: ListingLifecycle): string {
     const { label } = STATUS_TABS[tab];
-    return counts?.[tab] ? `${label} ${formatInteger(counts[tab])}` : label;
+    return appendCount(label, counts?.[tab] ?? 0);
   }
 
   return (

@@ -1,7 +1,7 @@
-import { MAX_EXACT_COUNT, type ModerationSummary } from '@townlane/contract';
+import type { ModerationSummary } from '@townlane/contract';
 import { useState, type ComponentType, type ReactNode } from 'react';
 
-import { formatInteger } from '@/lib';
+import { appendCount } from '@/lib';
 import { Chip, ChipRow, Header, Screen } from '@/ui';
 
 import { ModeratorGate } from '../components/ModeratorGate';
@@ -26,8 +26,7 @@ const TABS: [Tab, ...Tab[]] = [
 
 function formatTabLabel({ label, countName }: Tab, summary?: ModerationSummary): string {
   const count = countName && summary?.[countName];
-  if (!count) return label;
-  return `${label} · ${formatInteger(Math.min(count, MAX_EXACT_COUNT))}${count > MAX_EXACT_COUNT ? '+' : ''}`;
+  return appendCount(label, count ?? 0);
 }
 
 export function ModerationScreen(): ReactNode {

@@ -2,10 +2,10 @@ import type { Business, InboxState } from '@townlane/contract';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useCurrentTime } from '@/lib';
+import { appendCount, useCurrentTime } from '@/lib';
 import { Chip, ChipRow, PagedList, type Option } from '@/ui';
 
-import { appendCount, countNewRequests } from '../countNewRequests';
+import { countNewRequests } from '../countNewRequests';
 import { useInbox, useQuoteSummary } from '../hooks';
 import { InboxBusinessPicker } from './InboxBusinessPicker';
 import { InboxCard } from './InboxCard';

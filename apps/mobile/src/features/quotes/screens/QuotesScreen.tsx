@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 
 import { useCurrentUser } from '@/auth';
 import { useMyBusinesses } from '@/features/businesses';
+import { appendCount } from '@/lib';
 import {
   Button,
   GuestState,
@@ -14,7 +15,7 @@ import {
 
 import { Inbox } from '../components/Inbox';
 import { MyRequestList } from '../components/MyRequestList';
-import { appendCount, countNewRequests } from '../countNewRequests';
+import { countNewRequests } from '../countNewRequests';
 import { useQuoteSummary } from '../hooks';
 import { useOpenRequestForm } from '../navigationHooks';
 

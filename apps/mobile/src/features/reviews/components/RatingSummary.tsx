@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatCount, formatDecimal } from '@/lib';
+import { MAX_CONTROL_FONT_SCALE } from '@/theme';
 import { Text } from '@/ui';
 
 import { useReviewSummary } from '../hooks';
@@ -24,7 +25,7 @@ export function RatingSummary({ business }: { business: Business }): ReactNode {
           {formatDecimal(business.ratingAvg)}
         </Text>
         <StarRow rating={business.ratingAvg} />
-        <Text variant="caption" color="subtle">
+        <Text variant="caption" color="subtle" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
           {formatCount(business.ratingCount, 'review')}
         </Text>
       </View>
@@ -37,7 +38,12 @@ export function RatingSummary({ business }: { business: Business }): ReactNode {
             aria-label={`${formatCount(stars, 'star')}: ${formatCount(count, 'review')}`}
             className="flex-row items-center gap-2"
           >
-            <Text variant="caption" color="subtle" className="min-w-2.5 text-center">
+            <Text
+              variant="caption"
+              color="subtle"
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              className="min-w-3 text-center"
+            >
               {stars}
             </Text>
             <View className="h-1.5 flex-1 overflow-hidden rounded-full bg-field">

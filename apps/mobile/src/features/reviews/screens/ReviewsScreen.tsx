@@ -13,6 +13,7 @@ import {
   PagedList,
   QueryBoundary,
   Screen,
+  SkeletonBlock,
   Text,
 } from '@/ui';
 
@@ -84,7 +85,13 @@ export function ReviewsScreen(): ReactNode {
     <Screen header={<Header title="Reviews" />}>
       <QueryBoundary
         query={useBusiness(id)}
-        skeleton={<ReviewsSkeleton className="mx-4 rounded-lg bg-card p-4" />}
+        skeleton={
+          <View className="gap-3 px-4 pt-2">
+            <SkeletonBlock className="h-36 rounded-lg" />
+            <SkeletonBlock className="h-9 rounded-full" />
+            <ReviewsSkeleton className="rounded-lg bg-card p-4" />
+          </View>
+        }
       >
         {(business) => <ReviewList business={business} />}
       </QueryBoundary>

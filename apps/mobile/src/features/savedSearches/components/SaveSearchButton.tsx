@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { getPagedItems } from '@/api';
 import { useWriteGuard } from '@/auth';
 import { usePushPrompt } from '@/features/notifications';
+import { MAX_CONTROL_FONT_SCALE } from '@/theme';
 import { Button, Icon, Text, Touchable } from '@/ui';
 
 import { useDeleteSavedSearch, useSavedSearches, useSaveSearch } from '../hooks';
@@ -56,7 +57,12 @@ export function SaveSearchButton({ search, variant }: SaveSearchButtonProps): Re
       className="min-h-11 flex-row items-center gap-1"
     >
       <Icon name={icon} size={16} color="primary" />
-      <Text variant="detail" weight="semibold" color="primary">
+      <Text
+        variant="detail"
+        weight="semibold"
+        color="primary"
+        maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+      >
         {savedSearch ? 'Saved' : 'Save'}
       </Text>
     </Touchable>
