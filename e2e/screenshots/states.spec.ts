@@ -39,6 +39,12 @@ const SCREENS = [
     idSource: PLUMBER_SEARCH,
     account: owner,
   },
+  {
+    name: 'hosted-events',
+    path: '/businesses/:id/events',
+    idSource: PLUMBER_SEARCH,
+    account: owner,
+  },
   { name: 'business', path: '/businesses/:id', idSource: PLUMBER_SEARCH },
   { name: 'reviews', path: '/businesses/:id/reviews', idSource: PLUMBER_SEARCH },
   { name: 'listing', path: '/listings/:id', idSource: `/listings?${CITY_QUERY}&kind=car` },
@@ -50,6 +56,8 @@ const SCREENS = [
 
 const STATIC_SCREENS = [
   { name: 'profile', path: '/profile', account: owner },
+  { name: 'city-picker', path: '/city' },
+  { name: 'notification-settings', path: '/settings/notifications' },
   { name: 'listing-form', path: '/listings/new' },
   { name: 'quote-form', path: '/quote-requests/new' },
 ];
@@ -71,6 +79,7 @@ function interceptApi(page: Page, backend: RemoteBackend, handleRoute: (route: R
 async function waitForContent(page: Page) {
   await expect(page.getByRole('button').first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+  await page.waitForLoadState('networkidle');
 }
 
 for (const screen of SCREENS) {
@@ -91,7 +100,6 @@ for (const screen of SCREENS) {
   test(`${screen.name} offline with a cache`, async ({ page, backend, context }) => {
     await openScreen(page, backend, screen);
     await waitForContent(page);
-    await page.waitForLoadState('networkidle');
     await context.setOffline(true);
     await expect(page.getByText(/You’re offline/).first()).toBeVisible();
     await captureScreen(page, `offline-cached-${screen.name}`);

@@ -23,6 +23,15 @@ const PLUMBING_INQUIRIES = [
     'Shut off the main and open the tap, then call us.',
   ],
   ['Do you service tankless heaters?', 'We do. A flush takes about an hour.'],
+  ['Can I buy the faucet myself?', 'Sure. Send a link first and we’ll check that it fits.'],
+  ['Do you haul away the old water heater?', 'Yes, that’s included in the price.'],
+  ['Could you come on a Saturday?', 'We work Saturdays from 8 to 2.'],
+  [
+    'Our water runs brown in the morning. Is it the pipes?',
+    'Likely old galvanized ones. We can test.',
+  ],
+  ['Do you pull the permit for a bathroom remodel?', 'We do, and we meet the inspector too.'],
+  ['How long is a repair guaranteed?', 'Two years, parts and labor.'],
 ] as const;
 
 const REPLY_MINUTES = {
