@@ -1,7 +1,7 @@
 import type { Coordinates } from '@townlane/contract';
 import type { ComponentType } from 'react';
 
-export interface MapBounds {
+interface MapBounds {
   north: number;
   south: number;
   east: number;

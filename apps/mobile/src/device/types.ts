@@ -43,7 +43,7 @@ export interface LocationService {
 export type ImageSource = 'camera' | 'library';
 
 /** `uris` are local JPEG files that fit the upload limits; a cancelled pick has none. */
-export type ImagePickResult = { status: 'granted'; uris: string[] } | { status: 'denied' };
+type ImagePickResult = { status: 'granted'; uris: string[] } | { status: 'denied' };
 
 export interface ImagePickerService {
   pickImages(source: ImageSource, maxCount: number): Promise<ImagePickResult>;

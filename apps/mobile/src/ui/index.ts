@@ -68,7 +68,6 @@ export { PhotoSourceSheet } from './overlay/PhotoSourceSheet';
 export { Sheet, type SheetProps } from './overlay/Sheet';
 export { useBackButton } from './overlay/useBackButton';
 export { useIsSheetOpen } from './overlay/useIsSheetOpen';
-export { useSettingsPrompt } from './overlay/useSettingsPrompt';
 
 export { Badge, type BadgeProps } from './primitives/Badge';
 export { Button } from './primitives/Button';
@@ -81,7 +80,6 @@ export { IconButton, type IconButtonVariant } from './primitives/IconButton';
 export { IconCircle } from './primitives/IconCircle';
 export { Notice } from './primitives/Notice';
 export type { Option } from './primitives/option';
-export { ProgressBar } from './primitives/ProgressBar';
 export { RatingLine } from './primitives/RatingLine';
 export { SearchBar } from './primitives/SearchBar';
 export { SegmentedControl } from './primitives/SegmentedControl';

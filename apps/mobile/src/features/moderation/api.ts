@@ -12,7 +12,7 @@ import type {
 
 import type { ApiClient, CreateRequest } from '@/api';
 
-export interface Sanction {
+interface Sanction {
   id: string;
   reason: string;
 }

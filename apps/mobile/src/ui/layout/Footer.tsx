@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SHADOWS } from '@/theme';
 
-export const FOOTER_PADDING = 12;
+const FOOTER_PADDING = 12;
 
 /** A row of actions at the bottom edge. Place it after the scrolling content. */
 export function Footer({ children }: { children: ReactNode }): ReactNode {

@@ -7,7 +7,7 @@ import { Touchable } from '../primitives/Touchable';
 
 const ROW_CLASS_NAME = 'min-h-[52px] flex-row items-center gap-3 px-4 py-2.5';
 
-export interface RowProps {
+interface RowProps {
   label: string;
   description?: string;
   value?: string;

@@ -1,7 +1,7 @@
 import type { Business } from '@townlane/contract';
 import type { ReactNode } from 'react';
 
-import { useCurrentUser } from '@/auth';
+import { useIsBusinessOwner } from '@/features/businesses';
 import { useReportActionFactory } from '@/features/reports';
 import { OverflowMenu, type IconButtonVariant } from '@/ui';
 
@@ -11,7 +11,7 @@ interface BusinessMenuProps {
 }
 
 export function BusinessMenu({ business, variant }: BusinessMenuProps): ReactNode {
-  const isOwner = useCurrentUser()?.id === business.ownerId;
+  const isOwner = useIsBusinessOwner(business);
   const createReportAction = useReportActionFactory();
   const actions = isOwner ? [] : [createReportAction('business', business.id)];
   return <OverflowMenu title="Business options" variant={variant} actions={actions} />;

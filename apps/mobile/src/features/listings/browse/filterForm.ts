@@ -3,7 +3,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { z } from 'zod';
 
 /** A form field is null where the filters omit it. */
-export type FilterValues = {
+type FilterValues = {
   [Key in keyof ListingFilters]-?: NonNullable<ListingFilters[Key]> | null;
 };
 export type FilterForm = UseFormReturn<FilterValues, unknown, ListingFilters>;

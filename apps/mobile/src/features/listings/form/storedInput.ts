@@ -5,7 +5,7 @@ import type { KeyValueStore } from '@/device';
 /** Increase it when StoredInput changes shape. */
 const STORED_INPUT_VERSION = 1;
 
-export interface StoredInput {
+interface StoredInput {
   values: ListingFields;
   /** Stored too, so that a publish that timed out before a restart is not repeated. */
   idempotencyKey: string;

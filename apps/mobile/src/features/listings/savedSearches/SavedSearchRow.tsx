@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { formatInteger, hrefs } from '@/lib';
+import { formatCappedInteger, hrefs } from '@/lib';
 import { Badge, Cover, Text, TouchableCard } from '@/ui';
 
 import { KINDS } from '../kinds';
@@ -12,9 +12,7 @@ import { SavedSearchMenu } from './SavedSearchMenu';
 
 function NewMatchBadge({ count }: { count: number }): ReactNode {
   if (count === 0) return <Badge label="Nothing new" />;
-  const countText =
-    count > MAX_BADGE_COUNT ? `${formatInteger(MAX_BADGE_COUNT)}+` : formatInteger(count);
-  return <Badge tone="highlight" label={`${countText} new`} />;
+  return <Badge tone="highlight" label={`${formatCappedInteger(count, MAX_BADGE_COUNT)} new`} />;
 }
 
 export function SavedSearchRow({ savedSearch }: { savedSearch: SavedSearch }): ReactNode {
