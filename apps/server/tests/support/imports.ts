@@ -33,3 +33,13 @@ export async function fetchGeocode(server, cityId: number, address: string) {
   const response = await server.guest.get('/geocode', { cityId, address }).expect(200);
   return response.body;
 }
+
+/** The "lat,lng" fields of a point that is about `meters` north of the centre of `city`. */
+export function formatPoint(city, meters = 0): string {
+  return `${(city.lat + meters / 111_000).toFixed(6)},${city.lng}`;
+}
+
+export async function listCityBusinesses(server, city, query = {}) {
+  const response = await server.guest.get('/businesses', { cityId: city.id, ...query }).expect(200);
+  return response.body.items;
+}
