@@ -8,6 +8,7 @@ import { seedListings } from './listings';
 import { seedChats } from './chat';
 import { seedNotifications } from './notifications';
 import { seedModeration } from './moderation';
+import { seedClaims } from './claims';
 import { publishDemoPromotions, seedViews } from './promotions';
 import { seedQuotes } from './quotes';
 import { seedFavourites } from './seedFavourites';
@@ -32,13 +33,16 @@ async function seedChicago(context: Context): Promise<void> {
 /** Fills an empty database with the demo city. A later run only renews expired promotions. */
 export async function seedDemoData(dependencies: Dependencies): Promise<void> {
   const config = { ...dependencies.config, rateLimitMultiplier: SEED_RATE_LIMIT_MULTIPLIER };
-  await runInTransaction(createContext({ ...dependencies, config }), async (context) => {
+  const poolContext = createContext({ ...dependencies, config });
+  const wasEmpty = await runInTransaction(poolContext, async (context) => {
     // Otherwise two processes that start together would both find the table empty.
     await context.db.query('LOCK TABLE users IN EXCLUSIVE MODE');
     const existingUser = await queryOptionalRow(context.db, 'SELECT id FROM users LIMIT 1');
     if (!existingUser) await seedChicago(context);
     await publishDemoPromotions(context);
     if (!existingUser) await seedNotifications(context);
+    return !existingUser;
   });
+  if (wasEmpty) await seedClaims(poolContext);
   await dependencies.pool.query(`DELETE FROM rate_limits WHERE starts_with(key, 'daily_')`);
 }

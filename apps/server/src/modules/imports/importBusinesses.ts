@@ -18,7 +18,7 @@ import { createImportPlan, lockCityImport } from './businessStagingQueries';
 import { formatCount, type ImportReport } from './ImportReport';
 import { stageBusinessFile } from './stageBusinessFile';
 
-const BATCH_ROW_COUNT = 1_000;
+const BATCH_ROW_COUNT = 250;
 const PROGRESS_ROW_COUNT = 5_000;
 
 const OUTCOME_LABELS: Record<Exclude<ImportOutcome, 'duplicate'>, string> = {

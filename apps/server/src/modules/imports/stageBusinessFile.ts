@@ -17,7 +17,7 @@ import { parseBusinessRow, type SourceBusiness } from './parseBusinessRow';
 import { readBusinessRows } from './readBusinessRows';
 import { foldBusinessName, RegisteredBusinessIndex } from './RegisteredBusinessIndex';
 
-const BATCH_ROW_COUNT = 500;
+const BATCH_ROW_COUNT = 200;
 
 const OMITTED_FIELD_LABELS = [
   ['phone', 'Invalid phone numbers left out'],
