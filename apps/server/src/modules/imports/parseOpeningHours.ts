@@ -6,7 +6,7 @@ import { createWeeklyHours } from './createWeeklyHours';
 
 // The limit of an OSM tag value.
 const MAX_VALUE_LENGTH = 255;
-const MAX_CACHED_VALUE_COUNT = 500;
+const MAX_CACHED_VALUE_COUNT = 5_000;
 
 // The library works in the process's time zone. No zone changed its offset in this week.
 const WEEK_START = new Date(2024, 0, 8);
