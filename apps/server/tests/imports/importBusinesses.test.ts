@@ -1,3 +1,4 @@
+import { CHICAGO_ID } from '@townlane/dev/testing/cityIds';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { runAdminCommand } from '../support/adminCommand';
@@ -75,6 +76,19 @@ describe('an imported row', () => {
     const { business } = await importRow({ [column]: value });
 
     expect(business[column]).toBe(expectedValue);
+  });
+
+  it.each([
+    ['LOGAN SQUARE', 'Logan Square'],
+    ['Ward 1', 'Wicker Park'],
+  ])('resolves the district "%s" to %s', async (district, expectedDistrict) => {
+    const { body: chicago } = await server.guest.get(`/cities/${CHICAGO_ID}`);
+    const row = { name: district, district, lat: 41.90322, lng: -87.66781 };
+
+    await importTestBusinesses(server, chicago, buildFile(row));
+
+    const businesses = await listCityBusinesses(server, chicago);
+    expect(businesses.find(({ name }) => name === district).district).toBe(expectedDistrict);
   });
 
   it('stores weekly hours', async () => {

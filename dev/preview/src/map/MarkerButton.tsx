@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { MapMarker } from '@/device';
+import { formatInteger } from '@/lib';
 import { SHADOWS } from '@/theme';
 import { Icon, Text, Touchable } from '@/ui';
 
@@ -16,7 +17,7 @@ function ClusterCircle({ count }: { count: number }): ReactNode {
       <View className="absolute inset-0 rounded-full bg-primary opacity-25" />
       <View className="h-9 min-w-9 items-center justify-center rounded-full bg-primary px-1.5">
         <Text variant="detail" weight="bold" color="onPrimary">
-          {count}
+          {formatInteger(count)}
         </Text>
       </View>
     </View>

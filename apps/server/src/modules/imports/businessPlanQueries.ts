@@ -40,6 +40,7 @@ export function listPlannedRows(
   );
 }
 
+/** A known district that the row names is more reliable than the nearest district centre. */
 export function listPlannedBusinesses(
   db: Database,
   cityId: number,
@@ -49,12 +50,16 @@ export function listPlannedBusinesses(
     db,
     `SELECT line_number AS "lineNumber", plan.business_id AS id, staged.name,
        staged.category_id AS "categoryId", staged.description, staged.address,
-       nearest.name AS district, false AS "travelsToCustomers"
+       false AS "travelsToCustomers",
+       coalesce(named.name, (
+         SELECT nearest.name
+         FROM (${buildNearestDistrictSql('to_unit_vector(staged.lat, staged.lng)')}) nearest
+         WHERE staged.location_precision <> 'city'
+       )) AS district
      FROM unnest($2::integer[]) line_number
      JOIN import_plan plan USING (line_number)
      JOIN staged_businesses staged USING (line_number)
-     LEFT JOIN LATERAL (${buildNearestDistrictSql('to_unit_vector(staged.lat, staged.lng)')}) nearest
-       ON staged.location_precision <> 'city'`,
+     LEFT JOIN districts named ON named.city_id = $1 AND named.folded_name = staged.folded_district`,
     [cityId, lineNumbers],
   );
 }

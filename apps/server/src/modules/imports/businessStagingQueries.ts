@@ -29,6 +29,7 @@ export type StagedBusiness = Record<
   line_number: number;
   folded_name: string;
   folded_address: string | null;
+  folded_district: string;
   source_lat: number | null;
   source_lng: number | null;
   registered_business_id: string | null;
@@ -76,7 +77,8 @@ export async function createBusinessStagingTable(db: Database): Promise<void> {
   await db.query(`
     CREATE TEMPORARY TABLE staged_businesses ON COMMIT DROP AS
     SELECT 0 AS line_number, ${buildSourceColumnsSql('business')}, entry.folded_name,
-      entry.folded_address, entry.source_lat, entry.source_lng, business.id AS registered_business_id
+      entry.folded_address, entry.source_lat, entry.source_lng, '' AS folded_district,
+      business.id AS registered_business_id
     FROM businesses business, import_entries entry
     WITH NO DATA`);
 }

@@ -7,6 +7,7 @@ const HEADER_NAMES = {
   name: ['name', 'business name', 'business', 'company name', 'company', 'title'],
   category: ['category', 'categories', 'business type', 'amenity', 'shop', 'craft', 'type'],
   address: ['address', 'full address', 'street address', 'addr:full', 'addr'],
+  district: ['district', 'neighborhood', 'neighbourhood', 'suburb', 'addr:suburb'],
   ...COORDINATE_HEADER_NAMES,
   phone: ['phone', 'phone number', 'telephone', 'tel', 'contact:phone'],
   website: ['website', 'url', 'web', 'homepage', 'contact:website'],

@@ -38,7 +38,7 @@ function createStagedColumns(
   city: City,
   source: SourceBusiness,
   location: GeocodeResult,
-): Omit<StagedBusiness, 'line_number' | 'registered_business_id'> {
+): Omit<StagedBusiness, 'line_number' | 'folded_district' | 'registered_business_id'> {
   return {
     name: source.name,
     category_id: source.categoryId,
@@ -90,6 +90,7 @@ export async function stageBusinessFile(
 
     batch.push({
       line_number: row.lineNumber,
+      folded_district: foldName(row.values.district),
       registered_business_id: registered.findBusinessId(source),
       ...createStagedColumns(city, source, location),
     });

@@ -32,7 +32,7 @@ function formatInterval({ open, close }: OpeningInterval): string {
 
 function listHourFacts(hours: WeeklyHours): PageFact[] {
   return WEEKDAYS.map((weekday) => ({
-    label: WEEKDAY_NAMES[weekday],
+    label: WEEKDAY_NAMES[weekday].slice(0, 3),
     text: hours[weekday].map(formatInterval).join('\n') || 'Closed',
   }));
 }

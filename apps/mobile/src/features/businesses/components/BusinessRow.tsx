@@ -52,7 +52,13 @@ export const BusinessRow = memo(function BusinessRow({
             ratingCount={business.ratingCount}
             details={[business.categoryName, location]}
           />
-          <OpenStatusLine business={business} now={now} />
+          {business.hours ? (
+            <OpenStatusLine business={business} now={now} />
+          ) : (
+            <Text variant="meta" color="secondary" numberOfLines={1}>
+              {business.address}
+            </Text>
+          )}
           {badge ? <Badge {...badge} className="mt-0.5" /> : null}
         </View>
       </TouchableCard>

@@ -13,6 +13,8 @@ import { NewestListingsSection } from './NewestListingsSection';
 import { TopRatedSection } from './TopRatedSection';
 
 export const HomeSections = memo(function HomeSections({ home }: { home: Home }): ReactNode {
+  const hasCampaigns = home.campaigns.length > 0;
+  const campaignsSection = <FeaturedCampaignsSection campaigns={home.campaigns} />;
   return (
     <>
       {home.emptyCity ? (
@@ -28,8 +30,10 @@ export const HomeSections = memo(function HomeSections({ home }: { home: Home })
       )}
       <CategoryGrid categories={home.categories} />
       <QuotePrompt className="mx-4" />
-      <FeaturedCampaignsSection campaigns={home.campaigns} />
+      {hasCampaigns ? campaignsSection : null}
       <TopRatedSection businesses={home.topRatedBusinesses} />
+      {/* In a newly imported city, the businesses come before this invitation. */}
+      {hasCampaigns ? null : campaignsSection}
       <UpcomingEventsSection events={home.events} />
       <NewestListingsSection listings={home.listings} />
     </>
