@@ -22,7 +22,7 @@ test('an approved claimant manages a verified business', async ({ page, backend 
   await expect(page.getByText('No claims waiting')).toBeVisible();
   await openApp(page, backend, claimantOptions);
   await expect(page.getByRole('button', { name: /Edit/ })).toBeVisible();
-  await expect(page.getByText(/Verified/)).toBeVisible();
+  await expect(page.getByRole('img', { name: 'Verified business' })).toBeVisible();
 });
 
 test('a rejected claimant reads the reason', async ({ page, backend }) => {
@@ -38,10 +38,11 @@ test('a rejected claimant reads the reason', async ({ page, backend }) => {
   await expect(page.getByText('We couldn’t reach you at the number you gave.')).toBeVisible();
 });
 
-test('a shared link opens its screen on a fresh install', async ({ page, backend }) => {
+test('on a fresh install, a shared link opens after the city picker', async ({ page, backend }) => {
   const business = await createTestBusiness(await createTestUser(backend));
-
   await openApp(page, backend, { path: `/businesses/${business.id}`, cityId: null });
+
+  await page.getByRole('button', { name: /^Chicago Illinois/ }).click();
 
   await expect(page.getByRole('heading', { name: business.name })).toBeVisible();
 });
