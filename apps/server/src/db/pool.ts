@@ -6,7 +6,7 @@ import type { Config } from '../config';
 const CONNECTION_TIMEOUT_MS = 3_000;
 const REQUEST_STATEMENT_TIMEOUT_MS = 5_000;
 const RESPONSE_MARGIN_MS = 1_000;
-const IDLE_TRANSACTION_MARGIN_MS = 25_000;
+const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 
 /** The settings that bound a statement, also when the database or this instance goes silent. */
@@ -16,7 +16,7 @@ export function createTimeoutOptions(statementTimeoutMs: number): pg.PoolConfig 
     // Timed by the client, for a server that never answers.
     query_timeout: statementTimeoutMs + RESPONSE_MARGIN_MS,
     // Releases the row locks of a client that vanished inside a transaction.
-    idle_in_transaction_session_timeout: statementTimeoutMs + IDLE_TRANSACTION_MARGIN_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
   };
 }
 

@@ -5,7 +5,7 @@ import { startTestServer } from '@townlane/dev/testing/testServer';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { withTransaction } from '../../src/db/transaction';
-import { lockTable, POLL_OPTIONS, waitForBlockedStatements } from '../support/serverProcess';
+import { lockTable, POLL_OPTIONS } from '../support/serverProcess';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const server = await setUpTestServer();
@@ -70,14 +70,11 @@ it('closes a silent connection without waiting for its rollback', async () => {
 });
 
 it('gives a 503 while the pool is exhausted', async () => {
-  const { user } = await startProxiedServer();
-  const unlockTable = await lockTable(server, 'blocks');
-  const blockedRequests = Promise.all([user.get('/blocks'), user.get('/blocks')]);
-  await waitForBlockedStatements(server, 'blocks', 2);
+  const { user, pool } = await startProxiedServer();
+  const clients = [await pool.connect(), await pool.connect()];
 
   const response = await user.get('/health');
-  await unlockTable();
-  await blockedRequests;
+  for (const client of clients) client.release();
 
   expectUnavailable(response);
 });
