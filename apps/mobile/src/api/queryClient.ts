@@ -1,5 +1,6 @@
 import { MutationCache, QueryClient } from '@tanstack/react-query';
 
+import { resetClosedList } from './refetchWindow';
 import { isRetryableError } from './RequestError';
 
 const STALE_TIME_MS = 30_000;
@@ -9,7 +10,7 @@ const MUTATION_GC_TIME_MS = 500;
 export const INLINE_ERROR_META = { showsErrorInline: true };
 
 export function createQueryClient(onMutationError: (error: Error) => void): QueryClient {
-  return new QueryClient({
+  const queryClient = new QueryClient({
     mutationCache: new MutationCache({
       onError(error, _variables, _result, mutation, { client }) {
         // The server may have committed a write whose response was lost.
@@ -28,4 +29,8 @@ export function createQueryClient(onMutationError: (error: Error) => void): Quer
       mutations: { networkMode: 'always', gcTime: MUTATION_GC_TIME_MS },
     },
   });
+  queryClient.getQueryCache().subscribe(({ type, query }) => {
+    if (type === 'observerRemoved' && query.getObserversCount() === 0) resetClosedList(query);
+  });
+  return queryClient;
 }

@@ -1,5 +1,5 @@
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
-import type { InfiniteData, Query } from '@tanstack/react-query';
+import type { Query } from '@tanstack/react-query';
 import type {
   PersistedClient,
   PersistQueryClientOptions,
@@ -7,27 +7,15 @@ import type {
 
 import type { KeyValueStore } from '@/device';
 
+import { keepFirstPages } from './keepFirstPages';
 import { isNotFoundError } from './RequestError';
 
 /** Increase it when a cached response changes shape. The cache then refills from the server. */
 const CACHE_VERSION = '1';
 const MAX_CACHE_AGE_MS = 30 * 24 * 60 * 60 * 1000;
-const MAX_PERSISTED_PAGES = 3;
 export const MAX_CACHE_LENGTH = 2_000_000;
 
 type PersistedQuery = PersistedClient['clientState']['queries'][number];
-
-function isInfiniteData(data: unknown): data is InfiniteData<unknown> {
-  return typeof data === 'object' && data !== null && 'pages' in data;
-}
-
-function keepFirstPages(data: unknown): unknown {
-  if (!isInfiniteData(data)) return data;
-  return {
-    pages: data.pages.slice(0, MAX_PERSISTED_PAGES),
-    pageParams: data.pageParams.slice(0, MAX_PERSISTED_PAGES),
-  };
-}
 
 /** A query whose last refetch failed is stored with its earlier data, as a success. */
 function compactQuery(query: PersistedQuery): PersistedQuery {

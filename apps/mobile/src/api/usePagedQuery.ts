@@ -1,16 +1,21 @@
 import {
   keepPreviousData,
   useInfiniteQuery,
+  useQueryClient,
   type InfiniteData,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
 import type { Page } from '@townlane/contract';
 
 import type { ScopedQueryKey } from './queryKeys';
+import { createRefetchWindow } from './refetchWindow';
 
 export type PagedQuery<Item, ItemPage = Page<Item>> = UseInfiniteQueryResult<
   InfiniteData<ItemPage>
->;
+> & {
+  /** A list that calls it limits each refetch to the pages around that item. */
+  reportVisibleItem(itemIndex: number): void;
+};
 
 interface PagedQueryOptions<ItemPage> {
   queryKey: ScopedQueryKey;
@@ -24,20 +29,38 @@ interface PagedQueryOptions<ItemPage> {
   keepsPreviousData?: boolean;
 }
 
+function findPageIndex(pages: Page<unknown>[], itemIndex: number): number {
+  let itemCount = 0;
+  for (const [pageIndex, page] of pages.entries()) {
+    itemCount += page.items.length;
+    if (itemIndex < itemCount) return pageIndex;
+  }
+  return 0;
+}
+
 export function usePagedQuery<ItemPage extends Page<unknown>>({
   fetchPage,
   selectPage,
   keepsPreviousData,
   ...queryOptions
 }: PagedQueryOptions<ItemPage>): PagedQuery<unknown, ItemPage> {
-  return useInfiniteQuery({
+  const refetchWindow = createRefetchWindow<ItemPage>(useQueryClient(), queryOptions.queryKey);
+  const query = useInfiniteQuery({
     ...queryOptions,
-    queryFn: ({ pageParam }) => fetchPage(pageParam ?? undefined),
+    queryFn: ({ pageParam }) =>
+      refetchWindow.reusePage(pageParam) ?? fetchPage(pageParam ?? undefined),
     initialPageParam: null as string | null,
-    getNextPageParam: (lastPage) => lastPage.nextCursor,
+    getNextPageParam: (lastPage, pages) =>
+      refetchWindow.isPastEnd(pages.length) ? null : lastPage.nextCursor,
     select: selectPage && ((data) => ({ ...data, pages: data.pages.map(selectPage) })),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
+
+  function reportVisibleItem(itemIndex: number): void {
+    refetchWindow.moveToPage(findPageIndex(query.data?.pages ?? [], itemIndex));
+  }
+
+  return { ...query, reportVisibleItem };
 }
 
 export function getPagedItems<Item>(data: InfiniteData<Page<Item>> | undefined): Item[] {

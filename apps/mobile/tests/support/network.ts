@@ -37,3 +37,13 @@ export function failResponses(pattern: RegExp) {
     return new Response('', { status: 504 });
   });
 }
+
+/** Returns an array that collects the URL of each later request that matches `pattern`. */
+export function recordRequests(pattern: RegExp) {
+  const urls: URL[] = [];
+  interceptRequests(pattern, (request: Request, options) => {
+    urls.push(new URL(request.url));
+    return realFetch(request, options);
+  });
+  return urls;
+}

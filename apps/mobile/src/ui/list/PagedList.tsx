@@ -84,6 +84,9 @@ export function PagedList<Item extends { id: string | number }>({
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={refreshControl}
+      onViewableItemsChanged={({ viewableItems: [firstItem] }) => {
+        if (typeof firstItem?.index === 'number') query.reportVisibleItem(firstItem.index);
+      }}
       onEndReached={handleEndReached}
       onEndReachedThreshold={1}
     />

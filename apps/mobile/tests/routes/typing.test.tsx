@@ -1,0 +1,81 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createTestChat, sendTestMessage } from '@townlane/dev/testing/factories/chat';
+import { createTestListing } from '@townlane/dev/testing/factories/listings';
+import { createTestPublisher } from '@townlane/dev/testing/factories/promotions';
+
+import { backend } from '../support/backend';
+import { fillInput, pressControl } from '../support/interactions';
+import { recordRequests, suspendRequests } from '../support/network';
+import { renderApp } from '../support/renderApp';
+
+/** An element gets a new props object on each render, so the same object means no render. */
+function getRenderedProps(text: string) {
+  return screen.getByText(text).props;
+}
+
+function appendText(label: string | RegExp, text: string) {
+  for (const character of text) {
+    const input = screen.getByLabelText(label);
+    fireEvent.changeText(input, input.props.value + character);
+  }
+}
+
+async function openSearchResults() {
+  const { city, owner, business } = await createTestPublisher(backend);
+  const listing = await createTestListing(owner, { cityId: city.id, title: 'Northern pine desk' });
+  await renderApp({ city, path: '/search' });
+  await fillInput('Search businesses', 'nor');
+  await screen.findByText(business.name);
+  return { business, listing };
+}
+
+describe('typing in Search', () => {
+  it('does not render the business rows again', async () => {
+    const { business } = await openSearchResults();
+    suspendRequests();
+    const rowProps = getRenderedProps(business.name);
+
+    appendText('Search businesses', 'th');
+
+    expect(screen.getByDisplayValue('north')).toBeOnTheScreen();
+    expect(getRenderedProps(business.name)).toBe(rowProps);
+  });
+
+  it('does not render the listing rows again', async () => {
+    const { listing } = await openSearchResults();
+    await pressControl('Listings');
+    await screen.findByText(listing.title);
+    suspendRequests();
+    const rowProps = getRenderedProps(listing.title);
+
+    appendText('Search listings', 'th');
+
+    expect(screen.getByDisplayValue('north')).toBeOnTheScreen();
+    expect(getRenderedProps(listing.title)).toBe(rowProps);
+  });
+
+  it('sends one request for a burst of keystrokes', async () => {
+    await openSearchResults();
+    const urls = recordRequests(/^GET \/businesses$/);
+
+    appendText('Search businesses', 'thside');
+
+    await waitFor(() =>
+      expect(urls.map((url) => url.searchParams.get('q'))).toEqual(['northside']),
+    );
+  });
+});
+
+it('does not render the messages again while the user types in the composer', async () => {
+  const { customer, conversationId } = await createTestChat(backend);
+  await sendTestMessage(backend, customer, conversationId, 'Are you open?');
+  await renderApp({ user: customer, path: `/conversations/${conversationId}` });
+  await screen.findByText('Are you open?');
+  await screen.findByLabelText('Message');
+  const rowProps = getRenderedProps('Are you open?');
+
+  appendText('Message', 'Hello');
+
+  expect(screen.getByDisplayValue('Hello')).toBeOnTheScreen();
+  expect(getRenderedProps('Are you open?')).toBe(rowProps);
+});
