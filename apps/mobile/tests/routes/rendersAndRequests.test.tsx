@@ -1,7 +1,9 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { createTestBusiness } from '@townlane/dev/testing/factories/businesses';
 import { createTestChat, sendTestMessage } from '@townlane/dev/testing/factories/chat';
 import { createTestListing } from '@townlane/dev/testing/factories/listings';
 import { createTestPublisher } from '@townlane/dev/testing/factories/promotions';
+import { RefreshControl } from 'react-native';
 
 import { backend } from '../support/backend';
 import { fillInput, pressControl } from '../support/interactions';
@@ -11,6 +13,11 @@ import { renderApp } from '../support/renderApp';
 /** An element gets a new props object on each render, so the same object means no render. */
 function getRenderedProps(text: string) {
   return screen.getByText(text).props;
+}
+
+/** The last one belongs to the screen on top. */
+function getRefreshControl() {
+  return screen.UNSAFE_getAllByType(RefreshControl).at(-1);
 }
 
 function appendText(label: string | RegExp, text: string) {
@@ -43,7 +50,7 @@ describe('typing in Search', () => {
 
   it('does not render the listing rows again', async () => {
     const { listing } = await openSearchResults();
-    await pressControl('Listings');
+    await pressControl('Listings', 'tab');
     await screen.findByText(listing.title);
     suspendRequests();
     const rowProps = getRenderedProps(listing.title);
@@ -78,4 +85,21 @@ it('does not render the messages again while the user types in the composer', as
 
   expect(screen.getByDisplayValue('Hello')).toBeOnTheScreen();
   expect(getRenderedProps('Are you open?')).toBe(rowProps);
+});
+
+it('refetches only the pages around the visible row of a long list', async () => {
+  const { city, owner } = await createTestPublisher(backend);
+  for (let count = 1; count <= 5; count++) {
+    await createTestBusiness(owner, { cityId: city.id, name: `Plumber ${count}` });
+  }
+  const urls = recordRequests(/^GET \/businesses$/, { limit: '1' });
+  await renderApp({ city, path: '/search?sort=newest' });
+  const lastRow = await screen.findByText('Northside Pipe Works');
+  urls.length = 0;
+
+  fireEvent(lastRow, 'viewableItemsChanged', { viewableItems: [{ index: 5 }] });
+  await act(async () => getRefreshControl().props.onRefresh());
+
+  await waitFor(() => expect(getRefreshControl().props.refreshing).toBe(false));
+  expect(urls).toHaveLength(2);
 });

@@ -38,12 +38,14 @@ export function failResponses(pattern: RegExp) {
   });
 }
 
-/** Returns an array that collects the URL of each later request that matches `pattern`. */
-export function recordRequests(pattern: RegExp) {
+/** Collects the URL of each later GET that matches `pattern`, after applying `queryOverrides`. */
+export function recordRequests(pattern: RegExp, queryOverrides: Record<string, string> = {}) {
   const urls: URL[] = [];
-  interceptRequests(pattern, (request: Request, options) => {
-    urls.push(new URL(request.url));
-    return realFetch(request, options);
+  interceptRequests(pattern, (request: Request) => {
+    const url = new URL(request.url);
+    for (const [name, value] of Object.entries(queryOverrides)) url.searchParams.set(name, value);
+    urls.push(url);
+    return realFetch(url.toString(), { headers: request.headers });
   });
   return urls;
 }
