@@ -76,6 +76,12 @@ function interceptApi(page: Page, backend: RemoteBackend, handleRoute: (route: R
   return page.route(`${backend.apiUrl}/**`, handleRoute);
 }
 
+// Runs in the page. The network stays up, because a phone has the bundle and its images on disk.
+function reportOffline() {
+  Object.defineProperty(navigator, 'onLine', { value: false });
+  window.dispatchEvent(new Event('offline'));
+}
+
 async function waitForContent(page: Page) {
   await expect(page.getByRole('button').first()).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
@@ -97,19 +103,18 @@ for (const screen of SCREENS) {
     await captureScreen(page, `error-${screen.name}`);
   });
 
-  test(`${screen.name} offline with a cache`, async ({ page, backend, context }) => {
+  test(`${screen.name} offline with a cache`, async ({ page, backend }) => {
     await openScreen(page, backend, screen);
     await waitForContent(page);
-    await context.setOffline(true);
-    await expect(page.getByText(/You’re offline/).first()).toBeVisible();
+    await page.evaluate(reportOffline);
+    await expect(page.getByRole('alert').getByText('You’re offline')).toBeVisible();
     await captureScreen(page, `offline-cached-${screen.name}`);
   });
 
   test(`${screen.name} offline without a cache`, async ({ page, backend }) => {
-    // The preview itself must still load, so only the app is told that it is offline.
-    await page.addInitScript(() => Object.defineProperty(navigator, 'onLine', { value: false }));
+    await page.addInitScript(reportOffline);
     await openScreen(page, backend, screen);
-    await expect(page.getByText('Not saved for offline')).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'Not saved for offline' })).toBeVisible();
     await captureScreen(page, `offline-uncached-${screen.name}`);
   });
 }
@@ -126,7 +131,7 @@ for (const screen of [...SCREENS, ...STATIC_SCREENS]) {
 for (const screen of SCREENS.filter(({ idSource }) => idSource)) {
   test(`${screen.name} with an unknown id`, async ({ page, backend }) => {
     await openScreen(page, backend, { ...screen, idSource: undefined });
-    await expect(page.getByText('No longer available')).toBeVisible();
+    await expect(page.getByRole('heading', { name: 'No longer available' })).toBeVisible();
     await captureScreen(page, `not-found-${screen.name}`);
   });
 }

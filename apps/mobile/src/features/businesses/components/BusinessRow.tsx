@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { FavouriteButton } from '@/features/favourites';
 import { useCurrentTime, useIsNarrow } from '@/lib';
+import { MAX_TITLE_FONT_SCALE } from '@/theme';
 import { Badge, RatingLine, RowsSkeleton, Text, TouchableCard } from '@/ui';
 
 import { formatBusinessDistance, getBusinessBadge } from '../formatBusiness';
@@ -44,7 +45,12 @@ export const BusinessRow = memo(function BusinessRow({
       <TouchableCard onPress={handlePress} className="flex-row gap-3 p-3">
         <BusinessImage business={business} className={imageClassName} />
         <View className="flex-1 gap-1">
-          <Text weight="semibold" numberOfLines={2} className="pr-8">
+          <Text
+            weight="semibold"
+            numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+            className="pr-8"
+          >
             {business.name}
           </Text>
           <RatingLine

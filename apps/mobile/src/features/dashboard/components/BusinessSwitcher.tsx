@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { BusinessImage } from '@/features/businesses';
 import { useDisclosure } from '@/lib';
+import { MAX_CONTROL_FONT_SCALE } from '@/theme';
 import { Button, Icon, RatingLine, Row, Sheet, Text, Touchable } from '@/ui';
 
 interface BusinessSwitcherProps {
@@ -32,7 +33,12 @@ export function BusinessSwitcher({
         <BusinessImage business={selectedBusiness} className="size-[52px] rounded-md" />
         <View className="flex-1">
           <View className="flex-row items-center gap-1">
-            <Text variant="heading" numberOfLines={2} className="shrink">
+            <Text
+              variant="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+              className="shrink"
+            >
               {selectedBusiness.name}
             </Text>
             <Icon name="chevron-down" size={16} />

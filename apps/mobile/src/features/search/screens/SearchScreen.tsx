@@ -76,7 +76,7 @@ export function SearchScreen(): ReactNode {
 
   if (view === 'map') return <MapResults {...resultsProps} header={header} />;
   return (
-    <Screen header={header} offlineMessage="You’re offline. Showing saved results.">
+    <Screen header={header} offlineMessage="You’re offline. Search needs a connection.">
       <SegmentedControl options={TAB_OPTIONS} value={tab} onChange={setTab} className="mx-4 my-1" />
       {renderContent()}
     </Screen>
