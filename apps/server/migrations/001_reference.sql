@@ -12,8 +12,8 @@ CREATE FUNCTION to_unit_vector(lat double precision, lng double precision) RETUR
     sin(radians(lat))
   ]);
 
--- A unit vector widened by micrometres, for GiST. cube splits a page of zero-volume points so
--- unevenly that the index grows many times larger and inserts slow to milliseconds.
+-- A unit vector widened by micrometres, for GiST. When zero-volume points arrive in spatial order,
+-- cube splits pages so unevenly that the index grows tenfold and inserts take milliseconds.
 CREATE FUNCTION to_indexable_point(lat double precision, lng double precision) RETURNS cube
   LANGUAGE sql IMMUTABLE PARALLEL SAFE
   RETURN cube_enlarge(to_unit_vector(lat, lng), 1e-12, 0);

@@ -22,3 +22,4 @@ CREATE TABLE reviews (
 CREATE INDEX reviews_author_idx ON reviews (author_id);
 CREATE INDEX reviews_newest_idx ON reviews (business_id, created_at, id) WHERE is_visible;
 CREATE INDEX reviews_stars_idx ON reviews (business_id, stars, created_at, id) WHERE is_visible;
+CREATE INDEX reviews_unanswered_idx ON reviews (business_id) WHERE is_visible AND reply_text IS NULL;

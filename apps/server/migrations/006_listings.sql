@@ -32,7 +32,8 @@ CREATE TABLE listings (
   attrs jsonb NOT NULL DEFAULT '{}',
   rooms integer GENERATED ALWAYS AS ((attrs -> 'rooms')::integer) STORED,
   year integer GENERATED ALWAYS AS ((attrs -> 'year')::integer) STORED,
-  mileage_km integer GENERATED ALWAYS AS ((attrs -> 'mileageKm')::integer) STORED,
+  -- 0 for other kinds. With NULL, the planner would count the share of cars twice.
+  mileage_km integer GENERATED ALWAYS AS (coalesce((attrs -> 'mileageKm')::integer, 0)) STORED,
   job_type text GENERATED ALWAYS AS (attrs ->> 'jobType') STORED,
   search_vector tsvector NOT NULL,
   photo_urls text[] NOT NULL DEFAULT '{}',
@@ -75,10 +76,15 @@ CREATE INDEX listings_price_idx ON listings (
   city_id, currency, comparable_price, id, deal_type, expires_at
 ) INCLUDE (published_at, point) WHERE is_visible;
 
--- A GiST scan can skip the kind, so the distance sort needs only one index.
+-- A GiST scan can skip the kind, so the distance sort needs only one index. Its predicate reserves
+-- it for that sort: the planner underestimates what a GiST scan by the filter columns costs.
 CREATE INDEX listings_distance_idx ON listings USING gist (
   city_id, kind, point, deal_type, comparable_price, rooms, year, mileage_km
-) INCLUDE (id, currency, job_type, expires_at) WHERE is_visible;
+) INCLUDE (id, currency, job_type, expires_at) WHERE is_visible AND point IS NOT NULL;
 
 CREATE INDEX listings_search_idx ON listings USING gin (city_id, kind, search_vector)
   WITH (fastupdate = off) WHERE is_visible;
+
+-- Correlated columns. Without these the planner expects one row where thousands match.
+CREATE STATISTICS listings_currency_stats (mcv) ON city_id, currency FROM listings;
+CREATE STATISTICS listings_kind_stats (mcv) ON kind, deal_type, rooms, year, job_type FROM listings;

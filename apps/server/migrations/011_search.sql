@@ -56,18 +56,25 @@ ALTER TABLE businesses
 ALTER TABLE businesses SET (toast_tuple_target = 8160);
 ALTER TABLE listings SET (toast_tuple_target = 8160);
 
+-- With the default sample, a rare word looks common enough to scan a whole city for it.
+ALTER TABLE businesses ALTER search_vector SET STATISTICS 300;
+ALTER TABLE listings ALTER search_vector SET STATISTICS 1000;
+
 -- The trailing columns let a scan apply the filters without reading the table.
-CREATE INDEX businesses_rating_idx ON businesses (city_id, rating_rank, id, category_id, rating_avg)
+CREATE INDEX businesses_rating_idx ON businesses
+  (city_id, rating_rank, id, category_id, rating_avg, lat, lng)
   INCLUDE (open_minutes) WHERE is_visible;
-CREATE INDEX businesses_newest_idx ON businesses (city_id, created_at, id, category_id, rating_avg)
+CREATE INDEX businesses_newest_idx ON businesses
+  (city_id, created_at, id, category_id, rating_avg, lat, lng)
   INCLUDE (open_minutes) WHERE is_visible;
 CREATE INDEX businesses_map_idx ON businesses (city_id, lat, lng, category_id, rating_avg)
-  INCLUDE (open_minutes) WHERE is_visible;
+  INCLUDE (open_minutes, id, rating_rank, created_at, point) WHERE is_visible;
 CREATE INDEX businesses_distance_idx ON businesses USING gist (city_id, point)
-  INCLUDE (id, category_id, rating_avg, open_minutes) WHERE is_visible;
+  INCLUDE (id, rating_avg, open_minutes, lat, lng) WHERE is_visible;
 -- Its predicate reserves this index for category filters. Without one, its scans are slow.
 CREATE INDEX businesses_category_distance_idx ON businesses
-  USING gist (city_id, category_id, point) WHERE is_visible AND category_id > 0;
+  USING gist (city_id, category_id, point) INCLUDE (id, rating_avg, open_minutes, lat, lng)
+  WHERE is_visible AND category_id > 0;
 CREATE INDEX businesses_text_idx ON businesses
   USING gin (city_id, search_vector, open_hour_buckets)
   WITH (fastupdate = off) WHERE is_visible;

@@ -59,7 +59,6 @@ CREATE INDEX conversation_members_email_idx ON conversation_members (email_pendi
   WHERE email_pending_since IS NOT NULL;
 
 CREATE INDEX listings_expiry_idx ON listings (expires_at) WHERE is_visible;
-CREATE INDEX events_start_idx ON events (starts_at) WHERE is_visible AND cancelled_at IS NULL;
 
 CREATE TABLE saved_searches (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -21,6 +21,13 @@ describe('GET /categories', () => {
     expect(page.nextCursor).toBeNull();
   });
 
+  it('numbers the leaves of each parent consecutively, which the search filter relies on', async () => {
+    const response = await server.guest.get('/categories');
+
+    const parentIds = response.body.items.flatMap(({ parentId }) => parentId ?? []);
+    expect(parentIds).toEqual(parentIds.toSorted((first, second) => first - second));
+  });
+
   it('gives a category without a quote hint that of its parent', async () => {
     const response = await server.guest.get('/categories');
 

@@ -12,11 +12,11 @@ export interface BusinessFilter {
   bounds?: Bounds;
 }
 
+/** A parent's leaves have consecutive ids. Unlike ANY, a range keeps the order of an index scan. */
 function buildCategorySql(categoryIds: number[], parameters: SqlParameters): string {
-  // An index scan keeps its order under an equality, but not under ANY.
-  return categoryIds.length === 1
-    ? `category_id = ${parameters.addValue(categoryIds[0])}`
-    : `category_id = ANY (${parameters.addValue(categoryIds)})`;
+  const firstIdSql = parameters.addValue(Math.min(...categoryIds));
+  if (categoryIds.length === 1) return `category_id = ${firstIdSql}`;
+  return `category_id BETWEEN ${firstIdSql} AND ${parameters.addValue(Math.max(...categoryIds))}`;
 }
 
 function buildBoundsSql({ north, south, east, west }: Bounds, parameters: SqlParameters): string {

@@ -1,7 +1,6 @@
 import {
   mergeBounds,
   type Business,
-  type BusinessCluster,
   type BusinessCount,
   type BusinessFilterQuery,
   type BusinessMap,
@@ -13,14 +12,13 @@ import {
 
 import type { Context } from '../../context';
 import { createPage } from '../../db/pagination';
-import type { Database } from '../../db/query';
 import { listBusinessesByIds } from '../businesses';
 import { getCity } from '../cities';
 import { searchWithCorrection, type TextSearchResult } from '../textSearch';
-import { getCellSize, mergeOverlappingClusters } from './clusters';
+import { mergeOverlappingClusters } from './clusters';
 import type { BusinessFilter } from './filter';
 import { countMatches, listSortPositions } from './listQueries';
-import { findMatchBounds, listGridCells } from './mapQueries';
+import { listGridCells } from './mapQueries';
 import { parseSearchCursor } from './parseSearchCursor';
 import { resolveFilter } from './resolveFilter';
 
@@ -103,21 +101,13 @@ export async function countBusinesses(
   return rows[0] ?? { count: 0 };
 }
 
-async function listClusters(db: Database, filter: BusinessFilter): Promise<BusinessCluster[]> {
-  const bounds = filter.bounds ?? (await findMatchBounds(db, filter));
-  if (!bounds) return [];
-
-  const cellSize = getCellSize(bounds);
-  return mergeOverlappingClusters(await listGridCells(db, filter, cellSize), cellSize);
-}
-
 export async function getBusinessMap(
   context: Context,
   query: BusinessFilterQuery,
 ): Promise<BusinessMap> {
   const city = await getCity(context.db, query.cityId);
-  const { rows, correctedQuery } = await runSearch(context, city, query, (filter) =>
-    listClusters(context.db, filter),
+  const { rows, correctedQuery } = await runSearch(context, city, query, async (filter) =>
+    mergeOverlappingClusters(await listGridCells(context.db, filter)),
   );
   const bounds = rows.length > 0 ? rows.map((cluster) => cluster.bounds).reduce(mergeBounds) : null;
   return { items: rows, bounds, correctedQuery };

@@ -8,12 +8,15 @@ const RANGE_START_SQL = '($3::date::timestamp AT TIME ZONE $2)';
 
 const DAILY_ACTIVITY_SQL = `
   WITH received AS (
-    SELECT (message.created_at AT TIME ZONE $2)::date AS date, count(*)
-    FROM conversations conversation
-    JOIN messages message
-      ON message.conversation_id = conversation.id AND message.sender_id = conversation.customer_id
+    SELECT daily.date, sum(daily.count) AS count
+    FROM conversations conversation, LATERAL (
+      SELECT (created_at AT TIME ZONE $2)::date AS date,
+        count(*) FILTER (WHERE sender_id = conversation.customer_id)
+      FROM messages
+      WHERE conversation_id = conversation.id AND created_at >= ${RANGE_START_SQL}
+      GROUP BY 1
+    ) daily
     WHERE conversation.business_id = $1 AND conversation.last_message_at >= ${RANGE_START_SQL}
-      AND message.created_at >= ${RANGE_START_SQL}
     GROUP BY 1
   ), sent AS (
     SELECT (created_at AT TIME ZONE $2)::date AS date, count(*)

@@ -87,6 +87,8 @@ export async function listKeysetsByPrice(
   const rows = isPastChosenCurrency
     ? []
     : await listCurrencyRangeKeysets(db, criteria, '=', after, limit);
+  const hasPriceRange = (criteria.minPrice ?? criteria.maxPrice) !== undefined;
+  if (hasPriceRange) return rows;
 
   // "<>" is not an index condition, so the other currencies are read as two ranges.
   const operators = criteria.sort === 'price_desc' ? (['>', '<'] as const) : (['<', '>'] as const);
@@ -107,7 +109,8 @@ export function listKeysetsByDistance(
   limit: number,
 ): Promise<DistanceKeyset[]> {
   const parameters = new SqlParameters();
-  const conditions = buildListingConditions(criteria, parameters);
+  // The last condition is the predicate of listings_distance_idx.
+  const conditions = [...buildListingConditions(criteria, parameters), 'point IS NOT NULL'];
   const chordSql = `point <-> to_unit_vector(${parameters.addValues([origin.lat, origin.lng])})`;
   if (after)
     conditions.push(`(${chordSql}, id) > (${parameters.addValues([after.chord, after.id])})`);

@@ -157,7 +157,7 @@ export function listExpiringListingOwners(
 
 /** The users interested in an event that starts tomorrow in its city's time zone. */
 export function listUsersWithEventTomorrow(db: Database, now: Date): Promise<Recipient[]> {
-  // The range serves the index. Two local days last at most 49 hours.
+  // The range spares most events the time zone conversion. Two local days last at most 49 hours.
   return queryRows(
     db,
     `SELECT interest.user_id AS "userId", event.id AS "subjectId", event.starts_at AS "subjectTime"

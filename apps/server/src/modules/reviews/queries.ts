@@ -5,12 +5,14 @@ import type { TimeKeyset } from '../../db/pagination';
 import { queryOptionalRow, queryRows, SqlParameters, type Database } from '../../db/query';
 import { buildPublicUserSql } from '../account';
 
+// The count probes an index for each review, where EXISTS would hash every hire.
 const SELECT_REVIEWS_SQL = `
   SELECT review.id, review.business_id AS "businessId", review.author_id AS "authorId",
     (SELECT ${buildPublicUserSql('users')} FROM users WHERE users.id = review.author_id) AS author,
     review.stars, review.text,
-    EXISTS (
-      SELECT FROM hires WHERE customer_id = review.author_id AND business_id = review.business_id
+    (
+      SELECT count(*) > 0 FROM hires
+      WHERE customer_id = review.author_id AND business_id = review.business_id
     ) AS "isVerifiedHire",
     CASE WHEN review.reply_text IS NOT NULL THEN json_build_object(
       'text', review.reply_text,

@@ -58,6 +58,25 @@ export function listCandidateWords(
   );
 }
 
+/** True if the row that the dictionary names for `word` is visible and still contains it. */
+export async function hasVisibleSource(
+  db: Database,
+  { table, cityId }: SearchScope,
+  word: string,
+): Promise<boolean> {
+  const rows = await queryRows<{ isMatch: boolean | null }>(
+    db,
+    `SELECT (
+       SELECT is_visible AND city_id = $2 AND search_vector @@ $4::tsquery
+       FROM ${table} WHERE id = entry.source_id
+     ) AS "isMatch"
+     FROM search_words entry
+     WHERE source_table = $1 AND city_id = $2 AND word = $3`,
+    [table, cityId, word, buildTextQuery([word]).inAnyField],
+  );
+  return rows.some((row) => row.isMatch);
+}
+
 /** The ids of up to MAX_SAMPLED_ROW_COUNT visible rows that match `word`. */
 export async function sampleMatchingIds(
   db: Database,

@@ -1,5 +1,6 @@
 import type { Database } from '../../db/query';
 import {
+  hasVisibleSource,
   listCandidateWords,
   sampleMatchingIds,
   type CandidateFilter,
@@ -44,10 +45,19 @@ export async function correctWord(
   word: string,
 ): Promise<string | null> {
   if (!isCorrectable(word)) return word;
+  // Sampling a frequent word reads its whole posting list, which this lookup avoids.
+  if (await hasVisibleSource(db, scope, word)) return word;
   if ((await sampleMatchingIds(db, scope, word)).length > 0) return word;
 
+  const candidates = await listCandidateWords(db, scope, buildCandidateFilter(word));
+  const [firstCandidate, secondCandidate] = candidates;
+  const hasRival = secondCandidate?.isFullMatch ?? false;
+  if (firstCandidate && !hasRival && (await hasVisibleSource(db, scope, firstCandidate.word))) {
+    return firstCandidate.word;
+  }
+
   let best: { word: string; rowCount: number } | null = null;
-  for (const candidate of await listCandidateWords(db, scope, buildCandidateFilter(word))) {
+  for (const candidate of candidates) {
     if (best && !candidate.isFullMatch) break;
     const rowCount = (await sampleMatchingIds(db, scope, candidate.word)).length;
     if (rowCount > (best?.rowCount ?? 0)) best = { word: candidate.word, rowCount };
