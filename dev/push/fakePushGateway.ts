@@ -5,7 +5,7 @@ import express from 'express';
 
 const MAX_NOTIFICATION_COUNT = 100;
 
-export interface GorushNotification {
+interface GorushNotification {
   notif_id: string;
   tokens: string[];
   [field: string]: unknown;

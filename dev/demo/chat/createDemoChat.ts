@@ -12,7 +12,7 @@ import {
 import { storeIllustratedImage } from '../images';
 import { shiftContext } from '../shiftContext';
 
-export type DemoMessage = [
+type DemoMessage = [
   sender: Conversation['role'],
   minutesAgo: number,
   content: string | { emoji: string },

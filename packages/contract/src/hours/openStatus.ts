@@ -5,7 +5,7 @@ import { MINUTES_PER_DAY, WEEKDAYS, type Weekday, type WeeklyHours } from './sch
 import { listWeekRanges, MINUTES_PER_WEEK } from './weekRanges';
 
 /** The next time at which a business opens or closes, on the city's wall clock. */
-export interface HoursTransition {
+interface HoursTransition {
   weekday: Weekday;
   time: string;
   /** Calendar days from today: 0 is today and 1 is tomorrow. */

@@ -9,7 +9,7 @@ export type DealType = z.infer<typeof dealTypeSchema>;
 
 export const PRICE_PERIODS = ['hour', 'day', 'week', 'month', 'year'] as const;
 export const pricePeriodSchema = z.enum(PRICE_PERIODS, 'Choose a period.');
-export type PricePeriod = z.infer<typeof pricePeriodSchema>;
+type PricePeriod = z.infer<typeof pricePeriodSchema>;
 
 export interface DealTerms {
   dealType: DealType;
