@@ -6,6 +6,9 @@ CREATE TABLE reviews (
   text text NOT NULL,
   reply_text text,
   replied_at timestamptz(3),
+  -- These two outlive a deleted reply, so that the next one inherits a hide.
+  reply_id uuid,
+  reply_hidden_reason text,
   created_at timestamptz(3) NOT NULL,
   updated_at timestamptz(3) NOT NULL,
   -- A deleted review keeps its row, without its text, so that a repost inherits hidden_reason.
@@ -17,8 +20,10 @@ CREATE TABLE reviews (
   ) STORED,
   FOREIGN KEY (author_id, author_active) REFERENCES users (id, is_active)
     ON UPDATE CASCADE ON DELETE CASCADE,
-  UNIQUE (business_id, author_id)
+  UNIQUE (business_id, author_id),
+  CHECK (reply_text IS NULL OR reply_id IS NOT NULL)
 );
+CREATE UNIQUE INDEX reviews_reply_key ON reviews (reply_id) WHERE reply_id IS NOT NULL;
 CREATE INDEX reviews_author_idx ON reviews (author_id);
 CREATE INDEX reviews_newest_idx ON reviews (business_id, created_at, id) WHERE is_visible;
 CREATE INDEX reviews_stars_idx ON reviews (business_id, stars, created_at, id) WHERE is_visible;

@@ -42,6 +42,7 @@ CREATE TABLE offers (
   price bigint NOT NULL CHECK (price >= 0),
   duration_days integer NOT NULL CHECK (duration_days > 0),
   note text NOT NULL,
+  note_hidden_reason text,
   valid_until date NOT NULL,
   -- The end of valid_until in the city's time zone.
   expires_at timestamptz(3) NOT NULL,

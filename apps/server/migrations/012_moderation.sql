@@ -4,7 +4,8 @@ CREATE INDEX users_deletion_idx ON users (deletion_requested_at, id)
   WHERE deletion_requested_at IS NOT NULL;
 
 CREATE DOMAIN report_target_type AS text CHECK (VALUE IN (
-  'review', 'listing', 'story', 'business', 'campaign', 'event', 'quote_request', 'message', 'user'
+  'review', 'review_reply', 'listing', 'story', 'business', 'campaign', 'event', 'quote_request',
+  'offer_note', 'message', 'user'
 ));
 
 -- The contract's ContentSnapshot.
@@ -24,6 +25,11 @@ CREATE VIEW reportable_content (
   SELECT 'review', id, author_id, business_id, is_visible,
     build_snapshot(NULL, text, '{}', '{}') || jsonb_build_object('stars', stars)
   FROM reviews WHERE deleted_at IS NULL
+  UNION ALL
+  SELECT 'review_reply', reply_id, (SELECT owner_id FROM businesses WHERE id = business_id),
+    business_id, is_visible AND reply_hidden_reason IS NULL,
+    build_snapshot(NULL, reply_text, '{}', '{}')
+  FROM reviews WHERE reply_text IS NOT NULL
   UNION ALL
   SELECT 'listing', id, owner_id, business_id, is_visible,
     build_snapshot(title, description, ARRAY[attrs ->> 'make', attrs ->> 'model', district], photo_urls)
@@ -54,6 +60,10 @@ CREATE VIEW reportable_content (
   SELECT 'quote_request', id, customer_id, NULL, is_visible,
     build_snapshot(title, description, ARRAY[district], photo_urls)
   FROM quote_requests
+  UNION ALL
+  SELECT 'offer_note', id, (SELECT owner_id FROM businesses WHERE id = business_id), business_id,
+    status <> 'withdrawn' AND note_hidden_reason IS NULL, build_snapshot(NULL, note, '{}', '{}')
+  FROM offers WHERE note <> ''
   UNION ALL
   SELECT 'message', id, sender_id, NULL, hidden_reason IS NULL,
     build_snapshot(NULL, text, '{}', ARRAY[image_url])

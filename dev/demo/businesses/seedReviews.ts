@@ -65,9 +65,10 @@ export async function seedReviews(context: Context, businesses: SeededBusiness[]
   );
   await context.db.query(
     `INSERT INTO reviews (
-       business_id, author_id, stars, text, reply_text, replied_at, created_at, updated_at
+       business_id, author_id, stars, text, reply_text, reply_id, replied_at, created_at, updated_at
      )
      SELECT business_id, author_id, stars, text, nullif(reply, ''),
+       CASE WHEN reply <> '' THEN gen_random_uuid() END,
        CASE WHEN reply <> '' THEN created_at + interval '20 hours' END, created_at, created_at
      FROM json_to_recordset($1) review (
        business_id uuid, author_id uuid, stars smallint, text text, reply text,

@@ -14,6 +14,15 @@ export function createTestReview(
   return readSuccessBody(author.post(`/businesses/${businessId}/reviews`, input));
 }
 
+export async function createTestReply(
+  owner: ApiClient,
+  reviewId: string,
+  text = 'Thanks for having us.',
+): Promise<Review['reply']> {
+  const review = await readSuccessBody<Review>(owner.put(`/reviews/${reviewId}/reply`, { text }));
+  return review.reply;
+}
+
 /** One review from a new user for each of `starValues`, oldest first. */
 export async function createTestReviews(
   backend: TestBackend,

@@ -4,7 +4,6 @@ import path from 'node:path';
 
 import { createTestReport, suspendTestUser } from '@townlane/dev/testing/factories/moderation';
 import { createTestOffer, createTestQuoteRequest } from '@townlane/dev/testing/factories/quotes';
-import { createTestReview } from '@townlane/dev/testing/factories/reviews';
 import { createTestUser } from '@townlane/dev/testing/factories/users';
 
 import { createContentScenario } from '../support/contentScenario';
@@ -43,15 +42,14 @@ async function createModerationRecords(server, { viewer, moderator, ids }) {
 export async function createAccessScenario(server) {
   const scenario = await createContentScenario(server);
   const { author, viewer, viewerBusiness, city, conversation, ids } = scenario;
-  const answeredRequest = await createTestQuoteRequest(viewer, { cityId: city.id });
   const unclaimedBusiness = await createUnclaimedBusiness(server);
   const records = {
     city,
     conversation,
     missing: { id: randomUUID() },
-    receivedReview: await createTestReview(viewer, ids.business),
+    receivedReview: scenario.viewerReview,
     receivedRequest: await createTestQuoteRequest(viewer, { cityId: city.id }),
-    offer: await createTestOffer(author, answeredRequest.id, { businessId: ids.business }),
+    offer: { id: ids.offer_note },
     receivedOffer: await createTestOffer(viewer, ids.quote_request, {
       businessId: viewerBusiness.id,
     }),

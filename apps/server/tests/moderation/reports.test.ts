@@ -40,11 +40,14 @@ describe('POST /reports', () => {
     expect(response.status).toBe(404);
   });
 
-  it.each(['message', 'quote_request'])('answers 404 for a stranger’s %s', async (targetType) => {
-    const response = await sendReport(scenario.moderator, targetType);
+  it.each(['message', 'quote_request', 'offer_note'])(
+    'answers 404 for a stranger’s %s',
+    async (targetType) => {
+      const response = await sendReport(scenario.moderator, targetType);
 
-    expect(response.status).toBe(404);
-  });
+      expect(response.status).toBe(404);
+    },
+  );
 
   it.each(['story', 'campaign', 'listing'])('answers 404 for an expired %s', async (targetType) => {
     server.clock.advanceTime({ days: 61 });

@@ -13,9 +13,10 @@ import {
   createTestStory,
 } from '@townlane/dev/testing/factories/promotions';
 import { createTestQuoteRequest } from '@townlane/dev/testing/factories/quotes';
+import { createReviewedBusiness, createTestReply } from '@townlane/dev/testing/factories/reviews';
 import { TEST_PNG, uploadTestImage } from '@townlane/dev/testing/factories/uploads';
 import { createTestUser } from '@townlane/dev/testing/factories/users';
-import { createQuoteScenario } from '@townlane/dev/testing/quoteScenarios';
+import { createQuoteScenario, sendTestOffer } from '@townlane/dev/testing/quoteScenarios';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
 
@@ -56,6 +57,27 @@ describe('a repost of a hidden record', () => {
     await createTestQuoteRequest(customer, { cityId: city.id });
 
     expect(await fetchInbox(owner)).toEqual([]);
+  });
+
+  it('keeps a deleted reply hidden', async () => {
+    const { owner, review } = await createReviewedBusiness(server);
+    await hideRecord('review_reply', await createTestReply(owner, review.id));
+    await owner.delete(`/reviews/${review.id}/reply`).expect(204);
+
+    await createTestReply(owner, review.id);
+
+    expect((await server.guest.get(`/reviews/${review.id}`)).body.reply).toBeNull();
+  });
+
+  it('keeps the note of a withdrawn offer hidden', async () => {
+    const { customer, owner, request } = await createQuoteScenario(server);
+    const offer = await sendTestOffer(owner, request);
+    await hideRecord('offer_note', offer, customer);
+    await owner.post(`/offers/${offer.id}/withdraw`).expect(200);
+
+    const repost = await sendTestOffer(owner, request);
+
+    expect(repost.note).toBe('');
   });
 
   it('is recognized whatever its case and punctuation', async () => {

@@ -7,8 +7,8 @@ import {
   createTestEvent,
   createTestStory,
 } from '@townlane/dev/testing/factories/promotions';
-import { createTestQuoteRequest } from '@townlane/dev/testing/factories/quotes';
-import { createTestReview } from '@townlane/dev/testing/factories/reviews';
+import { createTestOffer, createTestQuoteRequest } from '@townlane/dev/testing/factories/quotes';
+import { createTestReply, createTestReview } from '@townlane/dev/testing/factories/reviews';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
 import { createContentScenario } from '../support/contentScenario';
@@ -16,8 +16,10 @@ import { listQueueEntries } from '../support/moderation';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const server = await setUpTestServer();
-const { author, viewer, moderator, ids, conversation } = await createContentScenario(server);
+const { city, author, moderator, ids, viewerReview, conversation } =
+  await createContentScenario(server);
 const business = { id: ids.business };
+const request = await createTestQuoteRequest(moderator, { cityId: city.id });
 const TEXT = 'Pay by wire transfer';
 
 const addTerm = (text) => moderator.post('/moderation/terms', { text });
@@ -26,12 +28,17 @@ for (const text of ['Wire transfer', 'gun', '假货']) await addTerm(text).expec
 describe('a watched term', () => {
   it.each([
     ['business', () => createTestBusiness(author, { description: TEXT })],
-    ['review', () => createTestReview(viewer, business.id, { text: TEXT })],
+    ['review', () => createTestReview(moderator, business.id, { text: TEXT })],
+    ['review_reply', () => createTestReply(author, viewerReview.id, TEXT)],
     ['listing', () => createTestListing(author, { description: TEXT })],
     ['story', () => createTestStory(author, business, { caption: TEXT })],
     ['campaign', () => createTestCampaign(author, business, { body: TEXT })],
     ['event', () => createTestEvent(author, business, { venueName: TEXT })],
     ['quote_request', () => createTestQuoteRequest(author, { title: TEXT })],
+    [
+      'offer_note',
+      () => createTestOffer(author, request.id, { businessId: business.id, note: TEXT }),
+    ],
   ])('sends a new %s to the queue', async (targetType, createRecord) => {
     const record = await createRecord();
 

@@ -9,10 +9,12 @@ import {
   createTestEvent,
   createTestStory,
 } from '@townlane/dev/testing/factories/promotions';
-import { createTestQuoteRequest } from '@townlane/dev/testing/factories/quotes';
-import { createTestReview } from '@townlane/dev/testing/factories/reviews';
+import { createTestOffer, createTestQuoteRequest } from '@townlane/dev/testing/factories/quotes';
+import { createTestReply, createTestReview } from '@townlane/dev/testing/factories/reviews';
 import { uploadTestImage } from '@townlane/dev/testing/factories/uploads';
 import { createTestUser } from '@townlane/dev/testing/factories/users';
+
+const TEXT_ONLY_TYPES = ['review', 'review_reply', 'offer_note'];
 
 /**
  * An author with one record of each reportable type, and a viewer who may see them all. The text of
@@ -28,11 +30,13 @@ export async function createContentScenario(server) {
     user: `${marker} person`,
     business: `${marker} plumbing`,
     review: `${marker} opinion`,
+    review_reply: `${marker} answer`,
     listing: `${marker} sofa`,
     story: `${marker} caption`,
     campaign: `${marker} discount`,
     event: `${marker} workshop`,
     quote_request: `${marker} faucet`,
+    offer_note: `${marker} warranty`,
     message: `${marker} greeting`,
   };
 
@@ -41,7 +45,7 @@ export async function createContentScenario(server) {
   const viewerBusiness = await createTestBusiness(viewer, { cityId });
   const author = await createTestUser(server, { displayName: texts.user });
   const images: Record<string, string> = {};
-  for (const type of Object.keys(texts).filter((name) => name !== 'review')) {
+  for (const type of Object.keys(texts).filter((name) => !TEXT_ONLY_TYPES.includes(name))) {
     images[type] = await uploadTestImage(author);
   }
 
@@ -52,10 +56,13 @@ export async function createContentScenario(server) {
     logoUrl: images.business,
   });
   const conversation = await createTestConversation(viewer, { businessId: business.id });
+  const viewerReview = await createTestReview(viewer, business.id);
+  const viewerRequest = await createTestQuoteRequest(viewer, { cityId });
   const records = {
     user: author,
     business,
     review: await createTestReview(author, viewerBusiness.id, { text: texts.review }),
+    review_reply: await createTestReply(author, viewerReview.id, texts.review_reply),
     listing: await createTestListing(author, {
       cityId,
       title: texts.listing,
@@ -75,6 +82,10 @@ export async function createContentScenario(server) {
       title: texts.quote_request,
       photoUrls: [images.quote_request],
     }),
+    offer_note: await createTestOffer(author, viewerRequest.id, {
+      businessId: business.id,
+      note: texts.offer_note,
+    }),
     message: await sendTestMessage(server, author, conversation.id, texts.message),
   };
   const ids = Object.fromEntries(Object.entries(records).map(([type, { id }]) => [type, id]));
@@ -89,6 +100,8 @@ export async function createContentScenario(server) {
     viewer,
     moderator,
     viewerBusiness,
+    viewerReview,
+    viewerRequest,
     conversation,
   };
 }

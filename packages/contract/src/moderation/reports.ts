@@ -9,12 +9,14 @@ export const REPORT_DETAILS_LIMITS: TextLimits = { min: 0, max: 1000 };
 export const reportTargetTypeSchema = z.enum(
   [
     'review',
+    'review_reply',
     'listing',
     'story',
     'business',
     'campaign',
     'event',
     'quote_request',
+    'offer_note',
     'message',
     'user',
   ],

@@ -23,6 +23,7 @@ export const inboxRequestSchema = z
     businessId: uuidSchema,
     /** This business's offer, unless it was withdrawn. */
     offer: offerSchema.nullable(),
+    noteHiddenReason: z.string().nullable(),
     isDismissed: z.boolean(),
   })
   .meta({ id: 'InboxRequest' });

@@ -34,6 +34,7 @@ export const offerSchema = z
     price: priceSchema,
     currency: z.string(),
     durationDays: z.int(),
+    /** Empty while a moderator hides it. */
     note: z.string(),
     validUntil: dateSchema,
     /** The end of `validUntil` in the city's time zone. */

@@ -26,7 +26,15 @@ export const reviewSchema = z
     text: z.string(),
     /** The author has accepted an offer from this business. */
     isVerifiedHire: z.boolean(),
-    reply: z.object({ text: z.string(), repliedAt: timestampSchema }).nullable(),
+    /** Only the owner receives a reply that a moderator hid. */
+    reply: z
+      .object({
+        id: uuidSchema,
+        text: z.string(),
+        hiddenReason: z.string().nullable(),
+        repliedAt: timestampSchema,
+      })
+      .nullable(),
     status: z.enum(['visible', 'hidden']),
     hiddenReason: z.string().nullable(),
     createdAt: timestampSchema,

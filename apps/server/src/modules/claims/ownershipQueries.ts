@@ -50,8 +50,9 @@ export async function clearOwnerDetails(db: Database, businessId: string): Promi
     [businessId],
   );
   await db.query(
-    `UPDATE reviews SET reply_text = NULL, replied_at = NULL
-     WHERE business_id = $1 AND reply_text IS NOT NULL`,
+    `UPDATE reviews
+     SET reply_id = NULL, reply_text = NULL, replied_at = NULL, reply_hidden_reason = NULL
+     WHERE business_id = $1 AND reply_id IS NOT NULL`,
     [businessId],
   );
 }

@@ -42,7 +42,7 @@ export const PRIVACY_NOTICE: LegalDocument = {
       paragraphs: ['Other users never see your account’s email address or phone number.'],
       items: [
         'Everyone can see what you publish, also through shared links on the web. Your name and photo appear on your reviews and listings.',
-        'Businesses in the category and city that you choose see your quote request, with your first name. An offer is seen only by its business and the customer.',
+        'Businesses in the category and city that you choose see your quote request, with your first name. An offer is seen only by its business and the customer. Moderators see its note when it’s reported or contains a watched term.',
         'A chat is seen by its two members. Messages, like posts, are checked automatically against a list of watched terms. Moderators see a single message when it’s reported or contains such a term, never the rest of the chat.',
         'Moderators see reports, with a copy of the reported content, and business claims. Authors aren’t told who reported them.',
         'Business owners see how many people viewed their page, not who.',

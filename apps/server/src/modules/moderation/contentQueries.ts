@@ -9,6 +9,20 @@ export async function isStoryActive(db: Database, storyId: string, now: Date): P
   return result.rowCount === 1;
 }
 
+export async function isOfferRecipient(
+  db: Database,
+  userId: string,
+  offerId: string,
+): Promise<boolean> {
+  const result = await db.query(
+    `SELECT FROM offers offer
+     JOIN quote_requests request ON request.id = offer.request_id
+     WHERE offer.id = $1 AND request.customer_id = $2`,
+    [offerId, userId],
+  );
+  return result.rowCount === 1;
+}
+
 export async function canReadMessage(
   db: Database,
   userId: string,

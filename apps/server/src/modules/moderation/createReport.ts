@@ -8,7 +8,7 @@ import { getCampaign } from '../campaigns';
 import { getListing } from '../listings';
 import { getQuoteRequest } from '../quotes';
 import { findReportableContent, storeReport, type ReportableContent } from '../reports';
-import { canReadMessage, isStoryActive } from './contentQueries';
+import { canReadMessage, isOfferRecipient, isStoryActive } from './contentQueries';
 
 /** Throws `not_found` for visible content that an expiry or its audience keeps from `userId`. */
 async function assertReadable(
@@ -22,6 +22,9 @@ async function assertReadable(
   if (targetType === 'campaign') await getCampaign(context, userId, targetId);
   if (targetType === 'quote_request') await getQuoteRequest(context, userId, targetId);
   if (targetType === 'story' && !(await isStoryActive(db, targetId, now))) {
+    throw new ApiError('not_found');
+  }
+  if (targetType === 'offer_note' && !(await isOfferRecipient(db, userId, targetId))) {
     throw new ApiError('not_found');
   }
   if (targetType === 'message' && !(await canReadMessage(db, userId, targetId))) {

@@ -4,12 +4,14 @@ import type { ClaimSubject, Description, HideSubject, ReportSubject } from './su
 
 const CONTENT_NOUNS: Record<ReportTargetType, string> = {
   review: 'review',
+  review_reply: 'reply',
   listing: 'listing',
   story: 'story',
   business: 'business',
   campaign: 'campaign',
   event: 'event',
   quote_request: 'quote request',
+  offer_note: 'offer note',
   message: 'message',
   user: 'account',
 };
@@ -18,12 +20,14 @@ export function describeHide(subject: HideSubject): Description {
   const { targetType, targetId, businessId } = subject;
   const paths: Record<ReportTargetType, string> = {
     review: `/businesses/${businessId}/reviews`,
+    review_reply: `/businesses/${businessId}/reviews`,
     listing: `/listings/${targetId}`,
     story: `/businesses/${businessId}/stories`,
     business: `/businesses/${targetId}`,
     campaign: `/campaigns/${targetId}`,
     event: `/events/${targetId}`,
     quote_request: `/quote-requests/${targetId}`,
+    offer_note: `/businesses/${businessId}/quote-requests/${subject.requestId}`,
     message: `/conversations/${subject.conversationId}`,
     user: '/profile',
   };

@@ -5,6 +5,7 @@ import type { NotificationType } from '@townlane/contract';
 
 import { buildActiveListingSql } from '../../db/visibilitySql';
 import { buildFirstNameUserSql, buildPublicUserSql } from '../account';
+import { OFFER_NOTE_SQL } from '../quotes';
 
 function buildUnblockedSql(otherUserIdSql: string): string {
   return `NOT EXISTS (
@@ -27,7 +28,7 @@ const QUOTE_REQUEST_SQL = `
 
 const OFFER_SQL = `
   SELECT request.id AS "requestId", request.title, request.status AS "requestStatus",
-    business.id AS "businessId", business.name AS "businessName", offer.note,
+    business.id AS "businessId", business.name AS "businessName", ${OFFER_NOTE_SQL} AS note,
     json_build_object('amount', offer.price, 'currency', request.currency) AS price,
     ${CUSTOMER_NAME_SQL} AS "customerName"
   FROM offers offer
@@ -77,7 +78,8 @@ const REVIEW_SQL = `
 const RECEIVED_REVIEW_SQL = `${REVIEW_SQL}
   AND business.owner_id = notification.user_id AND ${buildUnblockedSql('author.id')}`;
 const REPLIED_REVIEW_SQL = `${REVIEW_SQL}
-  AND review.reply_text IS NOT NULL AND ${buildUnblockedSql('business.owner_id')}`;
+  AND review.reply_text IS NOT NULL AND review.reply_hidden_reason IS NULL
+  AND ${buildUnblockedSql('business.owner_id')}`;
 
 const LISTING_SQL = `
   SELECT id AS "listingId", title, photo_urls[1] AS "imageUrl", expires_at <= $1 AS "isExpired"
@@ -109,7 +111,8 @@ const EVENT_SQL = `
 
 const HIDE_ACTION_SQL = `
   SELECT target_type AS "targetType", target_id AS "targetId", business_id AS "businessId", reason,
-    (SELECT conversation_id FROM messages WHERE id = action.target_id) AS "conversationId"
+    (SELECT conversation_id FROM messages WHERE id = action.target_id) AS "conversationId",
+    (SELECT request_id FROM offers WHERE id = action.target_id) AS "requestId"
   FROM moderation_actions action
   WHERE id = notification.subject_id AND is_in_effect
     AND moderator_id IS DISTINCT FROM notification.user_id`;

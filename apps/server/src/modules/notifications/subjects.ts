@@ -74,6 +74,7 @@ export interface HideSubject {
   targetId: string;
   businessId: string | null;
   conversationId: string | null;
+  requestId: string | null;
   reason: string;
 }
 

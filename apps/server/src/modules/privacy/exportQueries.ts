@@ -18,7 +18,8 @@ export const EXPORT_QUERIES: Record<string, string> = {
     SELECT id, business_id, stars, text, hidden_reason, created_at, updated_at, deleted_at
     FROM reviews WHERE author_id = $1 ORDER BY created_at`,
   reviewReplies: `
-    SELECT id AS review_id, business_id, reply_text AS text, replied_at
+    SELECT id AS review_id, business_id, reply_text AS text, reply_hidden_reason AS hidden_reason,
+      replied_at
     FROM reviews WHERE ${OWNED_BY_USER_SQL} AND reply_text IS NOT NULL ORDER BY replied_at`,
   listings: `
     SELECT id, business_id, kind, deal_type, title, description, price, price_period, currency,
@@ -32,7 +33,7 @@ export const EXPORT_QUERIES: Record<string, string> = {
   offers: `
     SELECT id, request_id, business_id, price,
       (SELECT currency FROM quote_requests WHERE id = request_id), duration_days, note, valid_until,
-      status, created_at
+      status, note_hidden_reason, created_at
     FROM offers WHERE ${OWNED_BY_USER_SQL} ORDER BY created_at`,
   campaigns: `
     SELECT id, business_id, title, body, badge, image_url, starts_at, ends_at, hidden_reason,

@@ -58,7 +58,8 @@ const INBOX_COLUMNS_SQL = `${buildRequestColumnsSql('$2')},
   END AS "photoUrls",
   CASE WHEN offer.status = 'accepted' THEN offer.id END AS "acceptedOfferId",
   CASE WHEN offer.status = 'accepted' THEN request.customer_id END AS "customerId",
-  business.id AS "businessId", offer.id AS "offerId", ${IS_DISMISSED_SQL} AS "isDismissed"`;
+  business.id AS "businessId", offer.id AS "offerId",
+  offer.note_hidden_reason AS "noteHiddenReason", ${IS_DISMISSED_SQL} AS "isDismissed"`;
 
 const OPEN_ENTRIES_SQL = `
   SELECT request.id AS request_id, request.expires_at AS sort_time, request.created_at

@@ -16,4 +16,5 @@ export {
   buildPhotoAccessSql,
   buildRequestStatusSql,
   buildVisibleOfferSql,
+  OFFER_NOTE_SQL,
 } from './sql';

@@ -12,6 +12,7 @@ import {
   buildOfferStatusSql,
   buildOpenRequestSql,
   IS_BUSINESS_AVAILABLE_SQL,
+  OFFER_NOTE_SQL,
 } from './sql';
 
 interface NewOffer extends CreateOfferInput {
@@ -39,7 +40,8 @@ function buildSelectOffersSql(nowSql: string): string {
         'hireCount', business.hire_count,
         'isAvailable', ${IS_BUSINESS_AVAILABLE_SQL}
       ) AS business,
-      offer.price, request.currency, offer.duration_days AS "durationDays", offer.note,
+      offer.price, request.currency, offer.duration_days AS "durationDays",
+      ${OFFER_NOTE_SQL} AS note,
       offer.valid_until AS "validUntil", offer.expires_at AS "expiresAt",
       ${buildOfferStatusSql('offer', 'request', nowSql)} AS status,
       offer.created_at AS "createdAt", offer.accepted_at AS "acceptedAt"

@@ -21,6 +21,7 @@ import { createPage, parseCursor } from '../../db/pagination';
 import { enqueueJob } from '../../jobs/enqueueJob';
 import { consumeDailyCap } from '../../rateLimits';
 import { lockBusinesses } from '../businesses';
+import { screenContent } from '../reports';
 import { deleteDismissal } from './dismissalQueries';
 import { listOfferHighlights } from './highlightQueries';
 import { recomputeHireCounts } from './hireQueries';
@@ -92,6 +93,7 @@ export async function sendOffer(
   const dayAfter = addDaysToDate(input.validUntil, 1);
   const expiresAt = parseLocalDateTime(dayAfter, '00:00', request.timeZone);
   const offerId = await insertOffer(db, { ...input, requestId, createdAt: now, expiresAt });
+  await screenContent(context, 'offer_note', offerId);
   await enqueueJob(db, 'notify_offer_sent', { offerId });
   return getOffer(db, offerId, now);
 }

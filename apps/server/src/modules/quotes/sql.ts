@@ -69,6 +69,8 @@ export function buildLiveOfferSql(nowSql: string): string {
   return `offer.status = 'sent' AND least(offer.expires_at, request.expires_at) > ${nowSql}`;
 }
 
+export const OFFER_NOTE_SQL = `CASE WHEN offer.note_hidden_reason IS NULL THEN offer.note ELSE '' END`;
+
 export const REQUEST_JOINS_SQL = `
   JOIN users customer ON customer.id = request.customer_id
   JOIN categories category ON category.id = request.category_id

@@ -17,13 +17,21 @@ export interface Hide {
 
 const TABLE_NAMES: Record<HideableType, string> = {
   review: 'reviews',
+  review_reply: 'reviews',
   listing: 'listings',
   story: 'stories',
   business: 'businesses',
   campaign: 'campaigns',
   event: 'events',
   quote_request: 'quote_requests',
+  offer_note: 'offers',
   message: 'messages',
+};
+
+/** A reply and a note are stored in the row of their review or offer. */
+const REASON_COLUMNS: Partial<Record<HideableType, string>> = {
+  review_reply: 'reply_hidden_reason',
+  offer_note: 'note_hidden_reason',
 };
 
 export async function updateHiddenReason(
@@ -32,7 +40,10 @@ export async function updateHiddenReason(
   id: string,
   reason: string | null,
 ): Promise<void> {
-  await db.query(`UPDATE ${TABLE_NAMES[type]} SET hidden_reason = $2 WHERE id = $1`, [id, reason]);
+  const reasonColumn = REASON_COLUMNS[type] ?? 'hidden_reason';
+  const idColumn = type === 'review_reply' ? 'reply_id' : 'id';
+  const sql = `UPDATE ${TABLE_NAMES[type]} SET ${reasonColumn} = $2 WHERE ${idColumn} = $1`;
+  await db.query(sql, [id, reason]);
 }
 
 /**

@@ -28,8 +28,10 @@ async function isRepost(
 export async function inheritHide(context: Context, content: ReportableContent): Promise<boolean> {
   const { db, now } = context;
   const { targetType, targetId, snapshot } = content;
-  // A reposted review reuses its hidden row. A message or an account cannot be deleted and reposted.
-  if (targetType === 'review' || targetType === 'message' || targetType === 'user') return false;
+  // A reposted review or reply reuses its hidden row.
+  if (targetType === 'review' || targetType === 'review_reply') return false;
+  // A message or an account cannot be deleted and reposted.
+  if (targetType === 'message' || targetType === 'user') return false;
 
   for (const hide of await listEarlierHides(db, targetType, content)) {
     if (!(await isRepost(context, content, hide))) continue;

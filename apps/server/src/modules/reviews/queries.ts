@@ -5,23 +5,30 @@ import type { TimeKeyset } from '../../db/pagination';
 import { queryOptionalRow, queryRows, SqlParameters, type Database } from '../../db/query';
 import { buildPublicUserSql } from '../account';
 
-// The count probes an index for each review, where EXISTS would hash every hire.
-const SELECT_REVIEWS_SQL = `
-  SELECT review.id, review.business_id AS "businessId", review.author_id AS "authorId",
-    (SELECT ${buildPublicUserSql('users')} FROM users WHERE users.id = review.author_id) AS author,
-    review.stars, review.text,
-    (
-      SELECT count(*) > 0 FROM hires
-      WHERE customer_id = review.author_id AND business_id = review.business_id
-    ) AS "isVerifiedHire",
-    CASE WHEN review.reply_text IS NOT NULL THEN json_build_object(
-      'text', review.reply_text,
-      'repliedAt', ${buildIsoTimestampSql('review.replied_at')}
-    ) END AS reply,
-    CASE WHEN review.is_visible THEN 'visible' ELSE 'hidden' END AS status,
-    review.hidden_reason AS "hiddenReason", review.created_at AS "createdAt",
-    review.updated_at AS "updatedAt"
-  FROM reviews review`;
+function buildSelectReviewsSql(viewerIdSql: string): string {
+  // The count probes an index for each review, where EXISTS would hash every hire.
+  return `
+    SELECT review.id, review.business_id AS "businessId", review.author_id AS "authorId",
+      (SELECT ${buildPublicUserSql('users')} FROM users WHERE users.id = review.author_id) AS author,
+      review.stars, review.text,
+      (
+        SELECT count(*) > 0 FROM hires
+        WHERE customer_id = review.author_id AND business_id = review.business_id
+      ) AS "isVerifiedHire",
+      CASE WHEN review.reply_text IS NOT NULL AND (
+        review.reply_hidden_reason IS NULL
+        OR ${viewerIdSql} = (SELECT owner_id FROM businesses WHERE id = review.business_id)
+      ) THEN json_build_object(
+        'id', review.reply_id,
+        'text', review.reply_text,
+        'hiddenReason', review.reply_hidden_reason,
+        'repliedAt', ${buildIsoTimestampSql('review.replied_at')}
+      ) END AS reply,
+      CASE WHEN review.is_visible THEN 'visible' ELSE 'hidden' END AS status,
+      review.hidden_reason AS "hiddenReason", review.created_at AS "createdAt",
+      review.updated_at AS "updatedAt"
+    FROM reviews review`;
+}
 
 /** A visible review of a business that `viewerId` may see, or any review that they wrote. */
 export function findReviewById(
@@ -31,7 +38,7 @@ export function findReviewById(
 ): Promise<Review | null> {
   return queryOptionalRow(
     db,
-    `${SELECT_REVIEWS_SQL}
+    `${buildSelectReviewsSql('$2')}
      JOIN businesses business ON business.id = review.business_id
      WHERE review.id = $1 AND (
        (review.is_visible AND (business.is_visible OR business.owner_id = $2))
@@ -48,7 +55,7 @@ export function findReviewByAuthor(
 ): Promise<Review | null> {
   return queryOptionalRow(
     db,
-    `${SELECT_REVIEWS_SQL}
+    `${buildSelectReviewsSql('$2')}
      WHERE review.business_id = $1 AND review.author_id = $2 AND review.deleted_at IS NULL`,
     [businessId, authorId],
   );
@@ -57,7 +64,7 @@ export function findReviewByAuthor(
 /** Newest first. */
 export function listVisibleReviews(
   db: Database,
-  filter: { businessId: string; stars?: number },
+  filter: { businessId: string; viewerId: string | null; stars?: number },
   after: TimeKeyset | null,
   rowCount: number,
 ): Promise<Review[]> {
@@ -69,7 +76,7 @@ export function listVisibleReviews(
   }
   return queryRows(
     db,
-    `${SELECT_REVIEWS_SQL}
+    `${buildSelectReviewsSql(parameters.addValue(filter.viewerId))}
      WHERE review.is_visible AND ${conditions.join(' AND ')}
      ORDER BY review.created_at DESC, review.id DESC
      LIMIT ${parameters.addValue(rowCount)}`,

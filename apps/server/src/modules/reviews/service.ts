@@ -21,6 +21,7 @@ import {
   listVisibleReviews,
 } from './queries';
 import {
+  clearReviewReply,
   insertReview,
   lockReviewedBusiness,
   markReviewDeleted,
@@ -69,7 +70,8 @@ export async function getReviewPage(
 ): Promise<Page<Review>> {
   const after = parseCursor(cursor, timeKeysetSchema);
   await getBusiness(context, viewerId, businessId);
-  const rows = await listVisibleReviews(context.db, { businessId, stars }, after, limit + 1);
+  const filter = { businessId, viewerId, stars };
+  const rows = await listVisibleReviews(context.db, filter, after, limit + 1);
   return createPage(rows, limit, (row) => [row.createdAt, row.id]);
 }
 
@@ -143,7 +145,8 @@ export async function saveReviewReply(
   text: string,
 ): Promise<Review> {
   const review = await lockReceivedReview(context, ownerId, reviewId);
-  await updateReviewReply(context.db, reviewId, { text, repliedAt: context.now });
+  const replyId = await updateReviewReply(context.db, reviewId, text, context.now);
+  await screenContent(context, 'review_reply', replyId);
   if (!review.reply) await enqueueJob(context.db, 'notify_review_replied', { reviewId });
   return getReview(context, ownerId, reviewId);
 }
@@ -154,5 +157,5 @@ export async function deleteReviewReply(
   reviewId: string,
 ): Promise<void> {
   await lockReceivedReview(context, ownerId, reviewId);
-  await updateReviewReply(context.db, reviewId, null);
+  await clearReviewReply(context.db, reviewId);
 }

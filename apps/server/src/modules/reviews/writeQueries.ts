@@ -1,6 +1,6 @@
 import type { CreateReviewInput, UpdateReviewInput } from '@townlane/contract';
 
-import { queryOptionalRow, type Database } from '../../db/query';
+import { queryOptionalRow, queryRow, type Database } from '../../db/query';
 import { lockBusinesses } from '../businesses';
 
 /** Returns the review's id, or null if the author already has one. A deleted one is reused. */
@@ -45,15 +45,27 @@ export async function markReviewDeleted(db: Database, reviewId: string, now: Dat
   );
 }
 
+/** Returns the reply's id. */
 export async function updateReviewReply(
   db: Database,
   reviewId: string,
-  reply: { text: string; repliedAt: Date } | null,
-): Promise<void> {
-  await db.query('UPDATE reviews SET reply_text = $2, replied_at = $3 WHERE id = $1', [
+  text: string,
+  now: Date,
+): Promise<string> {
+  const row = await queryRow<{ id: string }>(
+    db,
+    `UPDATE reviews
+     SET reply_id = coalesce(reply_id, gen_random_uuid()), reply_text = $2, replied_at = $3
+     WHERE id = $1
+     RETURNING reply_id AS id`,
+    [reviewId, text, now],
+  );
+  return row.id;
+}
+
+export async function clearReviewReply(db: Database, reviewId: string): Promise<void> {
+  await db.query('UPDATE reviews SET reply_text = NULL, replied_at = NULL WHERE id = $1', [
     reviewId,
-    reply?.text,
-    reply?.repliedAt,
   ]);
 }
 

@@ -60,7 +60,12 @@ export function OfferComparison({ request, refetchRequest }: OfferComparisonProp
     <Screen
       header={
         <Header title={isOpen && hasOffers ? 'Compare offers' : 'Your request'}>
-          <RequestMenu request={request} now={now} onShowDetails={detailsSheet.onOpen} />
+          <RequestMenu
+            request={request}
+            offers={selectedOffer ? [selectedOffer] : offers}
+            now={now}
+            onShowDetails={detailsSheet.onOpen}
+          />
         </Header>
       }
     >

@@ -1,10 +1,10 @@
-import { findWithdrawRefusal, type Offer, type QuoteRequest } from '@townlane/contract';
+import { findWithdrawRefusal, type Offer, type InboxRequest } from '@townlane/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useWriteGuard } from '@/auth';
 import { formatCount, formatDate, formatPrice, formatTimeAgo } from '@/lib';
-import { Button, Card, Text, useConfirmation } from '@/ui';
+import { Button, Card, HiddenNotice, Text, useConfirmation } from '@/ui';
 
 import { useWithdrawOffer } from '../mutationHooks';
 
@@ -22,7 +22,7 @@ function Term({ label, value }: { label: string; value: string }): ReactNode {
 }
 
 interface OwnOfferCardProps {
-  request: QuoteRequest;
+  request: InboxRequest;
   offer: Offer;
   now: Date;
 }
@@ -63,6 +63,7 @@ export function OwnOfferCard({ request, offer, now }: OwnOfferCardProps): ReactN
           {offer.note}
         </Text>
       ) : null}
+      <HiddenNotice reason={request.noteHiddenReason} />
       {findWithdrawRefusal(request, offer, now) ? null : (
         <View className="-mb-4 border-t border-divider">
           <Button

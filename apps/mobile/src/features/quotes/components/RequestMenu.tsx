@@ -1,19 +1,23 @@
-import { canCancelQuoteRequest, type CustomerQuoteRequest } from '@townlane/contract';
+import { canCancelQuoteRequest, type CustomerQuoteRequest, type Offer } from '@townlane/contract';
 import type { ReactNode } from 'react';
 
 import { useWriteGuard } from '@/auth';
+import { useReportActionFactory } from '@/features/reports';
 import { OverflowMenu, useConfirmation, type SheetAction } from '@/ui';
 
 import { useCancelQuoteRequest } from '../mutationHooks';
 
 interface RequestMenuProps {
   request: CustomerQuoteRequest;
+  /** The offers whose notes can be reported. */
+  offers: Offer[];
   now: Date;
   onShowDetails: () => void;
 }
 
-export function RequestMenu({ request, now, onShowDetails }: RequestMenuProps): ReactNode {
+export function RequestMenu({ request, offers, now, onShowDetails }: RequestMenuProps): ReactNode {
   const guardWrite = useWriteGuard();
+  const createReportAction = useReportActionFactory();
   const requestConfirmation = useConfirmation();
   const { mutate: cancelRequest } = useCancelQuoteRequest();
 
@@ -31,6 +35,13 @@ export function RequestMenu({ request, now, onShowDetails }: RequestMenuProps): 
   const actions: SheetAction[] = [
     { label: 'Request details', icon: 'document-text-outline', onPress: onShowDetails },
   ];
+  for (const { id, note, business } of offers) {
+    if (!note || !business.isAvailable) continue;
+    actions.push({
+      ...createReportAction('offer_note', id),
+      label: `Report note from ${business.name}`,
+    });
+  }
   if (canCancelQuoteRequest(request, now)) {
     actions.push({
       label: 'Cancel request',

@@ -39,6 +39,7 @@ export const ReviewItem = memo(function ReviewItem({
             {` · ${formatTimeAgo(review.reply.repliedAt)}`}
           </Text>
           <ExpandableText key={review.id} text={review.reply.text} />
+          <HiddenNotice reason={review.reply.hiddenReason} className="mt-1" />
         </View>
       ) : null}
       {isBusinessOwner && !review.reply ? (

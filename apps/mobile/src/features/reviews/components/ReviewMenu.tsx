@@ -52,5 +52,8 @@ export function ReviewMenu({ review, isBusinessOwner }: ReviewMenuProps): ReactN
     );
   }
   if (!isAuthor) actions.push(createReportAction('review', review.id));
+  if (!isBusinessOwner && review.reply) {
+    actions.push(createReportAction('review_reply', review.reply.id));
+  }
   return <OverflowMenu title="Review options" actions={actions} />;
 }
