@@ -44,6 +44,8 @@ function createRequestHandler(dependencies: Dependencies, route: Route): Request
   const isWrite = route.method !== 'get';
 
   return async (request, response) => {
+    // Otherwise a phone's HTTP cache writes each response to disk, unencrypted and past a sign-out.
+    response.set('Cache-Control', 'no-store');
     const context = createContext(dependencies);
     const user = await authenticateRequest(context, request);
     assertAccess(route.access, user);

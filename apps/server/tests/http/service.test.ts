@@ -12,6 +12,12 @@ it('reports its health', async () => {
   expect(response.body).toEqual({ status: 'ok' });
 });
 
+it('keeps its responses out of the phone’s HTTP cache', async () => {
+  const response = await server.guest.get('/categories');
+
+  expect(response.headers['cache-control']).toBe('no-store');
+});
+
 it('describes every route in the OpenAPI document', async () => {
   const response = await server.guest.get('/openapi.json');
 

@@ -16,7 +16,6 @@ function sendUnsubscribePage(
   templateName: string,
   subscription: Subscription | null,
 ): void {
-  response.set('Cache-Control', 'no-store');
   if (subscription) {
     const topicName = NOTIFICATION_TOPICS[subscription.topic].label.toLowerCase();
     sendPage(context, response, templateName, { title: 'Unsubscribe', topicName });

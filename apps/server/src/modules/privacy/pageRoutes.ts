@@ -17,7 +17,6 @@ type Step = 'email' | 'code' | 'done';
 const formSchema = z.object({ email: z.string().default(''), code: z.string().default('') });
 
 function sendStep(context: Context, response: Response, step: Step, data: object): void {
-  response.set('Cache-Control', 'no-store');
   sendPage(context, response, `deletion/${step}`, {
     title: 'Delete your account',
     effects: DELETION_EFFECTS,

@@ -27,9 +27,6 @@ export const privacyRoutes: Route[] = [
     summary: 'Export the data of the signed-in account',
     access: 'session',
     response: dataExportSchema,
-    handle({ context, user, response }) {
-      response.set('Cache-Control', 'no-store');
-      return exportUserData(context, user.id);
-    },
+    handle: ({ context, user }) => exportUserData(context, user.id),
   }),
 ];

@@ -44,8 +44,6 @@ export async function sendSharePage(
   resource: ShareResource,
   id: string,
 ): Promise<void> {
-  // A cached copy would outlive a moderator's hide.
-  response.set('Cache-Control', 'no-store');
   const page = await findSharePage(context, resource, id);
   if (!page) {
     const data = { title: 'No longer available', appUrl: APP_URL };
