@@ -13,3 +13,14 @@ export function openDurableImageDirectory(): Directory {
 export function openSharedFileDirectory(): Directory {
   return openDirectory(Paths.cache, 'shared');
 }
+
+/** Every directory that holds an account's files. */
+export function openAccountDirectories(): Directory[] {
+  return [
+    openDurableImageDirectory(),
+    openSharedFileDirectory(),
+    // expo-image-picker and expo-image-manipulator each leave a copy of every picked photo.
+    openDirectory(Paths.cache, 'ImagePicker'),
+    openDirectory(Paths.cache, 'ImageManipulator'),
+  ];
+}

@@ -31,6 +31,12 @@ describe('fileService', () => {
     });
   });
 
+  it('rejects the upload of a missing file', async () => {
+    await expect(fileService.createUploadPart('file:///cache/purged.jpg')).rejects.toThrow(
+      'no longer on this phone',
+    );
+  });
+
   it('copies a durable image to the document directory', async () => {
     const key = await fileService.saveDurableImage(PICKED_URI);
 
@@ -58,6 +64,18 @@ describe('fileService', () => {
 
     expect([...fileContents.keys()]).toEqual([PICKED_URI]);
   });
+
+  it.each(['ImagePicker', 'ImageManipulator'])(
+    'clears the photos in %s with the account',
+    async (directoryName) => {
+      const uri = `file:///cache/${directoryName}/photo.jpg`;
+      fileContents.set(uri, 'pixels');
+
+      await fileService.clearAccountFiles();
+
+      expect(fileContents.has(uri)).toBe(false);
+    },
+  );
 
   it('clears the image cache with the account', async () => {
     await fileService.clearAccountFiles();
