@@ -26,20 +26,32 @@ function compactQuery(query: PersistedQuery): PersistedQuery {
   };
 }
 
-/** Keeps the most recently updated queries that fit in MAX_CACHE_LENGTH characters. */
-function serializeClient(client: PersistedClient): string {
-  const newestFirst = client.clientState.queries
-    .map(compactQuery)
-    .sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
+/**
+ * Keeps the most recently updated queries that fit in MAX_CACHE_LENGTH characters. It runs on the
+ * JavaScript thread up to once a second, so it reuses the JSON of each unchanged query.
+ */
+function createSerializer(): (client: PersistedClient) => string {
+  let previousJsonByVersion = new Map<string, string>();
 
-  const queries: PersistedQuery[] = [];
-  let totalLength = 0;
-  for (const query of newestFirst) {
-    totalLength += JSON.stringify(query).length;
-    if (totalLength > MAX_CACHE_LENGTH) break;
-    queries.push(query);
-  }
-  return JSON.stringify({ ...client, clientState: { mutations: [], queries } });
+  return ({ buster, timestamp, clientState }) => {
+    const newestFirst = [...clientState.queries].sort(
+      (first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+    );
+
+    const jsonByVersion = new Map<string, string>();
+    let totalLength = 0;
+    for (const query of newestFirst) {
+      const version = `${query.queryHash}:${query.state.dataUpdatedAt}:${query.state.dataUpdateCount}`;
+      const json = previousJsonByVersion.get(version) ?? JSON.stringify(compactQuery(query));
+      totalLength += json.length;
+      if (totalLength > MAX_CACHE_LENGTH) break;
+      jsonByVersion.set(version, json);
+    }
+    previousJsonByVersion = jsonByVersion;
+
+    const stateJson = `{"mutations":[],"queries":[${[...jsonByVersion.values()].join()}]}`;
+    return `{"buster":${JSON.stringify(buster)},"timestamp":${timestamp},"clientState":${stateJson}}`;
+  };
 }
 
 /** A query whose gcTime is 0 must not outlive its screen, even across a restart. */
@@ -51,7 +63,11 @@ export function createPersistOptions(
   storage: KeyValueStore,
 ): Omit<PersistQueryClientOptions, 'queryClient'> {
   return {
-    persister: createAsyncStoragePersister({ storage, key: 'queries', serialize: serializeClient }),
+    persister: createAsyncStoragePersister({
+      storage,
+      key: 'queries',
+      serialize: createSerializer(),
+    }),
     buster: CACHE_VERSION,
     maxAge: MAX_CACHE_AGE_MS,
     dehydrateOptions: { shouldDehydrateQuery },

@@ -58,6 +58,31 @@ describe('the persisted query cache', () => {
     expect(restoredClient.getQueriesData({}).map(([queryKey]) => queryKey[1])).toEqual([3, 2]);
   });
 
+  it('serializes unchanged data once', async () => {
+    const queryClient = createClient();
+    const options = { queryClient, ...createPersistOptions(new InMemoryKeyValueStore()) };
+    const toJSON = jest.fn(() => 'cached');
+    queryClient.setQueryData(['businesses'], { toJSON });
+
+    await persistQueryClientSave(options);
+    await persistQueryClientSave(options);
+
+    expect(toJSON).toHaveBeenCalledTimes(1);
+  });
+
+  it('stores the later of two updates in one millisecond', async () => {
+    const queryClient = createClient();
+    const storage = new InMemoryKeyValueStore();
+    const options = { queryClient, ...createPersistOptions(storage) };
+
+    for (const data of ['first', 'second']) {
+      queryClient.setQueryData(['businesses'], data, { updatedAt: 1 });
+      await persistQueryClientSave(options);
+    }
+
+    expect((await restoreClient(storage)).getQueryData(['businesses'])).toBe('second');
+  });
+
   it('keeps data whose refetch failed', async () => {
     const queryClient = await createClientWithFailedRefetch(503);
 
