@@ -1,6 +1,6 @@
 import { countCodePoints, MESSAGE_TEXT_LIMITS } from '@townlane/contract';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { useDeviceServices } from '@/device';
 import { formatInteger, showToast, useDisclosure } from '@/lib';
@@ -62,6 +62,8 @@ export function Composer({ conversationId, onSend }: ComposerProps): ReactNode {
               aria-label="Message"
               placeholder="Message"
               multiline
+              // iOS keeps the height of the text that it held before a send.
+              numberOfLines={Platform.OS === 'ios' && draft === '' ? 1 : undefined}
               value={draft}
               onChangeText={handleChangeText}
               style={{ maxHeight: MAX_INPUT_HEIGHT, paddingTop: 11, paddingBottom: 11 }}

@@ -15,6 +15,8 @@ import { TypingIndicator } from './TypingIndicator';
 
 /** Past this distance from the newest message, an arriving one no longer scrolls the list. */
 const AUTOSCROLL_DISTANCE = 160;
+// Always set: when it is turned on again, iOS jumps to the anchor that it had before.
+const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: AUTOSCROLL_DISTANCE };
 
 interface MessageListProps {
   conversation: Conversation;
@@ -74,10 +76,9 @@ export function MessageList({ conversation, listRef }: MessageListProps): ReactN
         contentContainerStyle={{ paddingVertical: 12 }}
         initialNumToRender={16}
         windowSize={11}
-        maintainVisibleContentPosition={isScrolledUp ? { minIndexForVisible: 0 } : undefined}
+        maintainVisibleContentPosition={SCROLL_ANCHOR}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        scrollEventThrottle={100}
         onScroll={({ nativeEvent }) =>
           setIsScrolledUp(nativeEvent.contentOffset.y > AUTOSCROLL_DISTANCE)
         }
