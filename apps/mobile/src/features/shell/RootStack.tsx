@@ -8,7 +8,8 @@ import { useDevicePositionRefresh } from '@/ui';
 
 import { RouteIdGate } from './RouteIdGate';
 
-const STACK_OPTIONS = { headerShown: false };
+// From iOS 26 a swipe anywhere goes back, and competes with the map, the gallery and the chart.
+const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 // A native modal would cover the sheets and toasts at the root, so these are cards that slide up.
 const MODAL_OPTIONS = {

@@ -24,6 +24,9 @@ function AppTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
 
   function selectTab(name: string): void {
     haptics.playSelection();
+    // On the current tab, useScrollToTop responds to this event.
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
     navigation.navigate(name);
   }
 

@@ -37,7 +37,7 @@ export function DetailScreen({
 }: DetailScreenProps): ReactNode {
   const insets = useSafeAreaInsets();
   const heroHeight = useHeroHeight();
-  const refreshControl = useRefreshControl(onRefresh);
+  const refreshControl = useRefreshControl(onRefresh, insets.top);
   const [isHeaderSolid, setIsHeaderSolid] = useState(false);
 
   const solidHeaderOffset = heroHeight - RADII.xl - insets.top - HEADER_HEIGHT;
@@ -72,7 +72,7 @@ export function DetailScreen({
 
       <ScrollView
         refreshControl={refreshControl}
-        scrollEventThrottle={32}
+        scrollEventThrottle={16}
         onScroll={(event) =>
           setIsHeaderSolid(event.nativeEvent.contentOffset.y > solidHeaderOffset)
         }

@@ -1,4 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useScrollToTop } from 'expo-router';
 import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 
@@ -52,6 +53,7 @@ export function PagedList<Item extends { id: string | number }>({
   const refreshControl = useRefreshControl(query.refetch);
   const listRef = useRef<FlashListRef<Item>>(null);
   useRefetchOnFocus(query);
+  useScrollToTop(listRef);
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
   }, [scrollResetKey]);

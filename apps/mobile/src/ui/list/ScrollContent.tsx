@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { useBottomPadding } from '../layout/useBottomPadding';
@@ -13,8 +14,11 @@ interface ScrollContentProps {
 export function ScrollContent({ onRefresh, children }: ScrollContentProps): ReactNode {
   const paddingBottom = useBottomPadding();
   const refreshControl = useRefreshControl(onRefresh);
+  const scrollRef = useRef<ScrollView>(null);
+  useScrollToTop(scrollRef);
   return (
     <ScrollView
+      ref={scrollRef}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       refreshControl={refreshControl}

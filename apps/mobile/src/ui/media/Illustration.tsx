@@ -15,6 +15,7 @@ export function Illustration({
     <Image
       source={ILLUSTRATIONS[name]}
       contentFit="contain"
+      cachePolicy="memory-disk"
       accessibilityLabel=""
       style={{ width: size, height: size }}
     />

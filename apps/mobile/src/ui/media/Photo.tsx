@@ -41,6 +41,8 @@ export function Photo({
     <Image
       source={source}
       recyclingKey={url}
+      // By default a recycled row would read and decode its thumbnail again.
+      cachePolicy={size === 'thumbnail' ? 'memory-disk' : 'disk'}
       accessibilityLabel={label}
       transition={120}
       style={StyleSheet.absoluteFill}

@@ -1,6 +1,11 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { createContext, use, type ReactNode } from 'react';
-import { TextInput as NativeTextInput, type TextInputProps, type TextStyle } from 'react-native';
+import {
+  Platform,
+  TextInput as NativeTextInput,
+  type TextInputProps,
+  type TextStyle,
+} from 'react-native';
 
 import { FONT_FAMILIES, MAX_FONT_SCALE, TEXT_VARIANTS, useTheme } from '@/theme';
 
@@ -24,6 +29,8 @@ export function TextInput({ style, ...inputProps }: TextInputProps): ReactNode {
     <Input
       placeholderTextColor={colors.subtle}
       cursorColor={colors.primary}
+      // On iOS this is the caret's colour. On Android it would be an opaque highlight.
+      selectionColor={Platform.OS === 'ios' ? colors.primary : undefined}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       textAlignVertical={inputProps.multiline ? 'top' : 'center'}

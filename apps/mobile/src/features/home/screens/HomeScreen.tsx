@@ -1,5 +1,6 @@
 import type { City } from '@townlane/contract';
-import { useState, type ReactNode } from 'react';
+import { useScrollToTop } from 'expo-router';
+import { useRef, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -24,11 +25,13 @@ function CityHome({ city }: { city: City }): ReactNode {
   const query = useHome(city.id);
   const insets = useSafeAreaInsets();
   const paddingBottom = useBottomPadding();
-  const refreshControl = useRefreshControl(query.refetch);
+  const refreshControl = useRefreshControl(query.refetch, insets.top);
+  const scrollRef = useRef<ScrollView>(null);
   const [heroHeight, setHeroHeight] = useState(Infinity);
   const [isSearchPinned, setIsSearchPinned] = useState(false);
   const pinOffset = heroHeight - PINNED_SEARCH_BAR_HEIGHT - insets.top;
   useRefetchOnFocus(query);
+  useScrollToTop(scrollRef);
 
   return (
     <View className="flex-1">
@@ -39,6 +42,7 @@ function CityHome({ city }: { city: City }): ReactNode {
         style={{ backgroundColor: SKYLINE_COLORS.skyTop }}
       />
       <ScrollView
+        ref={scrollRef}
         contentContainerStyle={{ flexGrow: 1 }}
         refreshControl={refreshControl}
         scrollEventThrottle={16}

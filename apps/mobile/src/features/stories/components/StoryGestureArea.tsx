@@ -6,6 +6,8 @@ import { scheduleOnRN } from 'react-native-worklets';
 
 const HOLD_DURATION_MS = 250;
 const MAX_TAP_DISTANCE = 10;
+// On Android a gesture also gets the touches on a transparent button above it, and cancels them.
+const HEADER_HEIGHT = 66;
 const SWIPE_DISTANCE = 100;
 // A quick flick counts as far as it would travel in this time.
 const PROJECTION_SECONDS = 0.1;
@@ -54,10 +56,12 @@ export function StoryGestureArea({
   const { width } = useWindowDimensions();
 
   const tap = Gesture.Tap()
+    .hitSlop({ top: -HEADER_HEIGHT })
     .maxDuration(HOLD_DURATION_MS)
     .maxDistance(MAX_TAP_DISTANCE)
     .onStart((event) => scheduleOnRN(onStoryStep, event.x < width / 3 ? -1 : 1));
   const hold = Gesture.LongPress()
+    .hitSlop({ top: -HEADER_HEIGHT })
     .minDuration(HOLD_DURATION_MS)
     .maxDistance(width * 2)
     .shouldCancelWhenOutside(false)
