@@ -39,6 +39,7 @@ export function createPreviewServices(): DeviceServices {
         window.alert('Change this permission in the browser’s site settings.'),
     },
     haptics: { playSelection() {}, playSuccess() {} },
+    screenReader: { announceText() {}, moveFocus() {} },
     crashReporter: { captureError: (error) => console.error(error) },
     push: new FakePushService({ platform: 'ios', token: crypto.randomUUID() }),
     generateUuid: () => crypto.randomUUID(),

@@ -1,5 +1,6 @@
 import type { Coordinates } from '@townlane/contract';
 import type { ComponentType, PropsWithChildren } from 'react';
+import type { HostInstance } from 'react-native';
 
 import type { MapComponents } from './mapTypes';
 
@@ -77,6 +78,12 @@ export interface HapticsService {
   playSuccess(): void;
 }
 
+/** VoiceOver or TalkBack. Its methods do nothing while it is off. */
+export interface ScreenReaderService {
+  announceText(text: string): void;
+  moveFocus(element: HostInstance): void;
+}
+
 export interface CrashReporter {
   captureError(error: unknown): void;
 }
@@ -128,6 +135,7 @@ export interface DeviceServices {
   sharing: SharingService;
   links: LinkService;
   haptics: HapticsService;
+  screenReader: ScreenReaderService;
   crashReporter: CrashReporter;
   push: PushService;
   generateUuid(): string;

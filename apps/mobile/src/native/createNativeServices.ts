@@ -16,6 +16,7 @@ import { locationService } from './locationService';
 import { createMapComponents } from './map/createMapComponents';
 import { NativeAppearance } from './NativeAppearance';
 import { readSettings } from './readSettings';
+import { screenReaderService } from './screenReaderService';
 import { sharingService } from './sharingService';
 import { createDeviceStorage } from './storage/createDeviceStorage';
 
@@ -33,6 +34,7 @@ export function createNativeServices(): DeviceServices {
     sharing: sharingService,
     links: linkService,
     haptics: hapticsService,
+    screenReader: screenReaderService,
     crashReporter,
     push: createPushService(),
     generateUuid: randomUUID,

@@ -65,10 +65,12 @@ export { OptionSheet } from './overlay/OptionSheet';
 export { OverflowMenu } from './overlay/OverflowMenu';
 export { OverlayProvider } from './overlay/OverlayProvider';
 export { PhotoSourceSheet } from './overlay/PhotoSourceSheet';
+export { SearchSheet } from './overlay/SearchSheet';
 export { Sheet, type SheetProps } from './overlay/Sheet';
 export { useBackButton } from './overlay/useBackButton';
 export { useIsSheetOpen } from './overlay/useIsSheetOpen';
 
+export { AdjustableView } from './primitives/AdjustableView';
 export { Badge, type BadgeProps } from './primitives/Badge';
 export { Button } from './primitives/Button';
 export { Card, TouchableCard } from './primitives/Card';

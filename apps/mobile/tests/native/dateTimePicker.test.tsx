@@ -1,14 +1,12 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, render, screen } from '@testing-library/react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { AndroidDateTimePicker } from '@/native/dateTimePicker/AndroidDateTimePicker';
 import { IosDateTimePicker } from '@/native/dateTimePicker/IosDateTimePicker';
 import { formatPickedDate, getPickerDates } from '@/native/dateTimePicker/pickerValues';
-import { OverlayProvider } from '@/ui';
 
 import { pressControl } from '../support/interactions';
+import { renderWithOverlays } from '../support/renderWithOverlays';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -88,15 +86,7 @@ describe('AndroidDateTimePicker', () => {
 
 describe('IosDateTimePicker', () => {
   beforeEach(async () => {
-    render(
-      <GestureHandlerRootView>
-        <SafeAreaInsetsContext value={{ top: 0, bottom: 0, left: 0, right: 0 }}>
-          <OverlayProvider>
-            <IosDateTimePicker {...props} />
-          </OverlayProvider>
-        </SafeAreaInsetsContext>
-      </GestureHandlerRootView>,
-    );
+    renderWithOverlays(<IosDateTimePicker {...props} />);
     await screen.findByText('Needed by');
   });
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createTestUser } from '@townlane/dev/testing/factories/users';
 
 import { pressBackButton } from '../support/backButton';
@@ -40,6 +40,18 @@ describe('sign-in', () => {
     await pressControl('Send code');
 
     expect(await screen.findByText(/Enter an email address/)).toBeOnTheScreen();
+  });
+
+  it('announces a field’s error to the screen reader', async () => {
+    const { screenReader } = await renderApp({ path: '/sign-in' });
+
+    await pressControl('Send code');
+
+    await waitFor(() =>
+      expect(screenReader.announceText).toHaveBeenCalledWith(
+        expect.stringMatching(/^Email: Enter/),
+      ),
+    );
   });
 
   it('stays on the code step after a wrong code', async () => {

@@ -40,6 +40,7 @@ export function createTestServices() {
     sharing: { shareLink: jest.fn(async () => {}), shareJsonFile: jest.fn(async () => {}) },
     links: { openUrl: jest.fn(async () => {}), openSettings: jest.fn(async () => {}) },
     haptics: { playSelection: jest.fn(), playSuccess: jest.fn() },
+    screenReader: { announceText: jest.fn(), moveFocus: jest.fn() },
     crashReporter: { captureError: jest.fn() },
     push: new FakePushService({ platform: Platform.OS, token: randomUUID() }),
     generateUuid: randomUUID,

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 
 import { Text } from '../primitives/Text';
 import { InvalidFieldsContext } from './FormScrollView';
+import { useAnnouncement } from './useAnnouncement';
 
 export interface FieldFrameProps {
   label: string;
@@ -32,6 +33,7 @@ export function FieldFrame({
   const viewRef = useRef<View>(null);
   const note = errorMessage ?? hint;
 
+  useAnnouncement(errorMessage && `${label}: ${errorMessage}`);
   useEffect(() => {
     const view = viewRef.current;
     if (!errorMessage || !view) return;

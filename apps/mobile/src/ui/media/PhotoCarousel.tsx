@@ -53,7 +53,8 @@ export function PhotoCarousel({
         renderItem={({ item, index }) => (
           <Pressable
             role="button"
-            aria-label={`Open photo ${index + 1} of ${urls.length}`}
+            // On a phone, this Pressable ignores aria-label.
+            accessibilityLabel={`Open photo ${index + 1} of ${urls.length}`}
             onPressIn={() => (hasSwipedRef.current = false)}
             onPress={() => handlePress(index)}
             style={{ width, height }}

@@ -1,12 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Modal, useWindowDimensions, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { Carousel } from 'react-native-reanimated-carousel';
+import { Carousel, type CarouselRef } from 'react-native-reanimated-carousel';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '@/theme';
 
+import { AdjustableView } from '../primitives/AdjustableView';
 import { Badge } from '../primitives/Badge';
 import { IconButton } from '../primitives/IconButton';
 import { ZoomablePhoto } from './ZoomablePhoto';
@@ -25,6 +26,7 @@ export function PhotoViewer({ urls, initialIndex = 0, onClose }: PhotoViewerProp
   const { variables } = useTheme();
   const [currentIndex, setCurrentIndex] = useState(initialIndex);
   const [isZoomed, setIsZoomed] = useState(false);
+  const carouselRef = useRef<CarouselRef>(null);
 
   return (
     <Modal
@@ -36,14 +38,22 @@ export function PhotoViewer({ urls, initialIndex = 0, onClose }: PhotoViewerProp
     >
       <StatusBar style="light" />
       <GestureHandlerRootView>
-        <View style={variables} className="flex-1 bg-black">
+        <View
+          style={variables}
+          className="flex-1 bg-black"
+          collapsable={false}
+          onAccessibilityEscape={onClose}
+        >
           <Carousel
+            ref={carouselRef}
             data={urls}
             defaultIndex={initialIndex}
             loop={false}
             renderWindowSize={3}
             scrollEnabled={!isZoomed && urls.length > 1}
             style={{ width, height }}
+            // A second finger belongs to the pinch.
+            onConfigurePanGesture={(gesture) => gesture.maxPointers(1)}
             onSnapToItem={setCurrentIndex}
             renderItem={({ item, index }) => (
               <ZoomablePhoto
@@ -62,7 +72,15 @@ export function PhotoViewer({ urls, initialIndex = 0, onClose }: PhotoViewerProp
           >
             <IconButton icon="close" label="Close photos" variant="overlay" onPress={onClose} />
             {urls.length > 1 ? (
-              <Badge tone="overlay" label={`${currentIndex + 1} / ${urls.length}`} />
+              <AdjustableView
+                label="Photo"
+                valueText={`${currentIndex + 1} of ${urls.length}`}
+                index={currentIndex}
+                count={urls.length}
+                onIndexChange={(index) => carouselRef.current?.scrollTo({ index })}
+              >
+                <Badge tone="overlay" label={`${currentIndex + 1} / ${urls.length}`} />
+              </AdjustableView>
             ) : null}
           </View>
         </View>

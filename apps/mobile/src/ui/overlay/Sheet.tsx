@@ -5,9 +5,11 @@ import {
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
 import { useIsFocused } from 'expo-router';
-import { useEffect, useRef, type ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { useEffect, useRef, type ReactNode, type Ref } from 'react';
+import { Keyboard, View, type Text as NativeText } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useDeviceServices } from '@/device';
 
 import { Footer } from '../layout/Footer';
 import { IconButton } from '../primitives/IconButton';
@@ -51,17 +53,19 @@ function SheetBody({
   header,
   footer,
   children,
-}: SheetProps): ReactNode {
+  titleRef,
+}: SheetProps & { titleRef: Ref<NativeText> }): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + 16;
   const dialogProps = {
     role: 'dialog',
     'aria-label': title,
     'aria-modal': isOpen,
     'aria-hidden': !isOpen,
+    onAccessibilityEscape: onClose,
   } as const;
   const titleRow = (
     <View className="flex-row items-center gap-2 pb-2 pl-4 pr-2">
-      <Text role="heading" variant="title" numberOfLines={3} className="flex-1">
+      <Text ref={titleRef} role="heading" variant="title" numberOfLines={3} className="flex-1">
         {title}
       </Text>
       <IconButton icon="close" label="Close sheet" color="secondary" onPress={onClose} />
@@ -100,7 +104,9 @@ export function Sheet(props: SheetProps): ReactNode {
   // Sheets are hosted above the navigator, where one would cover a screen that opens over its own.
   const isOpen = useIsFocused() && props.isOpen;
   const insets = useSafeAreaInsets();
+  const { screenReader } = useDeviceServices();
   const modalRef = useRef<BottomSheetModal>(null);
+  const titleRef = useRef<NativeText>(null);
   // BottomSheetModal does not open again after a dismiss() that had no present().
   const isPresentedRef = useRef(false);
 
@@ -115,6 +121,10 @@ export function Sheet(props: SheetProps): ReactNode {
     }
     isPresentedRef.current = isOpen;
   }, [isOpen]);
+
+  function handleSnap(snapIndex: number): void {
+    if (snapIndex === 0 && titleRef.current) screenReader.moveFocus(titleRef.current);
+  }
 
   /** Reports a swipe or a backdrop tap, but not the end of a close that `isOpen` caused. */
   function handleDismiss(): void {
@@ -138,10 +148,11 @@ export function Sheet(props: SheetProps): ReactNode {
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
       handleComponent={SheetHandle}
+      onChange={handleSnap}
       onDismiss={handleDismiss}
     >
       <IsInsideSheetContext value>
-        <SheetBody {...props} isOpen={isOpen} />
+        <SheetBody {...props} isOpen={isOpen} titleRef={titleRef} />
       </IsInsideSheetContext>
     </BottomSheetModal>
   );

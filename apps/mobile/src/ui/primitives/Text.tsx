@@ -1,5 +1,5 @@
-import { createContext, use, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { createContext, use, type ComponentPropsWithRef, type ReactNode } from 'react';
+import { Text as NativeText } from 'react-native';
 
 import {
   FONT_FAMILIES,
@@ -16,31 +16,36 @@ interface TextAppearance {
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorName;
+  adjustsFontSizeToFit?: boolean;
 }
 
 const ParentTextContext = createContext<TextAppearance>({});
 
-/** A nested Text inherits the variant, weight and colour that it does not set. */
-export function Text(props: NativeTextProps & TextAppearance): ReactNode {
+/** A nested Text inherits the parts of its appearance that it does not set. */
+export function Text(props: ComponentPropsWithRef<typeof NativeText> & TextAppearance): ReactNode {
   const parent = use(ParentTextContext);
   const {
     variant = parent.variant ?? 'body',
     weight = parent.weight,
     color = parent.color ?? 'main',
+    adjustsFontSizeToFit = parent.adjustsFontSizeToFit,
     style,
     ...textProps
   } = props;
   const { colors } = useTheme();
   const { weight: variantWeight, ...metrics } = TEXT_VARIANTS[variant];
+  // iOS shrinks text to 4 pt when its frame is rounded to just under a fixed line height.
+  const lineHeight = adjustsFontSizeToFit ? undefined : metrics.lineHeight;
   const fontFamily = FONT_FAMILIES[weight ?? variantWeight];
   const isTitle = variant === 'display' || variant === 'title';
 
   return (
-    <ParentTextContext value={{ variant, weight, color }}>
+    <ParentTextContext value={{ variant, weight, color, adjustsFontSizeToFit }}>
       <NativeText
         maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
+        adjustsFontSizeToFit={adjustsFontSizeToFit}
         {...textProps}
-        style={[{ ...metrics, fontFamily, color: colors[color] }, style]}
+        style={[{ ...metrics, lineHeight, fontFamily, color: colors[color] }, style]}
       />
     </ParentTextContext>
   );

@@ -1,5 +1,5 @@
 import type { Category } from '@townlane/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import {
@@ -9,8 +9,7 @@ import {
   QueryBoundary,
   Row,
   RowsSkeleton,
-  SearchBar,
-  Sheet,
+  SearchSheet,
   Text,
   type SheetProps,
 } from '@/ui';
@@ -89,7 +88,6 @@ export function CategorySheet({
   ...choiceProps
 }: CategoryChoiceProps & Pick<SheetProps, 'isOpen' | 'onClose'>): ReactNode {
   const query = useCategories();
-  const [searchText, setSearchText] = useState('');
 
   function selectCategory(categoryId: number | null): void {
     onClose();
@@ -97,31 +95,24 @@ export function CategorySheet({
   }
 
   return (
-    <Sheet
+    <SearchSheet
       isOpen={isOpen}
       onClose={onClose}
-      size="full"
       title="Choose a category"
-      header={
-        <SearchBar
-          variant="filled"
-          placeholder="Search categories"
-          value={searchText}
-          onChangeText={setSearchText}
-          className="mx-4 mb-2"
-        />
-      }
+      placeholder="Search categories"
     >
-      <QueryBoundary query={query} skeleton={<RowsSkeleton imageClassName="size-8 rounded-sm" />}>
-        {(categories) => (
-          <CategoryOptions
-            {...choiceProps}
-            categories={categories}
-            searchText={searchText}
-            onChange={selectCategory}
-          />
-        )}
-      </QueryBoundary>
-    </Sheet>
+      {(searchText) => (
+        <QueryBoundary query={query} skeleton={<RowsSkeleton imageClassName="size-8 rounded-sm" />}>
+          {(categories) => (
+            <CategoryOptions
+              {...choiceProps}
+              categories={categories}
+              searchText={searchText}
+              onChange={selectCategory}
+            />
+          )}
+        </QueryBoundary>
+      )}
+    </SearchSheet>
   );
 }

@@ -1,10 +1,10 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { City } from '@townlane/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { useDisclosure } from '@/lib';
-import { FieldFrame, Icon, PickerInput, SearchBar, Sheet, useField, type FieldProps } from '@/ui';
+import { FieldFrame, Icon, PickerInput, SearchSheet, useField, type FieldProps } from '@/ui';
 
 import { getCityQueryKey, useCity } from '../hooks';
 import { CityResults } from './CityResults';
@@ -23,7 +23,6 @@ export function CityField<Values extends FieldValues, Output>({
   const queryClient = useQueryClient();
   const selectedCity = useCity(cityId).data;
   const sheet = useDisclosure();
-  const [searchText, setSearchText] = useState('');
 
   function selectCity(city: City): void {
     sheet.onClose();
@@ -43,22 +42,11 @@ export function CityField<Values extends FieldValues, Output>({
         hasError={Boolean(errorMessage)}
         onPress={sheet.onOpen}
       />
-      <Sheet
-        {...sheet}
-        size="full"
-        title="Choose a city"
-        header={
-          <SearchBar
-            variant="filled"
-            placeholder="Search cities"
-            value={searchText}
-            onChangeText={setSearchText}
-            className="mx-4 mb-2"
-          />
-        }
-      >
-        <CityResults searchText={searchText} selectedCityId={cityId} onSelect={selectCity} />
-      </Sheet>
+      <SearchSheet {...sheet} title="Choose a city" placeholder="Search cities">
+        {(searchText) => (
+          <CityResults searchText={searchText} selectedCityId={cityId} onSelect={selectCity} />
+        )}
+      </SearchSheet>
     </FieldFrame>
   );
 }

@@ -5,13 +5,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
 
 import { formatDate, formatInteger } from '@/lib';
-import { Text } from '@/ui';
+import { AdjustableView, Text } from '@/ui';
 
 import { METRIC_LABELS, type Metric } from '../metrics';
 
 const CHART_HEIGHT = 76;
 const MIN_BAR_HEIGHT = 3;
-const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** One bar a day. A tap or a sideways drag selects a day and shows its count. */
 export function DailyChart({ days, metric }: { days: DailyActivity[]; metric: Metric }): ReactNode {
@@ -23,12 +22,8 @@ export function DailyChart({ days, metric }: { days: DailyActivity[]; metric: Me
   const selectedDay = days[selectedIndex];
   if (!firstDay || !selectedDay) return null;
 
-  function selectDay(index: number): void {
-    setSelectedIndex(clamp(index, 0, lastIndex));
-  }
-
   function selectDayAt({ x }: { x: number }): void {
-    selectDay(Math.floor((x / width) * days.length));
+    setSelectedIndex(clamp(Math.floor((x / width) * days.length), 0, lastIndex));
   }
 
   const tap = Gesture.Tap().runOnJS(true).onStart(selectDayAt);
@@ -39,19 +34,12 @@ export function DailyChart({ days, metric }: { days: DailyActivity[]; metric: Me
   return (
     <View className="gap-1.5">
       <GestureDetector gesture={Gesture.Race(tap, pan)}>
-        <View
-          accessible
-          collapsable={false}
-          role="slider"
-          aria-label={`${METRIC_LABELS[metric]} by day`}
-          aria-valuemin={0}
-          aria-valuemax={lastIndex}
-          aria-valuenow={selectedIndex}
-          aria-valuetext={selectionText}
-          accessibilityActions={ACCESSIBILITY_ACTIONS}
-          onAccessibilityAction={({ nativeEvent }) =>
-            selectDay(selectedIndex + (nativeEvent.actionName === 'increment' ? 1 : -1))
-          }
+        <AdjustableView
+          label={`${METRIC_LABELS[metric]} by day`}
+          valueText={selectionText}
+          index={selectedIndex}
+          count={days.length}
+          onIndexChange={setSelectedIndex}
           onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
           className="flex-row items-end"
           style={{ height: CHART_HEIGHT }}
@@ -66,7 +54,7 @@ export function DailyChart({ days, metric }: { days: DailyActivity[]; metric: Me
               />
             </View>
           ))}
-        </View>
+        </AdjustableView>
       </GestureDetector>
       <View className="flex-row justify-between gap-2">
         <Text variant="caption" color="subtle">

@@ -1,5 +1,5 @@
 import { CURRENCIES, foldText, type Currency } from '@townlane/contract';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { FieldValues } from 'react-hook-form';
 
 import { useCurrentCity } from '@/features/cities';
@@ -9,8 +9,7 @@ import {
   FieldFrame,
   PickerInput,
   Row,
-  SearchBar,
-  Sheet,
+  SearchSheet,
   useField,
   type FieldProps,
 } from '@/ui';
@@ -29,14 +28,39 @@ function searchCurrencies(searchText: string, suggestedCodes: string[]): Currenc
   return matches.slice(0, MAX_RESULT_COUNT);
 }
 
+interface CurrencyOptionsProps {
+  currencies: Currency[];
+  selectedCode: string;
+  onSelect: (code: string) => void;
+}
+
+function CurrencyOptions({ currencies, selectedCode, onSelect }: CurrencyOptionsProps): ReactNode {
+  if (currencies.length === 0) {
+    return (
+      <EmptyState
+        illustration="bank"
+        title="No currency by that name"
+        message="Try its three-letter code, such as EUR."
+      />
+    );
+  }
+  return currencies.map(({ code, name }) => (
+    <Row
+      key={code}
+      label={name}
+      description={code}
+      isSelected={code === selectedCode}
+      onPress={() => onSelect(code)}
+    />
+  ));
+}
+
 export function CurrencyField<Values extends FieldValues, Output>(
   props: FieldProps<Values, Output>,
 ): ReactNode {
   const { value, errorMessage, onChange } = useField<string, Values, Output>(props);
   const city = useCurrentCity();
   const sheet = useDisclosure();
-  const [searchText, setSearchText] = useState('');
-  const currencies = searchCurrencies(searchText, [city.currency, value, ...COMMON_CODES]);
 
   function selectCurrency(code: string): void {
     sheet.onClose();
@@ -51,37 +75,15 @@ export function CurrencyField<Values extends FieldValues, Output>(
         placeholder="Choose"
         onPress={sheet.onOpen}
       />
-      <Sheet
-        {...sheet}
-        size="full"
-        title={props.label}
-        header={
-          <SearchBar
-            variant="filled"
-            placeholder="Search all currencies"
-            value={searchText}
-            onChangeText={setSearchText}
-            className="mx-4 mb-2"
+      <SearchSheet {...sheet} title={props.label} placeholder="Search all currencies">
+        {(searchText) => (
+          <CurrencyOptions
+            currencies={searchCurrencies(searchText, [city.currency, value, ...COMMON_CODES])}
+            selectedCode={value}
+            onSelect={selectCurrency}
           />
-        }
-      >
-        {currencies.map(({ code, name }) => (
-          <Row
-            key={code}
-            label={name}
-            description={code}
-            isSelected={code === value}
-            onPress={() => selectCurrency(code)}
-          />
-        ))}
-        {currencies.length === 0 ? (
-          <EmptyState
-            illustration="bank"
-            title="No currency by that name"
-            message="Try its three-letter code, such as EUR."
-          />
-        ) : null}
-      </Sheet>
+        )}
+      </SearchSheet>
     </FieldFrame>
   );
 }
