@@ -5,6 +5,8 @@ import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { openApp } from '../support/openApp';
 
+test.describe.configure({ mode: 'parallel' });
+
 const { customer, owner } = DEMO_ACCOUNTS;
 
 // The pickers and menus that no feature's flow opens. `buttons` are pressed in order.

@@ -2,12 +2,21 @@ import { test as baseTest, expect } from '@playwright/test';
 import { createRemoteBackend, type RemoteBackend } from '@townlane/dev/testing/remoteBackend';
 import { spawnBackend } from '@townlane/dev/testing/spawnBackend';
 
+import { loadDemoFixture } from './loadDemoFixture';
+import type { ScreenFixture } from './screens';
+
 // The browser itself logs each failed request, including those that a test causes on purpose.
 // The last message comes from the bottom sheet's web-only code, for each text input.
 const IGNORED_LOG_PATTERN =
   /^(Failed to load resource|WebSocket connection to|could not find scrollable ref)/;
 
-export const test = baseTest.extend<object, { backend: RemoteBackend }>({
+interface WorkerFixtures {
+  backend: RemoteBackend;
+  /** Only for screenshot tests, whose backend has the demo data. */
+  demoFixture: ScreenFixture;
+}
+
+export const test = baseTest.extend<object, WorkerFixtures>({
   // Unless a global setup has started one, each worker has its own server, database and clock.
   backend: [
     async ({ browserName: _browserName }, provideFixture) => {
@@ -19,6 +28,11 @@ export const test = baseTest.extend<object, { backend: RemoteBackend }>({
       await backendProcess.stop();
     },
     { scope: 'worker', timeout: 120_000 },
+  ],
+
+  demoFixture: [
+    async ({ backend }, provideFixture) => provideFixture(await loadDemoFixture(backend)),
+    { scope: 'worker' },
   ],
 
   async page({ page }, provideFixture) {

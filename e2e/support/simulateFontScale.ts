@@ -3,6 +3,9 @@ import type { Page } from '@playwright/test';
 /** Scales text as a phone's text size setting does, up to each Text's own cap. */
 export async function simulateFontScale(page: Page, fontScale: number) {
   await page.addInitScript((systemScale) => {
+    // The preview reports this as the window's fontScale.
+    Object.assign(window, { simulatedFontScale: systemScale });
+
     // react-native-web drops the scaling props, so they are read from the React tree.
     function getMaxScale(element: HTMLElement) {
       let fiber = Object.entries(element).find(([key]) => key.startsWith('__reactFiber'))?.[1];

@@ -1,4 +1,4 @@
-import { BackHandler, TextInput } from 'react-native';
+import { BackHandler, Dimensions, TextInput } from 'react-native';
 
 // BottomSheetTextInput calls this on blur, and react-native-web has only its older name.
 Object.assign(TextInput.State, {
@@ -30,3 +30,11 @@ document.addEventListener(
   },
   { capture: true },
 );
+
+// react-native-web resets fontScale to 1 on each resize. Screenshots of large text set another.
+function applySimulatedFontScale(): void {
+  if ('simulatedFontScale' in window)
+    Dimensions.get('window').fontScale = Number(window.simulatedFontScale);
+}
+applySimulatedFontScale();
+Dimensions.addEventListener('change', applySimulatedFontScale);
