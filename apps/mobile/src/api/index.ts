@@ -1,6 +1,12 @@
 export { createApiClient, type ApiClient, type CreateRequest } from './apiClient';
 export { createQueryClient, INLINE_ERROR_META } from './queryClient';
-export { invalidateScopes, seedQuery, type QueryScope, type ScopedQueryKey } from './queryKeys';
+export {
+  invalidateScopes,
+  refreshQuery,
+  seedQuery,
+  type QueryScope,
+  type ScopedQueryKey,
+} from './queryKeys';
 export { createPersistOptions } from './queryPersistence';
 export {
   getErrorMessage,

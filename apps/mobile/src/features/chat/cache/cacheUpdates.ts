@@ -1,25 +1,12 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import type { Conversation, Message, Page } from '@townlane/contract';
 
-import { getPagedItems, type ScopedQueryKey } from '@/api';
+import { getPagedItems, refreshQuery } from '@/api';
 
 import { chatKeys } from '../api';
 import { addLiveMessages, hasMissedMessages, type History } from './history';
 
 type ConversationPages = InfiniteData<Page<Conversation>>;
-
-/**
- * Refetches after any fetch in flight, whose response may predate the change. Unlike cancelling,
- * this lets a burst of calls share one request.
- */
-export async function refreshQuery(
-  queryClient: QueryClient,
-  queryKey: ScopedQueryKey,
-): Promise<void> {
-  const options = { cancelRefetch: false };
-  await queryClient.refetchQueries({ queryKey, fetchStatus: 'fetching' }, options);
-  await queryClient.invalidateQueries({ queryKey }, options);
-}
 
 function findListedConversation(queryClient: QueryClient, id: string): Conversation | undefined {
   const data = queryClient.getQueryData<ConversationPages>(chatKeys.conversationList);

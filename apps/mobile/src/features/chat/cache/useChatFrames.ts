@@ -1,9 +1,10 @@
+import { refreshQuery } from '@/api';
 import { useRuntime } from '@/runtime';
 import { useSocketConnect, useSocketFrame } from '@/socket';
 
 import { chatKeys } from '../api';
 import type { MessageQueue } from '../queue/MessageQueue';
-import { cacheMessage, refreshQuery, updateConversation } from './cacheUpdates';
+import { cacheMessage, updateConversation } from './cacheUpdates';
 
 /** Keeps the cached conversations and histories current. */
 export function useChatFrames(queue: MessageQueue): void {
