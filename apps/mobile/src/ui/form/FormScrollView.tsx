@@ -9,8 +9,8 @@ import {
 import { View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
-// The footer rises with the keyboard, and the focused field stays above both.
-const KEYBOARD_CLEARANCE = 120;
+// Room under the focused field for a line of suggestions and the footer, which rises too.
+const KEYBOARD_CLEARANCE = 144;
 const ERROR_SCROLL_MARGIN = 16;
 
 /** The views of the fields that currently show an error. */
