@@ -17,6 +17,13 @@ function getApiUrl(): string | undefined {
   return apiUrl;
 }
 
+/** The plugin only adds upload steps to the native builds, which fail without a token. */
+function getSentryPlugins(): NonNullable<ExpoConfig['plugins']> {
+  if (!process.env.SENTRY_AUTH_TOKEN) return [];
+  const options = { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT };
+  return [['@sentry/react-native/expo', options]];
+}
+
 const config: ExpoConfig = {
   name: 'Townlane',
   slug: 'townlane',
@@ -61,17 +68,8 @@ const config: ExpoConfig = {
     ['expo-localization', { supportsRTL: false }],
     '@rnmapbox/maps',
     [
-      '@react-native-community/datetimepicker',
-      {
-        android: {
-          datePicker: {
-            colorAccent: { light: artworkColors.accent, dark: artworkColors.darkAccent },
-          },
-          timePicker: {
-            numbersSelectorColor: { light: artworkColors.accent, dark: artworkColors.darkAccent },
-          },
-        },
-      },
+      './plugins/withAndroidAccentColor',
+      { light: artworkColors.accent, dark: artworkColors.darkAccent },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
     [
@@ -110,10 +108,7 @@ const config: ExpoConfig = {
         backgroundColor: artworkColors.splashBackground,
       },
     ],
-    [
-      '@sentry/react-native/expo',
-      { organization: process.env.SENTRY_ORG, project: process.env.SENTRY_PROJECT },
-    ],
+    ...getSentryPlugins(),
   ],
   extra: {
     apiUrl: getApiUrl(),

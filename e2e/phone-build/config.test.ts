@@ -10,6 +10,7 @@ import { runExpoCommand } from './runExpoCommand';
 
 let infoPlist;
 let androidManifest;
+let androidStyles;
 
 /** The permissions that Gradle merges in from the manifests of the app's libraries. */
 function listLibraryPermissions() {
@@ -37,6 +38,7 @@ beforeAll(async () => {
   const { ios, android } = config._internal.modResults;
   infoPlist = ios.infoPlist;
   androidManifest = android.manifest.manifest;
+  androidStyles = android.styles.resources.style;
 });
 
 describe('iOS', () => {
@@ -78,6 +80,12 @@ describe('Android', () => {
       'VIBRATE',
       'WRITE_EXTERNAL_STORAGE',
     ]);
+  });
+
+  it('gives the platform’s controls the accent colour', () => {
+    const appTheme = androidStyles.find((style) => style.$.name === 'AppTheme');
+
+    expect(appTheme.item).toContainEqual({ $: { name: 'colorAccent' }, _: '@color/colorAccent' });
   });
 });
 
