@@ -13,6 +13,7 @@ import { ApiError, parseInput } from '../../ApiError';
 import type { Context } from '../../context';
 import { consumeDailyCap } from '../../rateLimits';
 import { getCity } from '../cities';
+import { announceListingChange } from '../conversationChanges';
 import { screenContent } from '../reports';
 import { recordSearchWords } from '../textSearch';
 import { deleteAttachments, replaceAttachments } from '../uploads';
@@ -103,6 +104,7 @@ export async function updateListing(
   const content = await buildListingContent(context, userId, fields);
 
   await updateListingContent(context.db, listingId, content);
+  await announceListingChange(context.db, listingId);
   await savePhotosAndWords(context, userId, listingId, content);
   await screenContent(context, 'listing', listingId);
   return getListing(context, userId, listingId);
@@ -119,6 +121,7 @@ export async function publishListing(
 
   assertPublishable(context, listing);
   await activateListing(context, listingId);
+  await announceListingChange(context.db, listingId);
   await screenContent(context, 'listing', listingId);
   return getListing(context, userId, listingId);
 }
@@ -133,6 +136,7 @@ export async function renewListing(
   if (listing.lifecycle === 'closed') throw new ApiError('listing_closed');
 
   await activateListing(context, listingId);
+  await announceListingChange(context.db, listingId);
   return getListing(context, userId, listingId);
 }
 
@@ -145,6 +149,7 @@ export async function closeListing(
   if (listing.lifecycle === 'draft') throw new ApiError('listing_not_published');
 
   await markListingClosed(context.db, listingId);
+  await announceListingChange(context.db, listingId);
   return getListing(context, userId, listingId);
 }
 
@@ -154,6 +159,7 @@ export async function deleteListing(
   listingId: string,
 ): Promise<void> {
   await lockOwnedListing(context, userId, listingId);
+  await announceListingChange(context.db, listingId);
   await deleteAttachments(context.db, { type: 'listing', id: listingId });
   await deleteListingRow(context.db, listingId);
 }

@@ -21,6 +21,7 @@ import { createPage, parseCursor } from '../../db/pagination';
 import { enqueueJob } from '../../jobs/enqueueJob';
 import { consumeDailyCap } from '../../rateLimits';
 import { lockBusinesses } from '../businesses';
+import { announceQuoteChange } from '../conversationChanges';
 import { screenContent } from '../reports';
 import { deleteDismissal } from './dismissalQueries';
 import { listOfferHighlights } from './highlightQueries';
@@ -94,6 +95,7 @@ export async function sendOffer(
   const expiresAt = parseLocalDateTime(dayAfter, '00:00', request.timeZone);
   const offerId = await insertOffer(db, { ...input, requestId, createdAt: now, expiresAt });
   await screenContent(context, 'offer_note', offerId);
+  await announceQuoteChange(db, requestId, input.businessId);
   await enqueueJob(db, 'notify_offer_sent', { offerId });
   return getOffer(db, offerId, now);
 }
@@ -133,6 +135,7 @@ export async function acceptOffer(
   await markRequestAwarded(db, request.id, offerId);
   const rejectedOfferIds = await rejectSentOffers(db, request.id);
   await recomputeHireCounts(db, [offer.businessId]);
+  await announceQuoteChange(db, request.id);
   await enqueueJob(db, 'notify_offers_decided', { offerIds: [offerId, ...rejectedOfferIds] });
   return getOffer(db, offerId, now);
 }
@@ -150,5 +153,6 @@ export async function withdrawOffer(
   if (refusal) throw new ApiError(refusal);
 
   await markOfferWithdrawn(db, offerId);
+  await announceQuoteChange(db, request.id, offer.businessId);
   return getOffer(db, offerId, now);
 }

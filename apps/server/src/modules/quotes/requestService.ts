@@ -20,6 +20,7 @@ import { consumeDailyCap } from '../../rateLimits';
 import { lockUser } from '../account';
 import { getLeafCategory } from '../categories';
 import { getCity } from '../cities';
+import { announceQuoteChange } from '../conversationChanges';
 import { screenContent } from '../reports';
 import { replaceAttachments } from '../uploads';
 import { getOwnerInboxRequest } from './inboxService';
@@ -122,6 +123,7 @@ export async function createQuoteRequest(
 
 async function cancelAndRejectOffers(db: Database, requestId: string): Promise<void> {
   await markRequestCancelled(db, requestId);
+  await announceQuoteChange(db, requestId);
   const offerIds = await rejectSentOffers(db, requestId);
   if (offerIds.length > 0) await enqueueJob(db, 'notify_offers_decided', { offerIds });
 }

@@ -1,0 +1,1 @@
+export { announceConversationChanges, announceListingChange, announceQuoteChange } from './service';

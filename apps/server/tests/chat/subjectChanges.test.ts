@@ -1,0 +1,72 @@
+import { createTestConversation } from '@townlane/dev/testing/factories/chat';
+import { createTestListing } from '@townlane/dev/testing/factories/listings';
+import { createTestUser } from '@townlane/dev/testing/factories/users';
+import { createQuoteScenario, sendTestOffer } from '@townlane/dev/testing/quoteScenarios';
+import { describe, expect, it } from 'vitest';
+
+import { setUpTestServer } from '../support/setUpTestServer';
+import { connectUser } from '../support/sockets';
+
+const server = await setUpTestServer();
+
+async function openChat(user, subject) {
+  const { id: conversationId } = await createTestConversation(user, subject);
+  return { conversationId, socket: await connectUser(server, user) };
+}
+
+function openQuoteChat(owner, request) {
+  return openChat(owner, { requestId: request.id, businessId: owner.businessId });
+}
+
+describe('a chat about a listing', () => {
+  it.each([
+    ['edited', (seller, path) => seller.patch(path, { price: 100 })],
+    ['closed', (seller, path) => seller.post(`${path}/close`)],
+    ['renewed', (seller, path) => seller.post(`${path}/renew`)],
+    ['deleted', (seller, path) => seller.delete(path)],
+  ])('receives conversation.changed when the listing is %s', async (_change, changeListing) => {
+    const seller = await createTestUser(server);
+    const { id: listingId } = await createTestListing(seller);
+    const { conversationId, socket } = await openChat(await createTestUser(server), { listingId });
+
+    await changeListing(seller, `/listings/${listingId}`);
+
+    expect(await socket.takeFrame('conversation.changed')).toMatchObject({ conversationId });
+  });
+});
+
+describe('a chat about a quote request', () => {
+  it('receives conversation.changed when its business sends an offer', async () => {
+    const { owner, request } = await createQuoteScenario(server);
+    const { conversationId, socket } = await openQuoteChat(owner, request);
+
+    await sendTestOffer(owner, request);
+
+    expect(await socket.takeFrame('conversation.changed')).toMatchObject({ conversationId });
+  });
+
+  it.each([
+    ['a withdrawal', ({ owner }, offer) => owner.post(`/offers/${offer.id}/withdraw`)],
+    ['an accept', ({ customer }, offer) => customer.post(`/offers/${offer.id}/accept`)],
+    ['a cancellation', ({ customer, request }) => customer.post(`/quote-requests/${request.id}/cancel`)],
+  ])('receives conversation.changed after %s', async (_change, changeQuote) => {
+    const scenario = await createQuoteScenario(server);
+    const offer = await sendTestOffer(scenario.owner, scenario.request);
+    const { conversationId, socket } = await openQuoteChat(scenario.owner, scenario.request);
+
+    await changeQuote(scenario, offer);
+
+    expect(await socket.takeFrame('conversation.changed')).toMatchObject({ conversationId });
+  });
+
+  it('receives no frame for a rival’s offer', async () => {
+    const { owner, rival, request } = await createQuoteScenario(server);
+    const { conversationId, socket } = await openQuoteChat(owner, request);
+
+    await sendTestOffer(rival, request);
+    await socket.sendMessage(conversationId, { text: 'Which brand is it?' });
+
+    const frame = await socket.takeFrame('conversation.changed', 'message.new');
+    expect(frame.type).toBe('message.new');
+  });
+});
