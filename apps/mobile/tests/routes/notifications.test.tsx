@@ -1,6 +1,11 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestChat, sendTestMessage } from '@townlane/dev/testing/factories/chat';
 import { createTestListing } from '@townlane/dev/testing/factories/listings';
+import {
+  createTestModerator,
+  createTestReport,
+  hideTestReport,
+} from '@townlane/dev/testing/factories/moderation';
 import { createReviewedBusiness } from '@townlane/dev/testing/factories/reviews';
 import { createTestUser } from '@townlane/dev/testing/factories/users';
 import { createQuoteScenario, sendTestOffer } from '@townlane/dev/testing/quoteScenarios';
@@ -101,6 +106,29 @@ describe('the notification list', () => {
     await pressControl(/Dana gave/);
 
     expect(await screen.findByRole('button', { name: /^Reply/ })).toBeOnTheScreen();
+  });
+
+  it('opens a hidden review for its author', async () => {
+    const { owner, author, review } = await createReviewedBusiness(backend);
+    const report = await createTestReport(owner, 'review', review.id);
+    await hideTestReport(await createTestModerator(backend), report);
+    await renderApp({ path: '/notifications', user: author });
+
+    await pressControl(/A moderator hid your review/);
+
+    expect(await screen.findByText(review.text)).toBeOnTheScreen();
+  });
+
+  it('stops counting the notifications of a deleted business on the bell', async () => {
+    const { owner, business } = await createReviewedBusiness(backend);
+    await renderApp({ path: `/businesses/${business.id}/edit`, user: owner });
+    await screen.findByLabelText('Notifications, 1 unread', { includeHiddenElements: true });
+
+    await pressControl('Delete business');
+    await pressControl('Delete');
+    await pressControl('Home', 'tab');
+
+    expect(await screen.findByRole('button', { name: 'Notifications' })).toBeOnTheScreen();
   });
 
   it('shows an opened row as read', async () => {

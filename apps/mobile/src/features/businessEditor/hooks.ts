@@ -28,6 +28,7 @@ const SCOPES_WITH_BUSINESSES: QueryScope[] = [
   'favourites',
   'home',
   'listings',
+  'notifications',
   'quotes',
   'stories',
 ];

@@ -94,7 +94,13 @@ export function useSetUserBlocked(): (change: BlockChange) => void {
   const { mutate } = useMutation({
     mutationFn: ({ userId, isBlocked }: BlockChange) => setUserBlocked(api, userId, isBlocked),
     onSuccess(_result, { name, isBlocked }) {
-      invalidateScopes(queryClient, ['blocks', 'conversations', 'quotes', 'dashboard']);
+      invalidateScopes(queryClient, [
+        'blocks',
+        'conversations',
+        'quotes',
+        'dashboard',
+        'notifications',
+      ]);
       showToast('success', `${name} is ${isBlocked ? 'blocked' : 'unblocked'}.`);
     },
   });

@@ -28,7 +28,14 @@ const TRANSITION_MESSAGES: Record<ListingTransition, string> = {
 function refreshListings(queryClient: QueryClient, changedListing?: Listing): void {
   if (changedListing)
     queryClient.setQueryData(getListingQueryKey(changedListing.id), changedListing);
-  invalidateScopes(queryClient, ['listings', 'home', 'favourites', 'dashboard', 'conversations']);
+  invalidateScopes(queryClient, [
+    'listings',
+    'home',
+    'favourites',
+    'dashboard',
+    'conversations',
+    'notifications',
+  ]);
 }
 
 /** Creates a listing, or edits `existing` and publishes it if it is a draft that becomes active. */

@@ -46,11 +46,15 @@ function invalidateRatings(queryClient: QueryClient): void {
   ]);
 }
 
-export function useReviews(businessId: string, stars?: number): PagedQuery<Review> {
+export function useReviews(
+  businessId: string,
+  { stars, excludedId }: { stars?: number; excludedId?: string },
+): PagedQuery<Review> {
   const api = useApi();
   return usePagedQuery({
     queryKey: ['reviews', 'list', businessId, stars ?? 'all'],
     fetchPage: (cursor) => fetchReviews(api, businessId, { stars, cursor }),
+    selectPage: (page) => ({ ...page, items: page.items.filter(({ id }) => id !== excludedId) }),
   });
 }
 

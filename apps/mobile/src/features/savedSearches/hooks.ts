@@ -23,7 +23,7 @@ import {
 
 function useRefreshSavedSearches(): () => void {
   const queryClient = useQueryClient();
-  return () => invalidateScopes(queryClient, ['savedSearches']);
+  return () => invalidateScopes(queryClient, ['savedSearches', 'notifications']);
 }
 
 export function useSavedSearches(): PagedQuery<SavedSearch> {

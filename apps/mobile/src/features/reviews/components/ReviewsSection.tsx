@@ -18,16 +18,15 @@ const PREVIEW_REVIEW_COUNT = 3;
 const ITEM_CLASS_NAME = 'border-t border-divider pt-4';
 
 /** The viewer's own review, then the newest. */
-function selectPreviewReviews(reviews: Review[], ownReview: Review | null): Review[] {
-  const otherReviews = reviews.filter((review) => review.id !== ownReview?.id);
-  return (ownReview ? [ownReview, ...otherReviews] : reviews).slice(0, PREVIEW_REVIEW_COUNT);
+function selectPreviewReviews(otherReviews: Review[], ownReview: Review | null): Review[] {
+  return (ownReview ? [ownReview, ...otherReviews] : otherReviews).slice(0, PREVIEW_REVIEW_COUNT);
 }
 
 /** The rating summary and first reviews on a business's page. */
 export function ReviewsSection({ business }: { business: Business }): ReactNode {
   const isBusinessOwner = useIsBusinessOwner(business);
   const ownReview = useReviewSummary(business.id).data?.ownReview ?? null;
-  const reviewsQuery = useReviews(business.id);
+  const reviewsQuery = useReviews(business.id, { excludedId: ownReview?.id });
 
   return (
     <View className="gap-4 px-4">

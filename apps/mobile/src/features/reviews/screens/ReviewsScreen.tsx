@@ -1,4 +1,4 @@
-import type { Business } from '@townlane/contract';
+import type { Business, Review } from '@townlane/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
@@ -22,16 +22,27 @@ import { ReviewItem } from '../components/ReviewItem';
 import { ReviewsSkeleton } from '../components/ReviewsSkeleton';
 import { StarFilter } from '../components/StarFilter';
 import { getNoReviewsMessage } from '../getNoReviewsMessage';
-import { useReviews } from '../hooks';
+import { useReviews, useReviewSummary } from '../hooks';
 import { useReviewAction } from '../useReviewAction';
 
 function ReviewList({ business }: { business: Business }): ReactNode {
   const [stars, setStars] = useState<number>();
-  const query = useReviews(business.id, stars);
+  const ownReview = useReviewSummary(business.id).data?.ownReview;
+  // The notifications of a reply and of a hide both lead the author here.
+  const pinnedReview = stars ? null : ownReview;
+  const query = useReviews(business.id, { stars, excludedId: pinnedReview?.id });
   const isBusinessOwner = useIsBusinessOwner(business);
   const reviewAction = useReviewAction(business);
 
-  const header = (
+  function renderReview(review: Review): ReactNode {
+    return (
+      <Card className="p-4">
+        <ReviewItem review={review} business={business} />
+      </Card>
+    );
+  }
+
+  const summary = (
     <View className="gap-1">
       <Card className="gap-2 p-4">
         <Text variant="heading" numberOfLines={2}>
@@ -61,14 +72,15 @@ function ReviewList({ business }: { business: Business }): ReactNode {
     <>
       <PagedList
         query={query}
-        header={business.ratingCount > 0 ? header : null}
-        renderItem={(review) => (
-          <Card className="p-4">
-            <ReviewItem review={review} business={business} />
-          </Card>
-        )}
+        header={
+          <View className="gap-3">
+            {business.ratingCount > 0 ? summary : null}
+            {pinnedReview ? renderReview(pinnedReview) : null}
+          </View>
+        }
+        renderItem={renderReview}
         skeleton={<ReviewsSkeleton className="rounded-lg bg-card p-4" />}
-        emptyState={emptyState}
+        emptyState={pinnedReview ? <View /> : emptyState}
       />
       {reviewAction ? (
         <Footer>
