@@ -25,6 +25,15 @@ async function fillOfferForm() {
 }
 
 describe('the business inbox', () => {
+  it('opens from the badge of the Quotes tab', async () => {
+    const { owner } = await createQuoteScenario(backend);
+    await renderApp({ user: owner });
+
+    await pressControl('Quotes, 1 unread', 'tab');
+
+    expect(await screen.findByText('Replace kitchen faucet')).toBeOnTheScreen();
+  });
+
   it('switches between an owner’s businesses', async () => {
     const { city, owner } = await createQuoteScenario(backend);
     const cafe = await createTestBusiness(owner, {

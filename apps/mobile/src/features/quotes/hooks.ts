@@ -87,6 +87,13 @@ export function useQuoteSummary(): UseQueryResult<QuoteSummary> {
   return query;
 }
 
+/** The unanswered requests of all the user's businesses. */
+export function useNewRequestCount(): number {
+  const { data, isEnabled } = useQuoteSummary();
+  const inboxes = isEnabled && data ? data.inboxes : [];
+  return inboxes.reduce((total, inbox) => total + inbox.newRequestCount, 0);
+}
+
 export function useInbox(
   businessId: string,
   state: InboxState,

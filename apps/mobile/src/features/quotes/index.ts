@@ -1,4 +1,5 @@
 export { QuotePrompt } from './components/QuotePrompt';
+export { useNewRequestCount } from './hooks';
 export { InboxRequestScreen } from './screens/InboxRequestScreen';
 export { InboxScreen } from './screens/InboxScreen';
 export { NewRequestScreen } from './screens/NewRequestScreen';

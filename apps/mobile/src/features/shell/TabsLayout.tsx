@@ -3,15 +3,23 @@ import type { ReactNode } from 'react';
 
 import { useDeviceServices } from '@/device';
 import { useUnreadMessageCount } from '@/features/chat';
+import { useNewRequestCount } from '@/features/quotes';
 import { BottomOverlayContext, TAB_BAR_HEIGHT, TabBar, type TabBarItem } from '@/ui';
 
 function AppTabBar({ state, navigation }: BottomTabBarProps): ReactNode {
   const { haptics } = useDeviceServices();
   const unreadMessageCount = useUnreadMessageCount();
+  const newRequestCount = useNewRequestCount();
   const items: TabBarItem[] = [
     { name: 'index', label: 'Home', icon: 'home-outline', selectedIcon: 'home' },
     { name: 'market', label: 'Market', icon: 'pricetags-outline', selectedIcon: 'pricetags' },
-    { name: 'quotes', label: 'Quotes', icon: 'receipt-outline', selectedIcon: 'receipt' },
+    {
+      name: 'quotes',
+      label: 'Quotes',
+      icon: 'receipt-outline',
+      selectedIcon: 'receipt',
+      badgeCount: newRequestCount,
+    },
     {
       name: 'messages',
       label: 'Messages',

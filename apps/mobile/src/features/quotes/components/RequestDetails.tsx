@@ -17,9 +17,19 @@ type RequestContent = Pick<
   | 'currency'
 >;
 
-function Fact({ icon, label, value }: { icon: IconName; label: string; value: string }): ReactNode {
+interface FactProps {
+  icon: IconName;
+  label: string;
+  value: string;
+  hasDivider?: boolean;
+}
+
+function Fact({ icon, label, value, hasDivider = true }: FactProps): ReactNode {
   return (
-    <View accessible className="flex-row items-center gap-2.5 border-t border-divider pt-3">
+    <View
+      accessible
+      className={`flex-row items-center gap-2.5 border-divider ${hasDivider ? 'border-t pt-3' : ''}`}
+    >
       <Icon name={icon} size={18} color="primary" />
       <Text variant="detail" color="secondary">
         {label}
@@ -38,7 +48,12 @@ export function RequestDetails({ request }: { request: RequestContent }): ReactN
     <View className="gap-3">
       {description ? <ExpandableText text={description} /> : null}
       {photoUrls.length > 0 ? <PhotoGrid urls={photoUrls} /> : null}
-      <Fact icon="grid-outline" label="Category" value={request.categoryName} />
+      <Fact
+        icon="grid-outline"
+        label="Category"
+        value={request.categoryName}
+        hasDivider={description !== '' || photoUrls.length > 0}
+      />
       <Fact
         icon="location-outline"
         label="Where"

@@ -15,24 +15,30 @@ import {
 
 import { Inbox } from '../components/Inbox';
 import { MyRequestList } from '../components/MyRequestList';
-import { countNewRequests } from '../countNewRequests';
-import { useQuoteSummary } from '../hooks';
+import { useNewRequestCount, useQuoteSummary } from '../hooks';
 import { useOpenRequestForm } from '../navigationHooks';
 
 type Segment = 'requests' | 'inbox';
 
 function QuoteLists(): ReactNode {
-  const [segment, setSegment] = useState<Segment>('requests');
+  const [segment, setSegment] = useState<Segment | null>(null);
   const [businessId, setBusinessId] = useState<string | null>(null);
   const summary = useQuoteSummary().data;
+  const newRequestCount = useNewRequestCount();
   const businessesQuery = useMyBusinesses();
   useRefetchOnFocus(businessesQuery);
+
+  if (segment === null && summary) {
+    const waitingInbox = summary.inboxes.find((inbox) => inbox.newRequestCount > 0);
+    setSegment(waitingInbox ? 'inbox' : 'requests');
+    setBusinessId(waitingInbox?.businessId ?? null);
+  }
 
   const businesses = businessesQuery.data ?? [];
   const business = businesses.find(({ id }) => id === businessId) ?? businesses[0];
   const options: Option<Segment>[] = [
     { value: 'requests', label: 'My requests' },
-    { value: 'inbox', label: appendCount('Inbox', countNewRequests(summary, businesses)) },
+    { value: 'inbox', label: appendCount('Inbox', newRequestCount) },
   ];
 
   return (
@@ -40,7 +46,7 @@ function QuoteLists(): ReactNode {
       {business ? (
         <SegmentedControl
           options={options}
-          value={segment}
+          value={segment ?? 'requests'}
           onChange={setSegment}
           className="mx-4 mb-2 mt-1"
         />
