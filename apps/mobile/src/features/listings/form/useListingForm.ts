@@ -78,7 +78,9 @@ export function useListingForm({ initialFields, existing }: ListingFormOptions):
 
     if (status === 'draft') showToast('success', 'Draft saved in My listings');
     else showToast('success', isPublished ? 'Changes saved' : 'Your listing is live');
-    if (existing || status === 'draft') navigateBack();
+    if (isPublished || status === 'draft') navigateBack();
+    // A draft's form may have opened from the listing's own screen.
+    else if (existing) router.dismissTo(hrefs.listing(listing.id));
     else router.replace(hrefs.listing(listing.id));
   }
 
