@@ -57,6 +57,17 @@ describe('the list', () => {
     expect(screen.getByText('Showing results for plumber')).toBeOnTheScreen();
   });
 
+  it('repeats the search in another city', async () => {
+    const emptyCity = await backend.allocateCity();
+    await renderApp({ city: emptyCity, path: `/search?categoryId=${CAFE_CATEGORY_ID}` });
+
+    await pressControl(emptyCity.name);
+    await fillInput('Search cities', city.name);
+    await pressControl(city.name);
+
+    await waitForNames(['Beans', 'Brew']);
+  });
+
   it('opens a suggested category', async () => {
     await renderApp({ city, path: '/search' });
 

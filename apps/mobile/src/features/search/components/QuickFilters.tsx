@@ -1,17 +1,26 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { CategorySheet, useCategory } from '@/features/categories';
-import { useDisclosure } from '@/lib';
+import { useCurrentCity } from '@/features/cities';
+import { hrefs, useDisclosure } from '@/lib';
 import { Chip, ChipRow, OptionSheet } from '@/ui';
 
 import { formatMinRating, RATING_OPTIONS, SORT_OPTIONS, type FilterProps } from '../filters';
 
 export function QuickFilters({ filters, onFiltersChange }: FilterProps): ReactNode {
+  const city = useCurrentCity();
   const sortSheet = useDisclosure();
   const categorySheet = useDisclosure();
   const ratingSheet = useDisclosure();
   const category = useCategory(filters.categoryId);
   const sortOption = SORT_OPTIONS.find((option) => option.value === filters.sort);
+
+  function openCityPicker(): void {
+    // A map area would exclude every business of another city.
+    onFiltersChange({ area: null });
+    router.navigate(hrefs.cityPicker);
+  }
 
   return (
     <>
@@ -42,6 +51,7 @@ export function QuickFilters({ filters, onFiltersChange }: FilterProps): ReactNo
           isSelected={filters.minRating !== null}
           onPress={ratingSheet.onOpen}
         />
+        <Chip label={city.name} onPress={openCityPicker} />
       </ChipRow>
       <OptionSheet
         {...sortSheet}
