@@ -204,6 +204,16 @@ describe('the subject', () => {
   });
 });
 
+it('makes a long-pressed message’s text selectable', async () => {
+  const { owner, conversationId } = await openChatAsCustomer();
+  await sendTestMessage(backend, owner, conversationId, '12 Elm St');
+
+  fireEvent(await screen.findByText('12 Elm St'), 'longPress');
+
+  await screen.findByText('Press and hold the text to copy it.');
+  expect(screen.getAllByText('12 Elm St').at(-1)).toHaveProp('selectable', true);
+});
+
 it('replaces the composer after a confirmed block', async () => {
   await openChatAsCustomer();
 

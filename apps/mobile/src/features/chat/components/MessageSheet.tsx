@@ -26,6 +26,11 @@ function MessageDetails({ message }: { message: TimelineMessage }): ReactNode {
           {formatTimestamp(createdAt, 'time')}
         </Text>
       </View>
+      {text ? (
+        <Text variant="meta" color="subtle">
+          Press and hold the text to copy it.
+        </Text>
+      ) : null}
     </View>
   );
 }
