@@ -40,8 +40,8 @@ test('a registered business appears in Search and on the Map at its geocoded pin
   await expect(page.getByRole('button', { name })).toBeVisible();
   await page.getByRole('button', { name: 'Map', exact: true }).click();
   await expect(page.getByTestId('map').getByRole('button', { name })).toBeInViewport();
-  const [business] = (await user.get('/me/businesses')).body.items;
-  expect(getDistanceMeters(business, { lat: -34.90623, lng: -56.19849 })).toBeLessThan(50);
+  const [pin] = (await user.get('/businesses/map', { cityId: MONTEVIDEO_ID })).body.items;
+  expect(getDistanceMeters(pin, { lat: -34.90623, lng: -56.19849 })).toBeLessThan(50);
 });
 
 test('reviews of 4 and 2 stars show as 3.0 from 2 reviews', async ({ page, backend }) => {

@@ -49,7 +49,11 @@ for (const { title, restartsApp } of [
     await context.setOffline(false);
     await expect(ownerPage.getByRole('tab', { name: 'Messages, 2 unread' })).toBeVisible();
     await ownerPage.getByRole('button', { name: /Dana Kim.*My sink is leaking/ }).click();
-    await expect(ownerPage.getByRole('button', { name: /, Received$/ })).toHaveCount(2);
+    // The list is inverted, so the newest message comes first.
+    await expect(ownerPage.getByRole('button', { name: /, Received$/ })).toHaveText([
+      /^My sink is leaking/,
+      /^Are you open today/,
+    ]);
     await expect(page.getByRole('button', { name: /, Read$/ })).toHaveCount(2);
     await ownerPage.close();
   });

@@ -9,7 +9,7 @@ import { openApp } from '../support/openApp';
 async function openQueuedClaim(page: Page, backend) {
   const { business, claimant, moderator } = await createClaimScenario(backend);
   await openApp(page, backend, { path: '/moderation', user: moderator });
-  await page.getByRole('radio', { name: 'Claims · 1' }).click();
+  await page.getByRole('radio', { name: 'Claims (1)' }).click();
   return { path: `/businesses/${business.id}`, user: claimant };
 }
 

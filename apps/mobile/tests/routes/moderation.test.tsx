@@ -15,9 +15,9 @@ import {
   createTestPublisher,
   createTestStory,
 } from '@townlane/dev/testing/factories/promotions';
-import { createReviewedBusiness } from '@townlane/dev/testing/factories/reviews';
+import { createReviewedBusiness, createTestReply } from '@townlane/dev/testing/factories/reviews';
 import { createTestUser } from '@townlane/dev/testing/factories/users';
-import { createQuoteScenario } from '@townlane/dev/testing/quoteScenarios';
+import { createQuoteScenario, sendTestOffer } from '@townlane/dev/testing/quoteScenarios';
 
 import { backend } from '../support/backend';
 import {
@@ -223,6 +223,31 @@ describe('the report sheet', () => {
 
     await pressControl('Request options');
     await pressControl('Report quote request');
+    await sendReport('Spam');
+
+    expect(await screen.findByText(THANKS)).toBeOnTheScreen();
+  });
+
+  it('sends a report about an owner’s reply', async () => {
+    const { owner, business, author, review } = await createReviewedBusiness(backend);
+    await createTestReply(owner, review.id);
+    await renderApp({ path: `/businesses/${business.id}/reviews`, user: author });
+    await screen.findByRole('button', { name: 'Edit review' });
+
+    await pressControl('Review options');
+    await pressControl('Report reply');
+    await sendReport('Spam');
+
+    expect(await screen.findByText(THANKS)).toBeOnTheScreen();
+  });
+
+  it('sends a report about an offer’s note', async () => {
+    const { customer, owner, request } = await createQuoteScenario(backend);
+    await sendTestOffer(owner, request);
+    await renderApp({ path: `/quote-requests/${request.id}`, user: customer });
+
+    await pressControl('Request options');
+    await pressControl('Report note from Northside Pipe Works');
     await sendReport('Spam');
 
     expect(await screen.findByText(THANKS)).toBeOnTheScreen();

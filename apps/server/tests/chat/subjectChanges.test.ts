@@ -48,7 +48,10 @@ describe('a chat about a quote request', () => {
   it.each([
     ['a withdrawal', ({ owner }, offer) => owner.post(`/offers/${offer.id}/withdraw`)],
     ['an accept', ({ customer }, offer) => customer.post(`/offers/${offer.id}/accept`)],
-    ['a cancellation', ({ customer, request }) => customer.post(`/quote-requests/${request.id}/cancel`)],
+    [
+      'a cancellation',
+      ({ customer, request }) => customer.post(`/quote-requests/${request.id}/cancel`),
+    ],
   ])('receives conversation.changed after %s', async (_change, changeQuote) => {
     const scenario = await createQuoteScenario(server);
     const offer = await sendTestOffer(scenario.owner, scenario.request);

@@ -28,7 +28,10 @@ describe('GET /events', () => {
     expect(await listEventIds({ cityId: city.id })).toEqual([inProgress.id, later.id]);
   });
 
-  it('lists a three-day event under its second day', async () => {
+  it.each([
+    ['as upcoming', {}],
+    ['under that date', { from: '2040-05-02', to: '2040-05-02' }],
+  ])('lists a three-day event on its second day %s', async (_filterName, range) => {
     const { owner, business, city } = await createTestPublisher(server);
     const event = await createTestEvent(owner, business, {
       startsAt: '2040-05-01T10:00:00-05:00',
@@ -37,9 +40,7 @@ describe('GET /events', () => {
 
     server.clock.setTime('2040-05-02T12:00:00-05:00');
 
-    expect(await listEventIds({ cityId: city.id, from: '2040-05-02', to: '2040-05-02' })).toEqual([
-      event.id,
-    ]);
+    expect(await listEventIds({ cityId: city.id, ...range })).toEqual([event.id]);
   });
 
   it.each([
