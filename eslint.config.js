@@ -113,6 +113,8 @@ export default defineConfig([
         { property: 'formatToParts' },
         { property: 'formatRange' },
         { property: 'toSorted' },
+        { property: 'groupBy' },
+        { property: 'fromAsync' },
         {
           object: 'router',
           property: 'push',
