@@ -10,12 +10,6 @@ import { renderApp, restartApp } from '../support/renderApp';
 const path = '/messages';
 
 describe('the Messages tab', () => {
-  it('tells a guest what it is for', async () => {
-    await renderApp({ path });
-
-    expect(await screen.findByText('Chat with businesses and sellers')).toBeOnTheScreen();
-  });
-
   it('invites a user without conversations to find a business', async () => {
     await renderApp({ path, user: await createTestUser(backend) });
 

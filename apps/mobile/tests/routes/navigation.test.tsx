@@ -1,8 +1,9 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestListing } from '@townlane/dev/testing/factories/listings';
 import { createTestPublisher } from '@townlane/dev/testing/factories/promotions';
 import { createTestUser } from '@townlane/dev/testing/factories/users';
 import { router } from 'expo-router';
+import { ScrollView } from 'react-native';
 
 import { backend } from '../support/backend';
 import { fillInput, pressControl } from '../support/interactions';
@@ -27,6 +28,15 @@ it('opens a screen once for a double tap', async () => {
   await pressControl('Back');
 
   expect(screen.getByLabelText('Search businesses')).toBeOnTheScreen();
+});
+
+it('scrolls to the top when the current tab is pressed', async () => {
+  await renderApp({ path: '/profile' });
+  const scrollTo = jest.spyOn(ScrollView.prototype, 'scrollTo').mockClear();
+
+  await pressControl('Profile', 'tab');
+
+  await waitFor(() => expect(scrollTo).toHaveBeenCalledWith({ y: 0, animated: true }));
 });
 
 it('returns from a related listing to the first one', async () => {

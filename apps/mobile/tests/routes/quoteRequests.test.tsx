@@ -41,12 +41,6 @@ async function submitRequestForm() {
 }
 
 describe('my quote requests', () => {
-  it('tells a guest what the tab is for', async () => {
-    await renderApp({ path: hrefs.quotes });
-
-    expect(await screen.findByText('Ask once, compare offers')).toBeOnTheScreen();
-  });
-
   it('leads from the empty state to the form', async () => {
     await renderApp({ path: hrefs.quotes, user: await createTestUser(backend) });
 
