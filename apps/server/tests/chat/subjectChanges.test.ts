@@ -24,25 +24,25 @@ describe('a chat about a listing', () => {
     ['closed', (seller, path) => seller.post(`${path}/close`)],
     ['renewed', (seller, path) => seller.post(`${path}/renew`)],
     ['deleted', (seller, path) => seller.delete(path)],
-  ])('receives conversation.changed when the listing is %s', async (_change, changeListing) => {
+  ])('receives subject.changed when the listing is %s', async (_change, changeListing) => {
     const seller = await createTestUser(server);
     const { id: listingId } = await createTestListing(seller);
-    const { conversationId, socket } = await openChat(await createTestUser(server), { listingId });
+    const { socket } = await openChat(await createTestUser(server), { listingId });
 
     await changeListing(seller, `/listings/${listingId}`);
 
-    expect(await socket.takeFrame('conversation.changed')).toMatchObject({ conversationId });
+    expect(await socket.takeFrame('subject.changed')).toEqual({ type: 'subject.changed' });
   });
 });
 
 describe('a chat about a quote request', () => {
-  it('receives conversation.changed when its business sends an offer', async () => {
+  it('receives subject.changed when its business sends an offer', async () => {
     const { owner, request } = await createQuoteScenario(server);
-    const { conversationId, socket } = await openQuoteChat(owner, request);
+    const { socket } = await openQuoteChat(owner, request);
 
     await sendTestOffer(owner, request);
 
-    expect(await socket.takeFrame('conversation.changed')).toMatchObject({ conversationId });
+    expect(await socket.takeFrame('subject.changed')).toEqual({ type: 'subject.changed' });
   });
 
   it.each([
@@ -52,14 +52,14 @@ describe('a chat about a quote request', () => {
       'a cancellation',
       ({ customer, request }) => customer.post(`/quote-requests/${request.id}/cancel`),
     ],
-  ])('receives conversation.changed after %s', async (_change, changeQuote) => {
+  ])('receives subject.changed after %s', async (_change, changeQuote) => {
     const scenario = await createQuoteScenario(server);
     const offer = await sendTestOffer(scenario.owner, scenario.request);
-    const { conversationId, socket } = await openQuoteChat(scenario.owner, scenario.request);
+    const { socket } = await openQuoteChat(scenario.owner, scenario.request);
 
     await changeQuote(scenario, offer);
 
-    expect(await socket.takeFrame('conversation.changed')).toMatchObject({ conversationId });
+    expect(await socket.takeFrame('subject.changed')).toEqual({ type: 'subject.changed' });
   });
 
   it('receives no frame for a rival’s offer', async () => {
@@ -69,7 +69,7 @@ describe('a chat about a quote request', () => {
     await sendTestOffer(rival, request);
     await socket.sendMessage(conversationId, { text: 'Which brand is it?' });
 
-    const frame = await socket.takeFrame('conversation.changed', 'message.new');
+    const frame = await socket.takeFrame('subject.changed', 'message.new');
     expect(frame.type).toBe('message.new');
   });
 });

@@ -57,6 +57,7 @@ export const serverFrameSchema = z.discriminatedUnion('type', [
     sequenceNumber: sequenceNumberSchema,
   }),
   z.object({ type: z.literal('conversation.changed'), conversationId: uuidSchema }),
+  z.object({ type: z.literal('subject.changed') }),
   z.object({ type: z.literal('notification.new'), notificationType: notificationTypeSchema }),
   z.object({ type: z.literal('notification.read') }),
   z.object({ type: z.literal('pong') }),

@@ -13,7 +13,7 @@ import { createPage, parseCursor, timeKeysetSchema } from '../../db/pagination';
 import type { Database } from '../../db/query';
 import { consumeDailyCap } from '../../rateLimits';
 import { isBlockedPair } from '../blocks';
-import { announceConversationChanges } from '../conversationChanges';
+import { publishEvents } from '../realtime';
 import { findConversation, listConversations, type ConversationRow } from './conversationQueries';
 import { initializeLastActivity, recountUnreadMessages } from './memberQueries';
 import { listLastMessages } from './messageQueries';
@@ -102,5 +102,13 @@ export async function openConversation(
  * in the transaction that changed which of their messages are visible.
  */
 export async function refreshConversations(db: Database, conversationIds: string[]): Promise<void> {
-  await announceConversationChanges(db, await recountUnreadMessages(db, conversationIds));
+  const members = await recountUnreadMessages(db, conversationIds);
+  await publishEvents(
+    db,
+    members.map(({ conversationId, userId }) => ({
+      type: 'frame',
+      userIds: [userId],
+      frame: { type: 'conversation.changed', conversationId },
+    })),
+  );
 }

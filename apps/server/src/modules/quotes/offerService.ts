@@ -21,7 +21,7 @@ import { createPage, parseCursor } from '../../db/pagination';
 import { enqueueJob } from '../../jobs/enqueueJob';
 import { consumeDailyCap } from '../../rateLimits';
 import { lockBusinesses } from '../businesses';
-import { announceQuoteChange } from '../conversationChanges';
+import { announceQuoteChange } from '../chatSubjects';
 import { screenContent } from '../reports';
 import { deleteDismissal } from './dismissalQueries';
 import { listOfferHighlights } from './highlightQueries';

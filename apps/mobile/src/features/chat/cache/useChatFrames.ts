@@ -33,6 +33,8 @@ export function useChatFrames(queue: MessageQueue): void {
     })),
   );
 
+  useSocketFrame('subject.changed', () => void refreshQuery(queryClient, ['conversations']));
+
   useSocketFrame('conversation.changed', ({ conversationId }) => {
     void refreshQuery(queryClient, ['conversations']);
     // A history that no screen shows would otherwise keep a hidden message until it is opened.

@@ -1,18 +1,17 @@
 import { queryRows, type Database } from '../../db/query';
 
-export interface ConversationMember {
-  conversationId: string;
+export interface Member {
   userId: string;
 }
 
 // A member has no activity until the conversation appears for them.
 const SELECT_MEMBERS_SQL = `
-  SELECT conversation.id AS "conversationId", member.user_id AS "userId"
+  SELECT DISTINCT member.user_id AS "userId"
   FROM conversations conversation
   JOIN conversation_members member ON member.conversation_id = conversation.id
   WHERE member.last_activity_at IS NOT NULL`;
 
-export function listListingMembers(db: Database, listingId: string): Promise<ConversationMember[]> {
+export function listListingMembers(db: Database, listingId: string): Promise<Member[]> {
   return queryRows(db, `${SELECT_MEMBERS_SQL} AND conversation.listing_id = $1`, [listingId]);
 }
 
@@ -20,7 +19,7 @@ export function listQuoteMembers(
   db: Database,
   requestId: string,
   businessId: string | undefined,
-): Promise<ConversationMember[]> {
+): Promise<Member[]> {
   return queryRows(
     db,
     `${SELECT_MEMBERS_SQL}

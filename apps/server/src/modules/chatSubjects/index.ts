@@ -1,0 +1,1 @@
+export { announceListingChange, announceQuoteChange } from './service';

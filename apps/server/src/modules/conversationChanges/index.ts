@@ -1,1 +1,0 @@
-export { announceConversationChanges, announceListingChange, announceQuoteChange } from './service';
