@@ -189,18 +189,19 @@ describe('the subject', () => {
     expect(screen.getByText('No longer available')).toBeOnTheScreen();
   });
 
-  it('shows the offer on a quote request with its status', async () => {
+  it('follows the status of the offer on a quote request', async () => {
     const { customer, owner, request } = await createQuoteScenario(backend);
-    await acceptTestOffer(customer, (await sendTestOffer(owner, request)).id);
+    const offer = await sendTestOffer(owner, request);
     const conversation = await createTestConversation(customer, {
       requestId: request.id,
       businessId: owner.businessId,
     });
-
     await openConversation(customer, conversation.id);
 
+    await acceptTestOffer(customer, offer.id);
+
+    expect(await screen.findByText('Accepted')).toBeOnTheScreen();
     expect(screen.getByText('$190 · 2 days')).toBeOnTheScreen();
-    expect(screen.getByText('Accepted')).toBeOnTheScreen();
   });
 });
 
@@ -212,6 +213,17 @@ it('makes a long-pressed message’s text selectable', async () => {
 
   await screen.findByText('Press and hold the text to copy it.');
   expect(screen.getAllByText('12 Elm St').at(-1)).toHaveProp('selectable', true);
+});
+
+it('opens from its business while offline', async () => {
+  const { services } = await openChatAsCustomer();
+  await pressControl(/^Northside Pipe Works/);
+  await screen.findByRole('button', { name: 'Request quote' });
+  await setOnline(services, false);
+
+  await pressControl('Message');
+
+  expect(await screen.findByText('You’re offline. Messages will send later.')).toBeOnTheScreen();
 });
 
 it('replaces the composer after a confirmed block', async () => {

@@ -13,6 +13,7 @@ const MESSAGE_PAGE_SIZE = 40;
 
 export const chatKeys = {
   conversationList: ['conversations', 'list'] as const,
+  conversationDetails: ['conversations', 'detail'] as const,
   conversation: (id: string) => ['conversations', 'detail', id] as const,
   unreadCount: ['conversations', 'unreadCount'] as const,
   history: (conversationId: string) => ['messages', conversationId] as const,
