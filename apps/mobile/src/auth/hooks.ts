@@ -6,11 +6,16 @@ import { useStore } from 'zustand';
 
 import { OFFLINE_MESSAGE } from '@/api';
 import { hrefs, showToast } from '@/lib';
-import { useRuntime } from '@/runtime';
+import { usePreference, useRuntime } from '@/runtime';
 
 /** The signed-in user, or null for a guest. */
 export function useCurrentUser(): User | null {
   return useStore(useRuntime().sessionStore, (state) => state.session?.user ?? null);
+}
+
+/** The id of the account whose data the device holds. Unlike the session, it survives a 401. */
+export function useDataOwnerId(): string | null {
+  return usePreference('dataOwnerId');
 }
 
 export function useSessionToken(): string | null {

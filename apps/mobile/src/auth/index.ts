@@ -1,4 +1,4 @@
-export { useCurrentUser, useSessionToken, useWriteGuard } from './hooks';
+export { useCurrentUser, useDataOwnerId, useSessionToken, useWriteGuard } from './hooks';
 export {
   discardSession,
   endSession,

@@ -2,7 +2,7 @@ import type { Conversation, Message, MessagePage } from '@townlane/contract';
 import { useMemo, useState } from 'react';
 
 import { getPagedItems, type PagedQuery } from '@/api';
-import { usePreference } from '@/runtime';
+import { useDataOwnerId } from '@/auth';
 
 import { buildTimeline, type TimelineItem } from './buildTimeline';
 import { getLatestSequenceNumber } from './cache/history';
@@ -19,8 +19,7 @@ interface Timeline {
 export function useTimeline(conversation: Conversation): Timeline {
   const { id, lastMessage, unreadCount, lastReadSequenceNumber, peerReadSequenceNumber } =
     conversation;
-  // Unlike the session's user, it is still set while the user signs in again after a 401.
-  const userId = usePreference('dataOwnerId');
+  const userId = useDataOwnerId();
   const history = useHistory(id);
   const queuedMessages = useQueuedMessages(id);
   const [unreadAfterSequenceNumber] = useState(unreadCount > 0 ? lastReadSequenceNumber : null);

@@ -4,10 +4,10 @@ import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { invalidateScopes } from '@/api';
-import { useCurrentUser } from '@/auth';
+import { useCurrentUser, useDataOwnerId } from '@/auth';
 import { useDeviceServices, type PushNotification, type PushToken } from '@/device';
 import { showToast } from '@/lib';
-import { useApi, usePreference } from '@/runtime';
+import { useApi } from '@/runtime';
 import { useSocketConnect, useSocketFrame } from '@/socket';
 
 import { savePushToken } from './api';
@@ -50,7 +50,7 @@ function usePushRegistration(): void {
 
 function usePushListener(): void {
   const { push } = useDeviceServices();
-  const dataOwnerId = usePreference('dataOwnerId');
+  const dataOwnerId = useDataOwnerId();
   const pathname = usePathname();
   const openNotification = useOpenNotification();
 

@@ -20,9 +20,9 @@ import {
   type CreateRequest,
   type PagedQuery,
 } from '@/api';
-import { useWriteGuard } from '@/auth';
+import { useDataOwnerId, useWriteGuard } from '@/auth';
 import { hrefs, showToast } from '@/lib';
-import { useApi, usePreference, useRuntime } from '@/runtime';
+import { useApi, useRuntime } from '@/runtime';
 
 import {
   createReview,
@@ -60,9 +60,8 @@ export function useReviews(
 
 export function useReviewSummary(businessId: string): UseQueryResult<ReviewSummary> {
   const api = useApi();
-  // In the key, so that a guest's copy never hides an own review. Unlike the session's user, it
-  // survives a 401, and with it the open form.
-  const userId = usePreference('dataOwnerId');
+  // In the key, so that a guest's copy never hides an own review.
+  const userId = useDataOwnerId();
   return useQuery({
     queryKey: ['reviews', 'summary', businessId, userId],
     queryFn: () => fetchReviewSummary(api, businessId),

@@ -2,9 +2,8 @@ import type { Business } from '@townlane/contract';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useWriteGuard } from '@/auth';
+import { useDataOwnerId, useWriteGuard } from '@/auth';
 import { hrefs, navigateBack, showToast } from '@/lib';
-import { usePreference } from '@/runtime';
 import {
   Button,
   FormScreen,
@@ -77,8 +76,7 @@ function EditForm({ business }: { business: Business }): ReactNode {
 function BusinessLoader(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useEditableBusiness(id);
-  // Unlike the session's user, this survives a 401, and with it the form's input.
-  const userId = usePreference('dataOwnerId');
+  const userId = useDataOwnerId();
 
   if (query.data && query.data.ownerId !== userId) {
     return (

@@ -2,8 +2,8 @@ import { getListingFields } from '@townlane/contract';
 import { Redirect, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
+import { useDataOwnerId } from '@/auth';
 import { hrefs } from '@/lib';
-import { usePreference } from '@/runtime';
 import { ScreenQueryBoundary, SignInGate } from '@/ui';
 
 import { ListingForm } from '../form/ListingForm';
@@ -11,8 +11,7 @@ import { useListing } from '../hooks';
 
 function EditListing(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
-  // Unlike the session, it outlasts a 401, so the form stays open.
-  const userId = usePreference('dataOwnerId');
+  const userId = useDataOwnerId();
   return (
     <ScreenQueryBoundary query={useListing(id)} layout="form">
       {(listing) =>
