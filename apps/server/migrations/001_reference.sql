@@ -50,7 +50,7 @@ CREATE TABLE cities (
 );
 CREATE INDEX cities_name_words_idx ON cities USING gin (name_words);
 CREATE INDEX cities_lat_idx ON cities (lat);
-CREATE INDEX cities_population_idx ON cities ((-population), id);
+CREATE INDEX cities_population_idx ON cities ((-population), id, country_code);
 
 CREATE TABLE districts (
   city_id integer NOT NULL REFERENCES cities,

@@ -5,7 +5,9 @@ const MILE_REGION_CODES = ['US', 'GB', 'LR', 'MM'];
 const [deviceLocale] = getLocales();
 
 export const LOCALE = deviceLocale.languageTag;
+// A region can also be a numeric area code, such as 419 for Latin America.
+export const COUNTRY_CODE = deviceLocale.regionCode?.match(/^[A-Z]{2}$/)?.[0];
 export const DECIMAL_SEPARATOR = deviceLocale.decimalSeparator ?? '.';
 export const USES_MILES = deviceLocale.measurementSystem
   ? deviceLocale.measurementSystem !== 'metric'
-  : MILE_REGION_CODES.includes(deviceLocale.regionCode ?? '');
+  : MILE_REGION_CODES.includes(COUNTRY_CODE ?? '');

@@ -1,3 +1,6 @@
+import { CHICAGO_ID } from '@townlane/dev/testing/cityIds';
+import { createTestBusiness } from '@townlane/dev/testing/factories/businesses';
+import { createTestUser } from '@townlane/dev/testing/factories/users';
 import { describe, expect, it } from 'vitest';
 
 import { setUpTestServer } from '../support/setUpTestServer';
@@ -39,6 +42,14 @@ describe('GET /cities', () => {
     const labels = await searchCityLabels('brooklyn ny');
 
     expect(labels).toEqual(['New York City, New York']);
+  });
+
+  it('suggests cities with businesses, and then the largest of the caller’s country', async () => {
+    await createTestBusiness(await createTestUser(server), { cityId: CHICAGO_ID });
+
+    const { items } = await fetchCityPage({ countryCode: 'DE', limit: 3 });
+
+    expect(items.map((city) => city.name)).toEqual(['Chicago', 'Berlin', 'Hamburg']);
   });
 
   it.each(['', 'spring'])('continues the list for q=%j after the cursor', async (q) => {

@@ -50,6 +50,15 @@ export const cityParamsSchema = z.object({ id: cityIdParamSchema });
 export const placeSearchQuerySchema = pageQuerySchema.extend({ q: searchTextSchema.optional() });
 export type PlaceSearchQuery = z.infer<typeof placeSearchQuerySchema>;
 
+export const citySearchQuerySchema = placeSearchQuerySchema.extend({
+  /** Without `q`, only this country's cities follow those that have businesses. */
+  countryCode: z
+    .string()
+    .regex(/^[A-Z]{2}$/, 'Use a two-letter country code, such as US.')
+    .optional(),
+});
+export type CitySearchQuery = z.infer<typeof citySearchQuerySchema>;
+
 export const nearestCityQuerySchema = z.object({
   lat: latitudeParamSchema,
   lng: longitudeParamSchema,

@@ -1,9 +1,10 @@
 import type { City, CityListItem, Coordinates, District, Page } from '@townlane/contract';
 
 import type { ApiClient } from '@/api';
+import { COUNTRY_CODE } from '@/lib';
 
 export function searchCities(api: ApiClient, text: string): Promise<Page<CityListItem>> {
-  return api.get('/cities', { q: text || undefined });
+  return api.get('/cities', text ? { q: text } : { countryCode: COUNTRY_CODE });
 }
 
 export function fetchCity(api: ApiClient, cityId: number): Promise<City> {

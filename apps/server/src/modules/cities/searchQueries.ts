@@ -18,6 +18,7 @@ interface MatchSql {
 
 /** Only a city with businesses, or one of the next most populous, can be on an unfiltered page. */
 function buildUnfilteredSql(
+  countryCode: string | undefined,
   after: CityKeyset | null,
   rowCount: number,
   parameters: SqlParameters,
@@ -26,10 +27,11 @@ function buildUnfilteredSql(
   const afterSql = isAfterEmptyCity
     ? `(-population, id) > (${parameters.addValue(negatedPopulation)}, ${parameters.addValue(id)})`
     : 'true';
+  const countrySql = countryCode ? `country_code = ${parameters.addValue(countryCode)}` : 'true';
   return {
     conditionSql: `city.id = ANY (ARRAY(SELECT id FROM active_cities) || ARRAY(
       SELECT id FROM cities city
-      WHERE ${IS_EMPTY_SQL} AND ${afterSql}
+      WHERE ${IS_EMPTY_SQL} AND ${countrySql} AND ${afterSql}
       ORDER BY -population, id
       LIMIT ${parameters.addValue(rowCount)}
     ))`,
@@ -62,10 +64,10 @@ function buildMatchSql(words: string[], parameters: SqlParameters): MatchSql {
   };
 }
 
-/** Lists the cities that match the folded `words`, or all cities when there are none. */
+/** Lists the cities that match the folded `words`, or suggestions when there are none. */
 export function listCities(
   db: Database,
-  words: string[],
+  { words, countryCode }: { words: string[]; countryCode?: string },
   after: CityKeyset | null,
   rowCount: number,
 ): Promise<(CityListItem & { keyset: CityKeyset })[]> {
@@ -73,7 +75,7 @@ export function listCities(
   const { conditionSql, tierSql } =
     words.length > 0
       ? buildMatchSql(words, parameters)
-      : buildUnfilteredSql(after, rowCount, parameters);
+      : buildUnfilteredSql(countryCode, after, rowCount, parameters);
   const keysetSql = 'match.tier, match.is_empty, -match.population, match.id';
   const afterSql = after ? `(${keysetSql}) > (${parameters.addValues(after)})` : 'true';
   return queryRows(

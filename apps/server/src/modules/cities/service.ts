@@ -4,6 +4,7 @@ import {
   MAX_DISTANCE_FROM_CITY_METERS,
   type City,
   type CityListItem,
+  type CitySearchQuery,
   type Coordinates,
   type District,
   type Page,
@@ -49,10 +50,10 @@ export async function getCityForLocation(db: Database, point: Coordinates): Prom
 
 export async function searchCities(
   db: Database,
-  { q = '', cursor, limit }: PlaceSearchQuery,
+  { q = '', countryCode, cursor, limit }: CitySearchQuery,
 ): Promise<Page<CityListItem>> {
   const after = parseCursor(cursor, cityKeysetSchema);
-  const rows = await listCities(db, splitFoldedWords(q), after, limit + 1);
+  const rows = await listCities(db, { words: splitFoldedWords(q), countryCode }, after, limit + 1);
   const page = createPage(rows, limit, (row) => row.keyset);
   return { ...page, items: page.items.map(({ keyset, ...city }) => city) };
 }
