@@ -94,6 +94,14 @@ describe('buildTimeline', () => {
     expect(items.map((item) => item.startsDay)).toEqual([true, false, true]);
   });
 
+  it('puts no unread mark above the first message', () => {
+    const storedMessages = [buildMessage(1, { senderId: 'peer' })];
+
+    const [item] = buildItems({ storedMessages, unreadAfterSequenceNumber: 0 });
+
+    expect(item.startsUnread).toBe(false);
+  });
+
   it('marks the oldest unread message', () => {
     const storedMessages = [3, 2, 1].map((number) => buildMessage(number, { senderId: 'peer' }));
 

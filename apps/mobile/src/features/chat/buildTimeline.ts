@@ -69,7 +69,7 @@ export function buildTimeline(input: TimelineInput): TimelineItem[] {
       startsDay:
         !olderMessage || differenceInCalendarDays(message.createdAt, olderMessage.createdAt) > 0,
       startsGroup: isReceived !== (olderMessage?.status === 'received'),
-      startsUnread: message.id === firstUnreadMessage?.id,
+      startsUnread: olderMessage !== undefined && message.id === firstUnreadMessage?.id,
     };
   });
 }

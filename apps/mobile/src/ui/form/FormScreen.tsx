@@ -116,7 +116,7 @@ export function FormScreen({
         <ProgressBar
           label="Form progress"
           fraction={(flow.stepIndex + 1) / flow.stepCount}
-          className="mx-4"
+          className="mx-4 mb-2"
         />
       ) : null}
       <FormScrollView key={flow.stepIndex} failureCount={flow.failureCount}>

@@ -11,7 +11,8 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 // Room under the focused field for a line of suggestions and the footer, which rises too.
 const KEYBOARD_CLEARANCE = 144;
-const ERROR_SCROLL_MARGIN = 16;
+// Taller than a step's heading, so that an error in the first field leaves the heading whole.
+const ERROR_SCROLL_MARGIN = 140;
 
 /** The views of the fields that currently show an error. */
 export const InvalidFieldsContext = createContext<Set<View> | null>(null);
