@@ -2,6 +2,8 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    // Each worker runs a server, and PostgreSQL allows 100 connections by default.
+    maxWorkers: 3,
     projects: [
       { test: { name: 'contract', include: ['packages/contract/**/*.test.ts'] } },
       {

@@ -6,6 +6,7 @@ export default defineConfig({
   testDir: 'acceptance',
   outputDir: 'output/results',
   reporter: 'list',
+  workers: 2,
   timeout: 180_000,
   expect: { timeout: 20_000 },
   use: {

@@ -22,5 +22,7 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   globalSetup: '<rootDir>/tests/support/startBackend.ts',
   globalTeardown: '<rootDir>/tests/support/stopBackend.ts',
+  // Route tests wait for the server much of the time, so this suits two cores too.
+  maxWorkers: 3,
   testTimeout: 120_000,
 };
