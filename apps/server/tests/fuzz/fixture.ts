@@ -132,6 +132,7 @@ function buildFieldValues(content) {
     all: 'true',
     openNow: 'true',
     hours: { mon: [{ open: '09:00', close: '17:00' }] },
+    countryCode: 'US',
     currency: 'USD',
     district: 'Lincoln Park',
     website: 'https://example.com',
