@@ -26,3 +26,10 @@ textarea {
 img {
   -webkit-user-drag: none;
 }
+
+/* Yoga's defaults for a Text, which react-native-web sets only on a View. */
+:where(#root [dir='auto']:not(input, textarea)) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}

@@ -5,6 +5,8 @@ import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
 import sharp from 'sharp';
 
+import { findUnfitText } from './findUnfitText';
+
 const OUTPUT_DIRECTORY = path.join(import.meta.dirname, '../output/screenshots');
 const ANIMATION_SETTLE_MS = 700;
 
@@ -35,14 +37,16 @@ async function findSeriousViolations(page: Page) {
     );
 }
 
-/** Saves the screen in light and dark at two widths as one image, and checks it with axe. */
+/** Saves the screen in light and dark at two widths as one image. Checks text layout and axe. */
 export async function captureScreen(page: Page, name: string) {
   const images: Buffer[] = [];
+  const unfitText = new Set<string>();
   for (const { viewport, colorScheme } of VARIANTS) {
     await page.setViewportSize(viewport);
     await page.emulateMedia({ colorScheme });
     await page.waitForTimeout(ANIMATION_SETTLE_MS);
     images.push(await page.screenshot());
+    for (const problem of await page.evaluate(findUnfitText)) unfitText.add(problem);
   }
   await page.setViewportSize(REGULAR_VIEWPORT);
   await page.waitForTimeout(ANIMATION_SETTLE_MS);
@@ -52,5 +56,6 @@ export async function captureScreen(page: Page, name: string) {
     join: { across: images.length, shim: 12, background: 'slategray' },
   }).toFile(path.join(OUTPUT_DIRECTORY, `${name}.png`));
 
+  expect.soft([...unfitText], `text layout of ${name}`).toEqual([]);
   expect.soft(await findSeriousViolations(page), `accessibility of ${name}`).toEqual([]);
 }

@@ -8,10 +8,12 @@ import type { RemoteBackend } from '@townlane/dev/testing/remoteBackend';
 import { findDemoBusinessId } from './findDemoBusinessId';
 import type { ScreenFixture } from './screens';
 
-async function fetchFirstItem(client: ApiClient, path: string) {
-  const { items } = await readSuccessBody<Page<{ id: string }>>(client.get(path));
-  if (!items[0]) throw new Error(`The demo data has no item at ${path}`);
-  return items[0];
+/** The item of the list at `path` that has `title`, or by default the first. */
+async function fetchItem(client: ApiClient, path: string, title?: string) {
+  const { items } = await readSuccessBody<Page<{ id: string; title?: string }>>(client.get(path));
+  const item = title ? items.find((candidate) => candidate.title === title) : items[0];
+  if (!item) throw new Error(`The demo data has no matching item at ${path}`);
+  return item;
 }
 
 /** The demo accounts, and one demo record of each kind that a screen can show. */
@@ -23,14 +25,14 @@ export async function loadDemoFixture(backend: RemoteBackend): Promise<ScreenFix
 
   const records = {
     business: { id: businessId },
-    listing: await fetchFirstItem(customer, `/listings?cityId=${CHICAGO_ID}&kind=car`),
-    campaign: await fetchFirstItem(customer, `/campaigns?cityId=${CHICAGO_ID}`),
-    event: await fetchFirstItem(customer, `/events?cityId=${CHICAGO_ID}`),
-    request: await fetchFirstItem(customer, '/quote-requests'),
-    conversation: await fetchFirstItem(customer, '/conversations'),
-    savedSearch: await fetchFirstItem(customer, '/saved-searches'),
-    inboxRequest: await fetchFirstItem(owner, `/businesses/${businessId}/quote-requests?state=new`),
-    report: await fetchFirstItem(moderator, '/reports'),
+    listing: await fetchItem(customer, `/listings?cityId=${CHICAGO_ID}&kind=car`),
+    campaign: await fetchItem(customer, `/campaigns?cityId=${CHICAGO_ID}`),
+    event: await fetchItem(customer, `/events?cityId=${CHICAGO_ID}`),
+    request: await fetchItem(customer, '/quote-requests', 'Replace kitchen faucet'),
+    conversation: await fetchItem(customer, '/conversations'),
+    savedSearch: await fetchItem(customer, '/saved-searches'),
+    inboxRequest: await fetchItem(owner, `/businesses/${businessId}/quote-requests?state=new`),
+    report: await fetchItem(moderator, '/reports'),
   };
   return { cityId: CHICAGO_ID, users: { customer, owner, moderator }, records };
 }

@@ -5,6 +5,7 @@ import { createContext, use, type ReactNode } from 'react';
 import { useColorScheme, View } from 'react-native';
 
 import { COLOR_NAMES, DARK_COLORS, LIGHT_COLORS, type Colors } from './colors';
+import { LargeTextProvider } from './LargeTextProvider';
 
 export type Appearance = 'system' | 'light' | 'dark';
 
@@ -67,7 +68,7 @@ export function ThemeProvider({ appearance, children }: ThemeProviderProps): Rea
       <NavigationThemeProvider value={theme.navigationTheme}>
         <StatusBar style={theme.isDark ? 'light' : 'dark'} />
         <View style={theme.variables} className="flex-1 bg-page">
-          {children}
+          <LargeTextProvider>{children}</LargeTextProvider>
         </View>
       </NavigationThemeProvider>
     </ThemeContext>

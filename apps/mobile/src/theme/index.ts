@@ -8,6 +8,7 @@ export {
   type ColorName,
   type Tone,
 } from './colors';
+export { useHasLargeText } from './LargeTextProvider';
 export { GUTTER, RADII, SHADOWS } from './layout';
 export { LightThemeScope, ThemeProvider, useTheme, type Appearance } from './ThemeProvider';
 export {

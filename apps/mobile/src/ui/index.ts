@@ -4,6 +4,7 @@ export { ChoiceField } from './form/ChoiceField';
 export { DateTimeField } from './form/DateTimeField';
 export { DateTimeInput } from './form/DateTimeInput';
 export { FieldFrame } from './form/FieldFrame';
+export { FieldRow } from './form/FieldRow';
 export { FormError } from './form/FormError';
 export { FormScreen } from './form/FormScreen';
 export { FormSheet } from './form/FormSheet';

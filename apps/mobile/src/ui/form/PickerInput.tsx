@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/theme';
+
 import { Icon, type IconName } from '../primitives/Icon';
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
@@ -30,6 +32,7 @@ export function PickerInput({
   onPress,
   onClear,
 }: PickerInputProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const isClearable = onClear !== undefined && valueLabel !== undefined;
   return (
     <View className="justify-center">
@@ -39,7 +42,11 @@ export function PickerInput({
         className={getInputClassName(hasError)}
       >
         {leading}
-        <Text color={valueLabel ? 'main' : 'subtle'} numberOfLines={1} className="flex-1">
+        <Text
+          color={valueLabel ? 'main' : 'subtle'}
+          numberOfLines={hasLargeText ? undefined : 1}
+          className="flex-1"
+        >
           {valueLabel ?? placeholder}
         </Text>
         {isClearable ? <View className="w-6" /> : <Icon name={icon} size={18} color="subtle" />}

@@ -11,7 +11,7 @@ export function Footer({ children }: { children: ReactNode }): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <View
-      className="flex-row gap-3 border-t border-divider bg-card px-4"
+      className="flex-row items-center gap-3 border-t border-divider bg-card px-4"
       style={[
         SHADOWS.footer,
         { paddingTop: FOOTER_PADDING, paddingBottom: insets.bottom + FOOTER_PADDING },

@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { MAX_CONTROL_FONT_SCALE } from '@/theme';
+
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 
@@ -22,7 +24,7 @@ export function SectionHeader({
 }: SectionHeaderProps): ReactNode {
   return (
     <View className={`min-h-11 flex-row items-center gap-3 ${className}`}>
-      <Text role="heading" variant={variant} className="flex-1">
+      <Text role="heading" variant={variant} numberOfLines={2} className="flex-1">
         {title}
       </Text>
       {onAction ? (
@@ -31,7 +33,12 @@ export function SectionHeader({
           onPress={() => onAction()}
           className="min-h-11 min-w-11 items-end justify-center"
         >
-          <Text variant="detail" weight="semibold" color="primary">
+          <Text
+            variant="detail"
+            weight="semibold"
+            color="primary"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {actionLabel}
           </Text>
         </Touchable>

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { FlatList, useWindowDimensions, View } from 'react-native';
 
-import { GUTTER } from '@/theme';
+import { GUTTER, useHasLargeText } from '@/theme';
 
 const ITEM_GAP = 12;
 const DEFAULT_WIDTH_FRACTION = 0.72;
@@ -9,7 +9,7 @@ const DEFAULT_WIDTH_FRACTION = 0.72;
 interface HorizontalListProps<Item> {
   items: Item[];
   renderItem: (item: Item) => ReactNode;
-  /** By default 72% of the screen, so that the next card shows. */
+  /** By default, and with large text, 72% of the screen, so that the next card shows. */
   itemWidth?: number;
 }
 
@@ -19,7 +19,9 @@ export function HorizontalList<Item extends { id: string | number }>({
   itemWidth,
 }: HorizontalListProps<Item>): ReactNode {
   const { width: screenWidth } = useWindowDimensions();
-  const width = itemWidth ?? Math.round(screenWidth * DEFAULT_WIDTH_FRACTION);
+  const hasLargeText = useHasLargeText();
+  const defaultWidth = Math.round(screenWidth * DEFAULT_WIDTH_FRACTION);
+  const width = itemWidth && !hasLargeText ? itemWidth : defaultWidth;
   return (
     <FlatList
       horizontal

@@ -4,7 +4,7 @@ import { useEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'r
 import { ActivityIndicator, View } from 'react-native';
 
 import { getPagedItems, type PagedQuery } from '@/api';
-import { GUTTER, useTheme } from '@/theme';
+import { GUTTER, useHasLargeText, useTheme } from '@/theme';
 
 import { useBottomPadding } from '../layout/useBottomPadding';
 import { Button } from '../primitives/Button';
@@ -21,6 +21,7 @@ interface PagedListProps<Item> {
   skeleton: ReactElement;
   emptyState: ReactElement;
   header?: ReactNode;
+  /** Large text always has one column. */
   columnCount?: number;
   /** Room for a control that floats over the end of the list. */
   extraBottomPadding?: number;
@@ -50,6 +51,7 @@ export function PagedList<Item extends { id: string | number }>({
   const data = getDisplayData(query);
   const items = useMemo(() => getPagedItems(data), [data]);
   const paddingBottom = useBottomPadding() + extraBottomPadding;
+  const hasLargeText = useHasLargeText();
   const refreshControl = useRefreshControl(query.refetch);
   const listRef = useRef<FlashListRef<Item>>(null);
   useRefetchOnFocus(query);
@@ -68,7 +70,7 @@ export function PagedList<Item extends { id: string | number }>({
     <FlashList
       ref={listRef}
       data={items}
-      numColumns={columnCount}
+      numColumns={hasLargeText ? 1 : columnCount}
       keyExtractor={(item) => String(item.id)}
       renderItem={({ item }) => (
         <View style={{ flexGrow: 1, padding: CELL_PADDING }}>{renderItem(item)}</View>

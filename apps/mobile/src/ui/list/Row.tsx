@@ -1,6 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/theme';
+
+import { Badge } from '../primitives/Badge';
 import { Icon, type IconName } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
@@ -10,7 +13,10 @@ const ROW_CLASS_NAME = 'min-h-[52px] flex-row items-center gap-3 px-4 py-2.5';
 interface RowProps {
   label: string;
   description?: string;
+  descriptionLineCount?: number;
   value?: string;
+  /** Replaces the value. */
+  badgeLabel?: string;
   icon?: IconName;
   /** Replaces the icon. */
   leading?: ReactNode;
@@ -23,14 +29,25 @@ interface RowProps {
 }
 
 function RowIndicator({ isSelected, onPress }: RowProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   if (isSelected) return <Icon name="checkmark-circle" size={22} color="primary" />;
-  if (isSelected === false || !onPress) return null;
+  if (isSelected === false || !onPress || hasLargeText) return null;
   return <Icon name="chevron-forward" size={18} color="subtle" />;
 }
 
+function RowValue({ value, badgeLabel, className }: RowProps & { className: string }): ReactNode {
+  if (badgeLabel) return <Badge tone="primary" label={badgeLabel} className={className} />;
+  if (!value) return null;
+  return (
+    <Text variant="detail" color="subtle" numberOfLines={2} className={className}>
+      {value}
+    </Text>
+  );
+}
+
 export function Row(props: RowProps): ReactNode {
-  const { label, description, value, icon, leading, trailing, isSelected, isDestructive, onPress } =
-    props;
+  const { label, description, icon, leading, trailing, isSelected, isDestructive, onPress } = props;
+  const hasLargeText = useHasLargeText();
   const content = (
     <>
       {icon ? <Icon name={icon} size={22} color={isDestructive ? 'error' : 'primary'} /> : leading}
@@ -43,16 +60,13 @@ export function Row(props: RowProps): ReactNode {
           {label}
         </Text>
         {description ? (
-          <Text variant="meta" color="subtle">
+          <Text variant="meta" color="subtle" numberOfLines={props.descriptionLineCount}>
             {description}
           </Text>
         ) : null}
+        {hasLargeText ? <RowValue {...props} className="mt-0.5" /> : null}
       </View>
-      {value ? (
-        <Text variant="detail" color="subtle" numberOfLines={1} className="max-w-[45%]">
-          {value}
-        </Text>
-      ) : null}
+      {hasLargeText ? null : <RowValue {...props} className="max-w-[45%] text-right" />}
       {trailing === undefined ? <RowIndicator {...props} /> : trailing}
     </>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { MAX_CONTROL_FONT_SCALE, useTheme, type ColorName } from '@/theme';
+import { MAX_CONTROL_FONT_SCALE, useHasLargeText, useTheme, type ColorName } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -45,6 +45,7 @@ export function Button({
   className,
 }: ButtonProps): ReactNode {
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { color, className: variantClassName } = VARIANTS[variant];
   const { textVariant, className: sizeClassName } = SIZES[size];
 
@@ -58,7 +59,7 @@ export function Button({
       className={`flex-row items-center justify-center gap-2 py-1.5 ${sizeClassName} ${variantClassName} ${isDisabled ? 'opacity-40' : ''}`}
     >
       {isLoading ? <ActivityIndicator color={colors[color]} aria-hidden /> : null}
-      {icon && !isLoading ? <Icon name={icon} size={18} color={color} /> : null}
+      {icon && !isLoading && !hasLargeText ? <Icon name={icon} size={18} color={color} /> : null}
       <Text
         variant={textVariant}
         weight="semibold"

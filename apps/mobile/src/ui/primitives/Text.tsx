@@ -6,6 +6,7 @@ import {
   MAX_FONT_SCALE,
   MAX_TITLE_FONT_SCALE,
   TEXT_VARIANTS,
+  useHasLargeText,
   useTheme,
   type ColorName,
   type FontWeight,
@@ -21,6 +22,11 @@ interface TextAppearance {
 
 const ParentTextContext = createContext<TextAppearance>({});
 
+/** A line of large text holds about half as many words. Text that must not wrap keeps one line. */
+function getLargeTextLineCount(lineCount: number | undefined): number | undefined {
+  return lineCount === undefined || lineCount === 1 ? lineCount : 2 * lineCount;
+}
+
 /** A nested Text inherits the parts of its appearance that it does not set. */
 export function Text(props: ComponentPropsWithRef<typeof NativeText> & TextAppearance): ReactNode {
   const parent = use(ParentTextContext);
@@ -29,10 +35,12 @@ export function Text(props: ComponentPropsWithRef<typeof NativeText> & TextAppea
     weight = parent.weight,
     color = parent.color ?? 'main',
     adjustsFontSizeToFit = parent.adjustsFontSizeToFit,
+    numberOfLines,
     style,
     ...textProps
   } = props;
   const { colors } = useTheme();
+  const hasLargeText = useHasLargeText();
   const { weight: variantWeight, ...metrics } = TEXT_VARIANTS[variant];
   // iOS shrinks text to 4 pt when its frame is rounded to just under a fixed line height.
   const lineHeight = adjustsFontSizeToFit ? undefined : metrics.lineHeight;
@@ -44,6 +52,7 @@ export function Text(props: ComponentPropsWithRef<typeof NativeText> & TextAppea
       <NativeText
         maxFontSizeMultiplier={isTitle ? MAX_TITLE_FONT_SCALE : MAX_FONT_SCALE}
         adjustsFontSizeToFit={adjustsFontSizeToFit}
+        numberOfLines={hasLargeText ? getLargeTextLineCount(numberOfLines) : numberOfLines}
         {...textProps}
         style={[{ ...metrics, lineHeight, fontFamily, color: colors[color] }, style]}
       />

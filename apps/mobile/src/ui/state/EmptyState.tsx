@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrow } from '@/lib';
+
 import { Illustration } from '../media/Illustration';
 import type { IllustrationName } from '../media/illustrations';
 import { Button } from '../primitives/Button';
@@ -14,10 +16,14 @@ export interface EmptyStateProps {
 }
 
 export function EmptyState({ illustration, title, message, action }: EmptyStateProps): ReactNode {
+  // The compact form keeps the action above the tab bar.
+  const isCompact = useIsNarrow();
   return (
-    <View className="items-center px-6 py-12">
-      <View className="size-32 items-center justify-center rounded-full bg-primaryTint">
-        <Illustration name={illustration} size={80} />
+    <View className={`items-center ${isCompact ? 'px-3 py-6' : 'px-6 py-12'}`}>
+      <View
+        className={`items-center justify-center rounded-full bg-primaryTint ${isCompact ? 'size-24' : 'size-32'}`}
+      >
+        <Illustration name={illustration} size={isCompact ? 60 : 80} />
       </View>
       <Text role="heading" variant="heading" className="mt-5 text-center">
         {title}

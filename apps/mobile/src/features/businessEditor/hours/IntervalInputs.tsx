@@ -2,7 +2,7 @@ import { MAX_INTERVALS_PER_DAY, type OpeningInterval } from '@townlane/contract'
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { Button, DateTimeInput, FieldFrame } from '@/ui';
+import { Button, DateTimeInput, FieldFrame, FieldRow } from '@/ui';
 
 import { appendInterval } from './editHours';
 
@@ -17,28 +17,24 @@ function IntervalRow({ interval, isAfterBreak, onChange }: IntervalRowProps): Re
   // A time picker has no 24:00.
   const closeTime = interval.close === '24:00' ? '00:00' : interval.close;
   return (
-    <View className="flex-row gap-3">
-      <View className="flex-1">
-        <FieldFrame label={openLabel}>
-          <DateTimeInput
-            mode="time"
-            label={openLabel}
-            value={interval.open}
-            onChange={(open) => onChange({ ...interval, open })}
-          />
-        </FieldFrame>
-      </View>
-      <View className="flex-1">
-        <FieldFrame label={closeTime < interval.open ? 'Closes next day' : 'Closes'}>
-          <DateTimeInput
-            mode="time"
-            label="Closes"
-            value={closeTime}
-            onChange={(close) => onChange({ ...interval, close })}
-          />
-        </FieldFrame>
-      </View>
-    </View>
+    <FieldRow>
+      <FieldFrame label={openLabel}>
+        <DateTimeInput
+          mode="time"
+          label={openLabel}
+          value={interval.open}
+          onChange={(open) => onChange({ ...interval, open })}
+        />
+      </FieldFrame>
+      <FieldFrame label={closeTime < interval.open ? 'Closes next day' : 'Closes'}>
+        <DateTimeInput
+          mode="time"
+          label="Closes"
+          value={closeTime}
+          onChange={(close) => onChange({ ...interval, close })}
+        />
+      </FieldFrame>
+    </FieldRow>
   );
 }
 

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { BusinessImage } from '@/features/businesses';
+import { useHasLargeText } from '@/theme';
 import { Badge, Card, Cover, Skeleton, SkeletonBlock, Text, TouchableCard } from '@/ui';
 
 import { formatCampaignTiming } from '../formatCampaign';
@@ -10,6 +11,7 @@ import { useOpenCampaign } from '../hooks';
 
 export function CampaignCard({ campaign, now }: { campaign: Campaign; now: Date }): ReactNode {
   const openCampaign = useOpenCampaign();
+  const hasLargeText = useHasLargeText();
   return (
     <TouchableCard onPress={() => openCampaign(campaign)} containerClassName="grow">
       <Cover
@@ -26,12 +28,17 @@ export function CampaignCard({ campaign, now }: { campaign: Campaign; now: Date 
         <Text weight="semibold" numberOfLines={2}>
           {campaign.title}
         </Text>
-        <View className="flex-row items-center gap-2">
+        <View className="flex-row flex-wrap items-center gap-x-2">
           <BusinessImage business={campaign.business} className="size-6 rounded-full" />
           <Text variant="meta" color="secondary" numberOfLines={1} className="flex-1">
             {campaign.business.name}
           </Text>
-          <Text variant="meta" weight="semibold" color="highlight" className="max-w-[60%]">
+          <Text
+            variant="meta"
+            weight="semibold"
+            color="highlight"
+            className={hasLargeText ? 'w-full' : 'max-w-[60%]'}
+          >
             {formatCampaignTiming(campaign, now)}
           </Text>
         </View>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { hrefs } from '@/lib';
 import { useRuntime } from '@/runtime';
+import { useHasLargeText } from '@/theme';
 import { Badge, CountBadge, Cover, Text, TouchableCard } from '@/ui';
 
 import { chatKeys } from '../api';
@@ -23,6 +24,7 @@ export const ConversationRow = memo(function ConversationRow({
   now,
 }: ConversationRowProps): ReactNode {
   const { queryClient } = useRuntime();
+  const hasLargeText = useHasLargeText();
   const { id, unreadCount, lastActivityAt } = conversation;
   const subject = describeSubject(conversation, now);
   const ownBusiness = getOwnBusiness(conversation);
@@ -50,8 +52,16 @@ export const ConversationRow = memo(function ConversationRow({
         ) : null}
       </View>
       <View className="flex-1">
-        <View className="flex-row items-center gap-2">
-          <Text weight={isUnread ? 'bold' : 'semibold'} numberOfLines={1} className="flex-1">
+        <View
+          className={
+            hasLargeText ? 'flex-col-reverse' : 'flex-row items-center justify-between gap-2'
+          }
+        >
+          <Text
+            weight={isUnread ? 'bold' : 'semibold'}
+            numberOfLines={hasLargeText ? 2 : 1}
+            className="shrink"
+          >
             {getPeerName(conversation)}
           </Text>
           <Text

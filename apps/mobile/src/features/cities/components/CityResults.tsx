@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatCappedCount, useDebouncedValue } from '@/lib';
-import { Badge, EmptyState, IconCircle, QueryBoundary, Row, Skeleton, SkeletonBlock } from '@/ui';
+import { EmptyState, IconCircle, QueryBoundary, Row, Skeleton, SkeletonBlock } from '@/ui';
 
 import { useCitySearch } from '../hooks';
 
@@ -27,11 +27,8 @@ function CityResultsSkeleton(): ReactNode {
   );
 }
 
-function BusinessCountBadge({ city }: { city: CityListItem }): ReactNode {
-  if (city.businessCount === 0) return null;
-  return (
-    <Badge tone="primary" label={formatCappedCount(city.businessCount, 'business', 'businesses')} />
-  );
+function formatBusinessCount({ businessCount }: CityListItem): string | undefined {
+  return businessCount > 0 ? formatCappedCount(businessCount, 'business', 'businesses') : undefined;
 }
 
 export function CityResults({ searchText, selectedCityId, onSelect }: CityResultsProps): ReactNode {
@@ -52,7 +49,8 @@ export function CityResults({ searchText, selectedCityId, onSelect }: CityResult
               label={city.name}
               description={[city.region, city.country].filter(Boolean).join(', ')}
               leading={<IconCircle icon={city.id === selectedCityId ? 'checkmark' : 'location'} />}
-              trailing={<BusinessCountBadge city={city} />}
+              badgeLabel={formatBusinessCount(city)}
+              trailing={null}
               onPress={() => onSelect(city)}
             />
           ))

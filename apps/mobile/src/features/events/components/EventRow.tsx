@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatInteger, formatTimestamp } from '@/lib';
-import { SHADOWS } from '@/theme';
+import { SHADOWS, useHasLargeText } from '@/theme';
 import { Badge, Cover, RowsSkeleton, Text, Touchable } from '@/ui';
 
 import { formatEventTiming, getEventStatusBadge, isEventInProgress } from '../formatEvent';
@@ -18,20 +18,21 @@ interface EventRowProps {
 
 export function EventRow({ event, now, background = 'page' }: EventRowProps): ReactNode {
   const openEvent = useOpenEvent();
+  const hasLargeText = useHasLargeText();
   const statusBadge = getEventStatusBadge(event, now);
   const isInProgress = isEventInProgress(event, now);
   const isOnPage = background === 'page';
   return (
     <Touchable
       onPress={() => openEvent(event)}
-      className={`flex-row items-center gap-3 rounded-lg p-3 ${isOnPage ? 'bg-card' : 'bg-page'}`}
+      className={`gap-3 rounded-lg p-3 ${hasLargeText ? '' : 'flex-row items-center'} ${isOnPage ? 'bg-card' : 'bg-page'}`}
       style={isOnPage ? SHADOWS.card : undefined}
     >
       <Cover
         url={event.imageUrl}
         illustration="tickets"
         gradientKey={event.id}
-        className="size-24 rounded-md"
+        className={hasLargeText ? 'h-28 rounded-md' : 'size-24 rounded-md'}
       >
         <View className="absolute left-1.5 top-1.5 rounded-xs bg-card px-1.5 py-0.5">
           <Text
@@ -44,7 +45,7 @@ export function EventRow({ event, now, background = 'page' }: EventRowProps): Re
           </Text>
         </View>
       </Cover>
-      <View className="flex-1 gap-0.5">
+      <View className={`gap-0.5 ${hasLargeText ? '' : 'flex-1'}`}>
         <Text variant="meta" weight="semibold" color="primary">
           {formatEventTiming(event, now)}
         </Text>

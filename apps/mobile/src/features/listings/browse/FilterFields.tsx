@@ -3,11 +3,10 @@ import type { ComponentType, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
 import { useCurrentCity } from '@/features/cities';
-import { ChoiceField, IntegerField, PriceField } from '@/ui';
+import { ChoiceField, FieldRow, IntegerField, PriceField } from '@/ui';
 
 import { ATTRIBUTES, listOptions } from '../attributes';
 import { CurrencyField } from '../components/CurrencyField';
-import { FieldRow } from '../components/FieldRow';
 import { MeasureField } from '../components/MeasureField';
 import { MILEAGE_UNIT } from '../units';
 import type { FilterForm } from './filterForm';

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/theme';
 import { RowsSkeleton, Skeleton, SkeletonBlock } from '@/ui';
 
 import type { CardLayout } from '../kinds';
@@ -19,6 +20,7 @@ function CardSkeleton({ isTile }: { isTile: boolean }): ReactNode {
 }
 
 export function CardsSkeleton({ layout }: { layout: CardLayout }): ReactNode {
+  const hasLargeText = useHasLargeText();
   if (layout === 'job') return <RowsSkeleton imageClassName="m-1 mb-10 size-14 rounded-md" />;
 
   const isTile = layout === 'tile';
@@ -26,7 +28,7 @@ export function CardsSkeleton({ layout }: { layout: CardLayout }): ReactNode {
     <Skeleton count={3}>
       <View className="flex-row gap-3">
         <CardSkeleton isTile={isTile} />
-        {isTile ? <CardSkeleton isTile /> : null}
+        {isTile && !hasLargeText ? <CardSkeleton isTile /> : null}
       </View>
     </Skeleton>
   );

@@ -2,6 +2,7 @@ import type { Listing } from '@townlane/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/theme';
 import { Button, Card, Cover, LISTING_ILLUSTRATIONS, OverflowMenu, Text, Touchable } from '@/ui';
 
 import { useOpenListing } from '../hooks';
@@ -14,16 +15,20 @@ import { StatusBadge } from './StatusBadge';
 export function MyListingCard({ listing }: { listing: Listing }): ReactNode {
   const openListing = useOpenListing();
   const { primary, all, isPending } = useOwnerActions(listing);
+  const hasLargeText = useHasLargeText();
   return (
     <Card>
-      <Touchable onPress={() => openListing(listing)} className="flex-row gap-3 p-3">
+      <Touchable
+        onPress={() => openListing(listing)}
+        className={`gap-3 p-3 ${hasLargeText ? '' : 'flex-row'}`}
+      >
         <Cover
           url={listing.photoUrls[0]}
           illustration={LISTING_ILLUSTRATIONS[listing.kind]}
           gradientKey={listing.title}
           className="size-24 rounded-md"
         />
-        <View className="flex-1 justify-center gap-0.5">
+        <View className={`justify-center gap-0.5 ${hasLargeText ? '' : 'flex-1'}`}>
           <Text variant="label" weight="semibold" numberOfLines={2}>
             {getListingTitle(listing)}
           </Text>

@@ -11,10 +11,9 @@ import {
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 
-import { ChoiceField, IntegerField, SelectField, TextField, type FieldProps } from '@/ui';
+import { ChoiceField, FieldRow, IntegerField, SelectField, TextField, type FieldProps } from '@/ui';
 
 import { ATTRIBUTES, listOptions, type AttributeName } from '../attributes';
-import { FieldRow } from '../components/FieldRow';
 import { MeasureField } from '../components/MeasureField';
 import { AREA_UNIT, MILEAGE_UNIT } from '../units';
 import type { ListingFormProps } from './values';

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatPrice, formatTimeAgo } from '@/lib';
+import { useHasLargeText } from '@/theme';
 import { Cover, IconCircle, Text, TouchableCard } from '@/ui';
 
 import { getTypeDefinition } from '../notificationTypes';
@@ -16,6 +17,7 @@ interface NotificationRowProps {
 export function NotificationRow({ notification, now, onPress }: NotificationRowProps): ReactNode {
   const { id, type, title, body, price, imageUrl, isRead, createdAt } = notification;
   const { icon, tone } = getTypeDefinition(type);
+  const hasLargeText = useHasLargeText();
   // A moderator's reason is shown whole.
   const bodyLineCount = TOPIC_BY_NOTIFICATION_TYPE[type] === 'moderation' ? undefined : 2;
 
@@ -51,7 +53,7 @@ export function NotificationRow({ notification, now, onPress }: NotificationRowP
           {formatTimeAgo(createdAt, now)}
         </Text>
       </View>
-      {imageUrl ? (
+      {imageUrl && !hasLargeText ? (
         <Cover url={imageUrl} illustration="bell" gradientKey={id} className="size-14 rounded-sm" />
       ) : null}
     </TouchableCard>

@@ -32,6 +32,7 @@ export function BusinessSection(): ReactNode {
             ? firstBusiness.name
             : formatCount(businesses.length, 'business', 'businesses')
         }
+        descriptionLineCount={2}
         leading={<BusinessImage business={firstBusiness} className="my-1 size-12 rounded-md" />}
         onPress={() => router.navigate(hrefs.dashboard())}
       />

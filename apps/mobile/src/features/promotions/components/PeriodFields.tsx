@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import type { FieldPath, UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/theme';
 import { DateTimeInput, FieldFrame, useField } from '@/ui';
 
 interface TimestampInputProps {
@@ -26,6 +27,7 @@ function TimestampInput({
   onChange,
   ...frameProps
 }: TimestampInputProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const date = getLocalDate(value, timeZone);
   const time = getLocalTime(value, timeZone);
   const hasError = Boolean(frameProps.errorMessage);
@@ -37,7 +39,7 @@ function TimestampInput({
   return (
     <FieldFrame {...frameProps}>
       <View className="flex-row flex-wrap gap-2">
-        <View className="grow basis-44">
+        <View className={hasLargeText ? 'w-full' : 'grow basis-44'}>
           <DateTimeInput
             label={`${frameProps.label} date`}
             mode="date"

@@ -11,6 +11,9 @@ import { useOpenConversation } from '@/features/chat';
 import { formatCount, formatPrice, useIsNarrow } from '@/lib';
 import { Button, Footer, Notice, useConfirmation } from '@/ui';
 
+// A longer price wraps the button's label. The confirmation states it in full.
+const MAX_LABEL_PRICE_LENGTH = 10;
+
 interface AcceptFooterProps {
   request: CustomerQuoteRequest;
   offer: Offer;
@@ -58,7 +61,7 @@ export function AcceptFooter({
           onPress={() => openConversation({ requestId: request.id, businessId: offer.businessId })}
         />
         <Button
-          label={`Accept ${price} offer`}
+          label={price.length > MAX_LABEL_PRICE_LENGTH ? 'Accept offer' : `Accept ${price} offer`}
           isLoading={isAccepting}
           isDisabled={refusal !== null}
           onPress={() => guardWrite(confirmAccept)}

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { BusinessImage } from '@/features/businesses';
 import { formatCappedCount, useDisclosure } from '@/lib';
+import { MAX_CONTROL_FONT_SCALE } from '@/theme';
 import { CountBadge, Icon, Row, Sheet, Text, Touchable } from '@/ui';
 
 import { countNewRequests } from '../countNewRequests';
@@ -22,10 +23,15 @@ function BusinessHeading({ business }: { business: Business }): ReactNode {
     <>
       <BusinessImage business={business} className="size-11 rounded-md" />
       <View className="shrink">
-        <Text weight="semibold" numberOfLines={1}>
+        <Text weight="semibold" numberOfLines={1} maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
           {business.name}
         </Text>
-        <Text variant="meta" color="subtle" numberOfLines={1}>
+        <Text
+          variant="meta"
+          color="subtle"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+        >
           {business.categoryName} · {business.cityName}
         </Text>
       </View>

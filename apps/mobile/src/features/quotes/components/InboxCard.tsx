@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatDate, formatPrice } from '@/lib';
+import { useHasLargeText } from '@/theme';
 import { Cover, Icon, Text, TouchableCard, type IconName } from '@/ui';
 
 import { formatOfferTerms } from '../formatQuotes';
@@ -26,6 +27,7 @@ function listFacts(request: InboxRequest): Fact[] {
 
 export function InboxCard({ request, now }: { request: InboxRequest; now: Date }): ReactNode {
   const openRequest = useOpenInboxRequest();
+  const hasLargeText = useHasLargeText();
   const [coverUrl] = request.photoUrls;
   return (
     <TouchableCard onPress={() => openRequest(request)} className="gap-2.5 p-4">
@@ -41,7 +43,7 @@ export function InboxCard({ request, now }: { request: InboxRequest; now: Date }
             </Text>
           ) : null}
         </View>
-        {coverUrl ? (
+        {coverUrl && !hasLargeText ? (
           <Cover
             url={coverUrl}
             illustration="camera"

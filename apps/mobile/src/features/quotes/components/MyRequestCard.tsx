@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatCount, formatPrice, formatTimeAgo } from '@/lib';
+import { useHasLargeText } from '@/theme';
 import { Icon, Text, TouchableCard, type IconName } from '@/ui';
 
 import { getRequestBadge } from '../formatQuotes';
@@ -36,6 +37,7 @@ interface MyRequestCardProps {
 
 export function MyRequestCard({ request, now }: MyRequestCardProps): ReactNode {
   const openRequest = useOpenRequest();
+  const hasLargeText = useHasLargeText();
   const isOpen = isQuoteRequestOpen(request, now);
   const { icon, text } = describeOffers(request, isOpen);
   const needsDecision = isOpen && request.lowestPrice !== null;
@@ -50,12 +52,12 @@ export function MyRequestCard({ request, now }: MyRequestCardProps): ReactNode {
           variant="detail"
           weight={needsDecision ? 'semibold' : 'regular'}
           color={color}
-          numberOfLines={1}
+          numberOfLines={2}
           className="flex-1"
         >
           {text}
         </Text>
-        {request.acceptedOffer ? null : (
+        {request.acceptedOffer || hasLargeText ? null : (
           <Text variant="meta" color="subtle">
             {formatTimeAgo(request.createdAt, now)}
           </Text>

@@ -5,12 +5,16 @@ import { View } from 'react-native';
 
 import { formatHireCount } from '@/features/businesses';
 import { formatCount, formatPrice, hrefs } from '@/lib';
+import { useHasLargeText } from '@/theme';
 import { Icon, RatingLine, Text, Touchable } from '@/ui';
 
 import { OfferBadges } from './OfferBadges';
 
 const COLLAPSED_NOTE_LINE_COUNT = 3;
+// A longer price leaves no room for the name beside it.
+const MAX_INLINE_PRICE_LENGTH = 10;
 const ROW_CLASS_NAME = 'flex-row gap-2.5 p-3.5';
+const STACKED_TERMS_CLASS_NAME = 'w-full flex-row flex-wrap items-center justify-between gap-x-2';
 
 /** Shared with the table's header. A long price widens its own cell. */
 export const PRICE_COLUMN_CLASS_NAME = 'min-w-16';
@@ -45,9 +49,16 @@ function OfferCells({
   onSelect,
 }: OfferRowProps): ReactNode {
   const { name, ratingAvg, ratingCount, hireCount } = offer.business;
+  const hasLargeText = useHasLargeText();
+  const price = formatPrice(offer.price, offer.currency);
+  const isStacked = hasLargeText || price.length > MAX_INLINE_PRICE_LENGTH;
+  const inlineTermsClassName = isCompact
+    ? 'flex-col-reverse items-end'
+    : 'flex-row items-center gap-2';
+
   return (
     <View className="flex-1 gap-1.5">
-      <View className="flex-row items-center gap-2">
+      <View className="flex-row flex-wrap items-center gap-2">
         <View className="flex-1">
           <Text variant="label" weight="semibold" numberOfLines={2}>
             {name}
@@ -58,12 +69,12 @@ function OfferCells({
             details={hireCount > 0 ? [formatHireCount(hireCount)] : []}
           />
         </View>
-        <View className={isCompact ? 'flex-col-reverse items-end' : 'flex-row items-center gap-2'}>
+        <View className={isStacked ? STACKED_TERMS_CLASS_NAME : inlineTermsClassName}>
           <Text variant="detail" color="secondary">
             {formatCount(offer.durationDays, 'day')}
           </Text>
           <Text variant="heading" weight="bold" className={`text-right ${PRICE_COLUMN_CLASS_NAME}`}>
-            {formatPrice(offer.price, offer.currency)}
+            {price}
           </Text>
         </View>
       </View>

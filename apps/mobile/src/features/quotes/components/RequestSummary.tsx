@@ -2,6 +2,7 @@ import type { QuoteRequest } from '@townlane/contract';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/theme';
 import { Badge, Cover, getIllustrationName, Text, type BadgeProps } from '@/ui';
 
 import { formatRequestFacts } from '../formatQuotes';
@@ -12,14 +13,17 @@ interface RequestSummaryProps {
 }
 
 export function RequestSummary({ request, badge }: RequestSummaryProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <View className="flex-row items-center gap-3">
-      <Cover
-        url={request.photoUrls[0]}
-        illustration={getIllustrationName(request.categoryIcon)}
-        gradientKey={request.id}
-        className="size-16 rounded-md"
-      />
+      {hasLargeText ? null : (
+        <Cover
+          url={request.photoUrls[0]}
+          illustration={getIllustrationName(request.categoryIcon)}
+          gradientKey={request.id}
+          className="size-16 rounded-md"
+        />
+      )}
       <View className="flex-1">
         <Text weight="semibold" numberOfLines={2}>
           {request.title}

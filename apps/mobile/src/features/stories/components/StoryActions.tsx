@@ -7,6 +7,7 @@ import { useCurrentUser } from '@/auth';
 import { useOpenConversation } from '@/features/chat';
 import { useReportActionFactory } from '@/features/reports';
 import { hrefs } from '@/lib';
+import { MAX_CONTROL_FONT_SCALE } from '@/theme';
 import { Icon, IconButton, OverflowMenu, Text, Touchable, type SheetAction } from '@/ui';
 
 import { useConfirmStoryDeletion } from '../hooks';
@@ -40,7 +41,14 @@ export function StoryActions({
         className="min-h-11 flex-row items-center justify-center gap-2 rounded-full bg-translucentWhite px-3"
       >
         <Icon name="storefront-outline" size={18} color="white" />
-        <Text variant="label" weight="semibold" color="white" numberOfLines={1} className="shrink">
+        <Text
+          variant="label"
+          weight="semibold"
+          color="white"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          className="shrink"
+        >
           View business
         </Text>
       </Touchable>

@@ -16,6 +16,7 @@ import { z } from 'zod';
 import { BusinessImage } from '@/features/businesses';
 import { useRunningCampaigns } from '@/features/campaigns';
 import { hrefs, navigateBack, showToast, useCurrentTime } from '@/lib';
+import { useHasLargeText } from '@/theme';
 import {
   Card,
   EmptyState,
@@ -70,6 +71,7 @@ export function StoryForm({
   initialCampaignId,
 }: StoryFormProps): ReactNode {
   const campaigns = useRunningCampaigns(business.id, useCurrentTime());
+  const hasLargeText = useHasLargeText();
   const { mutateAsync: createStory } = useCreateStory();
   const form = useForm({
     resolver: zodResolver(storyFormSchema),
@@ -91,11 +93,11 @@ export function StoryForm({
 
   return (
     <FormScreen title="New story" flow={flow} submitLabel="Post story">
-      <View className="flex-row gap-4">
+      <View className={hasLargeText ? 'gap-4' : 'flex-row gap-4'}>
         <View className="w-36">
           <PhotoField form={form} name="mediaUrl" label="Image" sizeClassName="h-64 w-36" />
         </View>
-        <View className="flex-1 gap-4 pt-7">
+        <View className={hasLargeText ? 'gap-4' : 'flex-1 gap-4 pt-7'}>
           <View className="gap-1">
             <BusinessImage business={business} className="mb-1 size-11 rounded-full" />
             <Text variant="label" weight="semibold" numberOfLines={2}>

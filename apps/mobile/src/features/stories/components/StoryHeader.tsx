@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { BusinessImage } from '@/features/businesses';
 import { formatTimeAgo, hrefs } from '@/lib';
+import { MAX_CONTROL_FONT_SCALE } from '@/theme';
 import { IconButton, Text, Touchable } from '@/ui';
 
 interface StoryHeaderProps {
@@ -31,10 +32,21 @@ export function StoryHeader({
       >
         <BusinessImage business={business} className="size-9 rounded-full" />
         <View className="flex-1">
-          <Text variant="detail" weight="semibold" color="white" numberOfLines={1}>
+          <Text
+            variant="detail"
+            weight="semibold"
+            color="white"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {business.name}
           </Text>
-          <Text variant="caption" color="white" numberOfLines={1}>
+          <Text
+            variant="caption"
+            color="white"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          >
             {formatTimeAgo(story.createdAt)} · {business.categoryName}
           </Text>
         </View>
