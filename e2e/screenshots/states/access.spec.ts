@@ -8,12 +8,13 @@ test.describe.configure({ mode: 'parallel' });
 const RECORD_SCREENS: ScreenName[] = [
   'business',
   'reviews',
+  'listing',
+  'campaign',
+  'event',
+  'saved-search',
   'story-viewer',
   'quote-request',
   'conversation',
-  'inbox',
-  'owner-events',
-  'business-editor',
 ];
 
 for (const name of RECORD_SCREENS) {

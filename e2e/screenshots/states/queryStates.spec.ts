@@ -14,8 +14,6 @@ const LAYOUT_SCREENS: ScreenName[] = [
   'search',
   'city-picker',
   'events',
-  'favourites',
-  'my-listings',
   'business',
   'reviews',
   'listing',
@@ -31,6 +29,8 @@ const LAYOUT_SCREENS: ScreenName[] = [
 // These differ from one of the above only in their skeleton.
 const SKELETON_SCREENS: ScreenName[] = [
   'market-cars',
+  'favourites',
+  'my-listings',
   'market-jobs',
   'messages',
   'categories',

@@ -97,12 +97,12 @@ export { GuestState } from './state/GuestState';
 export { HiddenNotice } from './state/HiddenNotice';
 export { InvitationCard } from './state/InvitationCard';
 export { NotFoundScreen } from './state/NotFoundScreen';
-export { NotFoundState } from './state/NotFoundState';
-export { getDisplayData, QueryBoundary, QueryFallback } from './state/QueryBoundary';
+export { getDisplayData, QueryBoundary } from './state/QueryBoundary';
 export { RefusalScreen } from './state/RefusalScreen';
+export { RowsSkeleton, SkeletonRow } from './state/RowsSkeleton';
 export { ScreenQueryBoundary } from './state/ScreenQueryBoundary';
 export { SignInGate } from './state/SignInGate';
-export { RowsSkeleton, Skeleton, SkeletonBlock } from './state/Skeleton';
+export { Skeleton, SkeletonBlock } from './state/Skeleton';
 export { useRefetchOnFocus } from './state/useRefetchOnFocus';
 
 export { Skyline } from './brand/Skyline';

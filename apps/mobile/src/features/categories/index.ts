@@ -1,5 +1,5 @@
 export { CategoryField } from './components/CategoryField';
 export { CategorySheet } from './components/CategorySheet';
-export { CategoryTile } from './components/CategoryTile';
+export { CategoryTile, SkeletonCategoryGrid } from './components/CategoryTile';
 export { useCategories, useCategory } from './hooks';
 export { CategoriesScreen } from './screens/CategoriesScreen';

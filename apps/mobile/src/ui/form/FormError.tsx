@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { getErrorMessage } from '@/api';
+import { MAX_CONTROL_FONT_SCALE } from '@/theme';
 
 import { Notice } from '../primitives/Notice';
 import { useAnnouncement } from './useAnnouncement';
@@ -10,5 +11,14 @@ export function FormError({ error, className }: { error: unknown; className?: st
   const message = error ? getErrorMessage(error) : undefined;
   useAnnouncement(message);
   if (!message) return null;
-  return <Notice tone="error" icon="alert-circle" message={message} className={className} />;
+  // It is pinned above the keyboard, where larger text would leave no room for the fields.
+  return (
+    <Notice
+      tone="error"
+      icon="alert-circle"
+      message={message}
+      maxFontScale={MAX_CONTROL_FONT_SCALE}
+      className={className}
+    />
+  );
 }

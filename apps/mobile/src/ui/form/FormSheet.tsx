@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { isRetryableError } from '@/api';
+import { isRetryableError, OFFLINE_MESSAGE, useIsOnline } from '@/api';
 
 import { Sheet, type SheetProps } from '../overlay/Sheet';
 import { Button } from '../primitives/Button';
+import { Notice } from '../primitives/Notice';
 import { Text } from '../primitives/Text';
 import { FormError } from './FormError';
 import type { FormFlow } from './useFormFlow';
@@ -25,6 +26,7 @@ export function FormSheet({
   children,
   ...sheetProps
 }: FormSheetProps): ReactNode {
+  const isOnline = useIsOnline();
   return (
     <Sheet {...sheetProps}>
       <View className="gap-4 px-4">
@@ -32,13 +34,17 @@ export function FormSheet({
           {message}
         </Text>
         {children}
-        <FormError error={flow.error} />
+        {isOnline ? (
+          <FormError error={flow.error} />
+        ) : (
+          <Notice tone="warning" icon="cloud-offline-outline" message={OFFLINE_MESSAGE} />
+        )}
         <Button
           label={isRetryableError(flow.error) ? 'Retry' : submitLabel}
           variant={isDestructive ? 'destructive' : 'primary'}
           isLoading={flow.isSubmitting}
           // The button stays on screen while the sheet slides away.
-          isDisabled={!sheetProps.isOpen}
+          isDisabled={!sheetProps.isOpen || !isOnline}
           onPress={flow.submitStep}
         />
       </View>

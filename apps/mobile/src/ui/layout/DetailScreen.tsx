@@ -67,7 +67,6 @@ export function DetailScreen({
           </View>
           {renderActions?.(buttonVariant)}
         </View>
-        <OfflineBanner />
       </View>
 
       <ScrollView
@@ -85,6 +84,8 @@ export function DetailScreen({
           {children}
         </View>
       </ScrollView>
+      {/* Under the header, the banner would cover the hero. */}
+      <OfflineBanner bottomInset={footer ? 0 : insets.bottom} />
       {footer ? <Footer>{footer}</Footer> : null}
     </View>
   );

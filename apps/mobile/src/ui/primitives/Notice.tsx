@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { TONES, useTheme, type Tone } from '@/theme';
+import { MAX_FONT_SCALE, TONES, useTheme, type Tone } from '@/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -11,6 +11,7 @@ interface NoticeProps {
   title?: string;
   tone?: Tone;
   icon?: IconName;
+  maxFontScale?: number;
   className?: string;
   children?: ReactNode;
 }
@@ -21,6 +22,7 @@ export function Notice({
   title,
   tone = 'primary',
   icon = 'information-circle',
+  maxFontScale = MAX_FONT_SCALE,
   className = '',
   children,
 }: NoticeProps): ReactNode {
@@ -35,11 +37,15 @@ export function Notice({
       <Icon name={icon} color={foreground} />
       <View className="flex-1 gap-0.5">
         {title ? (
-          <Text variant="detail" weight="semibold">
+          <Text variant="detail" weight="semibold" maxFontSizeMultiplier={maxFontScale}>
             {title}
           </Text>
         ) : null}
-        <Text variant="detail" color={title ? 'secondary' : 'main'}>
+        <Text
+          variant="detail"
+          color={title ? 'secondary' : 'main'}
+          maxFontSizeMultiplier={maxFontScale}
+        >
           {message}
         </Text>
         {children}

@@ -2,12 +2,15 @@ import type { ReactNode } from 'react';
 
 import { Header } from '../layout/Header';
 import { Screen } from '../layout/Screen';
+import { ScrollContent } from '../list/ScrollContent';
 import { NotFoundState } from './NotFoundState';
 
-export function NotFoundScreen(): ReactNode {
+export function NotFoundScreen({ message }: { message?: string }): ReactNode {
   return (
     <Screen header={<Header />}>
-      <NotFoundState />
+      <ScrollContent>
+        <NotFoundState message={message} />
+      </ScrollContent>
     </Screen>
   );
 }

@@ -4,12 +4,16 @@ import { navigateBack } from '@/lib';
 
 import { EmptyState } from './EmptyState';
 
-export function NotFoundState(): ReactNode {
+export function NotFoundState({
+  message = 'This may have ended, or been removed.',
+}: {
+  message?: string;
+}): ReactNode {
   return (
     <EmptyState
       illustration="compass"
       title="No longer available"
-      message="This may have ended, or been removed."
+      message={message}
       action={{ label: 'Go back', onPress: navigateBack }}
     />
   );

@@ -1,40 +1,45 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+
+import { isNotFoundError } from '@/api';
 
 import { Header } from '../layout/Header';
 import { Screen } from '../layout/Screen';
+import { ScrollContent } from '../list/ScrollContent';
 import { DetailSkeleton } from './DetailSkeleton';
+import { FooterSkeleton } from './FooterSkeleton';
+import { NotFoundScreen } from './NotFoundScreen';
 import { getDisplayData, QueryFallback, type QueryState } from './QueryBoundary';
-import { RowsSkeleton, Skeleton, SkeletonBlock } from './Skeleton';
+import { RowsSkeleton } from './RowsSkeleton';
+import { Skeleton, SkeletonBlock } from './Skeleton';
 import { useRefetchOnFocus } from './useRefetchOnFocus';
 
 function FormSkeleton(): ReactNode {
   return (
-    <Skeleton count={4} className="gap-5 p-4">
+    <Skeleton count={4} className="gap-5 pt-2">
       <SkeletonBlock className="h-4 w-1/3 rounded-xs" />
       <SkeletonBlock className="mt-2 h-[52px] rounded-md" />
     </Skeleton>
   );
 }
 
-function CardsSkeleton(): ReactNode {
-  return (
-    <View className="px-4 pt-2">
-      <RowsSkeleton imageClassName="size-16 rounded-md" count={4} />
-    </View>
-  );
-}
-
 const LAYOUTS = {
-  detail: { background: 'card', headerVariant: 'stack', skeleton: null },
+  detail: { background: 'card', headerVariant: 'stack', skeleton: <DetailSkeleton /> },
   form: { background: 'card', headerVariant: 'modal', skeleton: <FormSkeleton /> },
-  cards: { background: 'page', headerVariant: 'stack', skeleton: <CardsSkeleton /> },
+  cards: {
+    background: 'page',
+    headerVariant: 'stack',
+    skeleton: <RowsSkeleton imageClassName="size-20 rounded-md" count={4} />,
+  },
 } as const;
 
 interface ScreenQueryBoundaryProps<Data> {
   query: QueryState<Data>;
-  /** Whether `children` renders a DetailScreen, a FormScreen or a Screen of cards. */
+  /** Whether `children` renders a screen with a header of its own, a form or a column of cards. */
   layout: keyof typeof LAYOUTS;
+  title?: string;
+  /** Replaces the layout's own. For `detail` it is a whole screen, with its header. */
+  skeleton?: ReactNode;
+  notFoundMessage?: string;
   children: (data: Data) => ReactNode;
 }
 
@@ -42,19 +47,27 @@ interface ScreenQueryBoundaryProps<Data> {
 export function ScreenQueryBoundary<Data>({
   query,
   layout,
+  title,
+  skeleton = LAYOUTS[layout].skeleton,
+  notFoundMessage,
   children,
 }: ScreenQueryBoundaryProps<Data>): ReactNode {
   useRefetchOnFocus(query);
   // A form outlives a 404 from a refetch, so it keeps its input and its submission gives the reason.
   const data = layout === 'form' ? query.data : getDisplayData(query);
   if (data !== undefined) return children(data);
-  // Its hero extends under the status bar, so this skeleton is a screen of its own.
-  if (layout === 'detail' && !query.error && !query.isPaused) return <DetailSkeleton />;
+  if (isNotFoundError(query.error)) return <NotFoundScreen message={notFoundMessage} />;
 
-  const { background, headerVariant, skeleton } = LAYOUTS[layout];
+  const isLoading = !query.error && !query.isPaused;
+  if (isLoading && layout === 'detail') return skeleton;
+
+  const { background, headerVariant } = LAYOUTS[layout];
   return (
-    <Screen background={background} header={<Header variant={headerVariant} />}>
-      <QueryFallback query={query} skeleton={skeleton} />
+    <Screen background={background} header={<Header variant={headerVariant} title={title} />}>
+      <ScrollContent>
+        <QueryFallback query={query} skeleton={skeleton} />
+      </ScrollContent>
+      {isLoading && layout === 'form' ? <FooterSkeleton /> : null}
     </Screen>
   );
 }

@@ -79,7 +79,11 @@ function BusinessDetail({ business }: { business: Business }): ReactNode {
 export function BusinessScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <ScreenQueryBoundary query={useBusiness(id)} layout="detail">
+    <ScreenQueryBoundary
+      query={useBusiness(id)}
+      layout="detail"
+      notFoundMessage="This business is no longer listed on Townlane."
+    >
       {(business) => <BusinessDetail business={business} />}
     </ScreenQueryBoundary>
   );

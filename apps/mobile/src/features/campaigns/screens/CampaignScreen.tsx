@@ -70,7 +70,8 @@ function CampaignDetail({ campaign, onRefresh }: CampaignDetailProps): ReactNode
   const isOwner = useCurrentUser()?.id === campaign.business.ownerId;
   const { startsAt, endsAt, timeZone } = campaign;
 
-  if (!isOwner && getPeriodStatus(campaign, now) === 'ended') return <NotFoundScreen />;
+  if (!isOwner && getPeriodStatus(campaign, now) === 'ended')
+    return <NotFoundScreen message="This campaign has ended." />;
   return (
     <DetailScreen
       title={campaign.title}
@@ -125,7 +126,11 @@ export function CampaignScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useCampaign(id);
   return (
-    <ScreenQueryBoundary query={query} layout="detail">
+    <ScreenQueryBoundary
+      query={query}
+      layout="detail"
+      notFoundMessage="This campaign has ended, or was removed."
+    >
       {(campaign) => <CampaignDetail campaign={campaign} onRefresh={query.refetch} />}
     </ScreenQueryBoundary>
   );

@@ -43,7 +43,7 @@ function OwnerCampaigns({ businessId }: { businessId: string }): ReactNode {
 export function OwnerCampaignsScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <OwnedBusinessGate businessId={id}>
+    <OwnedBusinessGate businessId={id} layout="cards">
       {() => <OwnerCampaigns businessId={id} />}
     </OwnedBusinessGate>
   );

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
-import { getIllustrationName, Illustration, Text, Touchable } from '@/ui';
+import { Card, getIllustrationName, Illustration, SkeletonBlock, Text, Touchable } from '@/ui';
 
 interface CategoryTileProps {
   name: string;
@@ -22,5 +23,25 @@ export function CategoryTile({ name, icon, onPress, className }: CategoryTilePro
         {name}
       </Text>
     </Touchable>
+  );
+}
+
+/** A card of `count` blank tiles. Place it in a Skeleton. */
+export function SkeletonCategoryGrid({
+  count,
+  tileClassName,
+}: {
+  count: number;
+  tileClassName: string;
+}): ReactNode {
+  return (
+    <Card className="flex-row flex-wrap p-2">
+      {Array.from({ length: count }, (_, index) => (
+        <View key={index} className={`items-center gap-2 py-2 ${tileClassName}`}>
+          <SkeletonBlock className="size-10 rounded-md" />
+          <SkeletonBlock className="mb-0.5 h-3 w-12 rounded-xs" />
+        </View>
+      ))}
+    </Card>
   );
 }

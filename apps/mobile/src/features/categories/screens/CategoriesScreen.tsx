@@ -14,7 +14,7 @@ import {
   SkeletonBlock,
 } from '@/ui';
 
-import { CategoryTile } from '../components/CategoryTile';
+import { CategoryTile, SkeletonCategoryGrid } from '../components/CategoryTile';
 import { groupCategories } from '../groupCategories';
 import { useCategories } from '../hooks';
 
@@ -26,7 +26,7 @@ function CategoriesSkeleton(): ReactNode {
   return (
     <Skeleton count={2} className="gap-4">
       <SkeletonBlock className="my-3 h-5 w-24 rounded-xs" />
-      <SkeletonBlock className="h-80 rounded-lg" />
+      <SkeletonCategoryGrid count={12} tileClassName="w-1/3" />
     </Skeleton>
   );
 }

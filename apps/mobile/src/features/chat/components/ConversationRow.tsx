@@ -53,9 +53,7 @@ export const ConversationRow = memo(function ConversationRow({
       </View>
       <View className="flex-1">
         <View
-          className={
-            hasLargeText ? 'flex-col-reverse' : 'flex-row items-center justify-between gap-2'
-          }
+          className={hasLargeText ? 'items-start' : 'flex-row items-center justify-between gap-2'}
         >
           <Text
             weight={isUnread ? 'bold' : 'semibold'}

@@ -1,17 +1,17 @@
 import type { Conversation } from '@townlane/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, type ReactNode } from 'react';
-import { View, type FlatList } from 'react-native';
+import { type FlatList } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { getDisplayData, Header, QueryFallback, Screen, SignInGate, useRefetchOnFocus } from '@/ui';
+import { Screen, ScreenQueryBoundary, SignInGate } from '@/ui';
 
 import type { TimelineItem } from '../buildTimeline';
 import { ConversationFooter } from '../components/ConversationFooter';
 import { ConversationHeader } from '../components/ConversationHeader';
+import { ConversationSkeleton } from '../components/ConversationSkeleton';
 import { MessageList } from '../components/MessageList';
-import { MessagesSkeleton } from '../components/MessagesSkeleton';
 import { SubjectBar } from '../components/SubjectBar';
 import { useConversation } from '../hooks';
 
@@ -47,22 +47,15 @@ function ConversationContent({ conversation }: { conversation: Conversation }): 
 }
 
 function ConversationLoader({ id }: { id: string }): ReactNode {
-  const query = useConversation(id);
-  const conversation = getDisplayData(query);
-  useRefetchOnFocus(query);
-
-  if (conversation) return <ConversationContent conversation={conversation} />;
   return (
-    <Screen header={<Header />}>
-      <QueryFallback
-        query={query}
-        skeleton={
-          <View className="flex-1 justify-end pb-28">
-            <MessagesSkeleton />
-          </View>
-        }
-      />
-    </Screen>
+    <ScreenQueryBoundary
+      query={useConversation(id)}
+      layout="detail"
+      skeleton={<ConversationSkeleton />}
+      notFoundMessage="This chat was removed, or belongs to another account."
+    >
+      {(conversation) => <ConversationContent conversation={conversation} />}
+    </ScreenQueryBoundary>
   );
 }
 

@@ -1,9 +1,8 @@
 import type { City, CityListItem } from '@townlane/contract';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { formatCappedCount, useDebouncedValue } from '@/lib';
-import { EmptyState, IconCircle, QueryBoundary, Row, Skeleton, SkeletonBlock } from '@/ui';
+import { EmptyState, IconCircle, QueryBoundary, Row, Skeleton, SkeletonRow } from '@/ui';
 
 import { useCitySearch } from '../hooks';
 
@@ -16,13 +15,7 @@ interface CityResultsProps {
 function CityResultsSkeleton(): ReactNode {
   return (
     <Skeleton count={8} className="px-4">
-      <View className="h-[62px] flex-row items-center gap-3">
-        <SkeletonBlock className="size-10 rounded-full" />
-        <View className="flex-1 gap-2">
-          <SkeletonBlock className="h-4 w-2/5 rounded-xs" />
-          <SkeletonBlock className="h-3 w-3/5 rounded-xs" />
-        </View>
-      </View>
+      <SkeletonRow imageClassName="size-10 rounded-full" className="h-[62px]" />
     </Skeleton>
   );
 }

@@ -13,7 +13,6 @@ import {
   QueryBoundary,
   SegmentedControl,
   Skeleton,
-  SkeletonBlock,
   Text,
   Touchable,
   useRefetchOnFocus,
@@ -22,6 +21,7 @@ import {
 import { useStatistics } from '../hooks';
 import { getChangeBadge, METRIC_LABELS, METRICS, type Metric } from '../metrics';
 import { DailyChart } from './DailyChart';
+import { SkeletonStatistics } from './DashboardSkeleton';
 
 const PERIOD_OPTIONS = STATISTICS_PERIOD_DAYS.map((days) => ({ value: days, label: `${days} d` }));
 
@@ -84,9 +84,7 @@ export function StatisticsCard({ businessId }: { businessId: string }): ReactNod
         query={query}
         skeleton={
           <Skeleton>
-            <SkeletonBlock className="h-12 w-28 rounded-sm" />
-            <SkeletonBlock className="mt-3 h-24 rounded-sm" />
-            <SkeletonBlock className="mt-7 h-11 rounded-sm" />
+            <SkeletonStatistics />
           </Skeleton>
         }
       >

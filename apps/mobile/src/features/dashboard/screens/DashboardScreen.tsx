@@ -15,30 +15,13 @@ import {
   Screen,
   ScrollContent,
   SignInGate,
-  Skeleton,
-  SkeletonBlock,
   useRefetchOnFocus,
 } from '@/ui';
 
 import { BusinessOverview } from '../components/BusinessOverview';
 import { BusinessSwitcher } from '../components/BusinessSwitcher';
+import { DashboardSkeleton } from '../components/DashboardSkeleton';
 import { OwnerInvitation } from '../components/OwnerInvitation';
-
-function DashboardSkeleton(): ReactNode {
-  return (
-    <Skeleton>
-      <View className="gap-4">
-        <View className="flex-row items-center gap-3">
-          <SkeletonBlock className="size-[52px] rounded-md" />
-          <SkeletonBlock className="h-5 w-1/2 rounded-xs" />
-        </View>
-        <SkeletonBlock className="h-[70px] rounded-lg" />
-        <SkeletonBlock className="h-72 rounded-lg" />
-        <SkeletonBlock className="h-52 rounded-lg" />
-      </View>
-    </Skeleton>
-  );
-}
 
 export function DashboardScreen(): ReactNode {
   const { businessId } = useLocalSearchParams<{ businessId?: string }>();
@@ -81,7 +64,7 @@ export function DashboardScreen(): ReactNode {
   }
 
   return (
-    <SignInGate>
+    <SignInGate message="List your business for free, and post stories, campaigns and events.">
       <Screen
         header={
           <Header title="My businesses">

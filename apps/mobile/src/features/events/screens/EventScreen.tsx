@@ -98,7 +98,11 @@ export function EventScreen(): ReactNode {
   }
 
   return (
-    <ScreenQueryBoundary query={query} layout="detail">
+    <ScreenQueryBoundary
+      query={query}
+      layout="detail"
+      notFoundMessage="This event has been taken off Townlane."
+    >
       {(event) => (
         <DetailScreen
           title={event.title}

@@ -11,7 +11,7 @@ export function MyEventsScreen(): ReactNode {
   const now = useCurrentTime();
   const query = useMyEvents(now);
   return (
-    <SignInGate>
+    <SignInGate message="Keep track of the events you’re interested in.">
       <Screen header={<Header title="My events" />}>
         <PagedList
           query={query}

@@ -43,6 +43,8 @@ function OwnerEvents({ businessId }: { businessId: string }): ReactNode {
 export function OwnerEventsScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <OwnedBusinessGate businessId={id}>{() => <OwnerEvents businessId={id} />}</OwnedBusinessGate>
+    <OwnedBusinessGate businessId={id} layout="cards">
+      {() => <OwnerEvents businessId={id} />}
+    </OwnedBusinessGate>
   );
 }

@@ -1,11 +1,11 @@
 import type { Listing, SavedSearch } from '@townlane/contract';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { useCurrentUser } from '@/auth';
 import { useMarkSearchSeen, useSavedSearch } from '@/features/savedSearches';
-import { navigateBack } from '@/lib';
+import { hrefs, navigateBack } from '@/lib';
 import {
   Badge,
   CorrectedQueryNotice,
@@ -73,6 +73,7 @@ function MatchList({ savedSearch }: { savedSearch: SavedSearch }): ReactNode {
           illustration="hourglass"
           title="No matches right now"
           message="New listings that fit this search will show up here."
+          action={{ label: 'Browse the Market', onPress: () => router.dismissTo(hrefs.market) }}
         />
       }
     />
@@ -84,7 +85,13 @@ export function SavedSearchScreen(): ReactNode {
   const query = useSavedSearch(id);
   return (
     <SignInGate>
-      <ScreenQueryBoundary query={query} layout="cards">
+      <ScreenQueryBoundary
+        query={query}
+        layout="cards"
+        title="Saved search"
+        skeleton={<CardsSkeleton layout="tile" />}
+        notFoundMessage="This saved search was deleted, or belongs to another account."
+      >
         {(savedSearch) => (
           <Screen
             header={

@@ -26,7 +26,7 @@ export function SavedSearchesScreen(): ReactNode {
   const query = useSavedSearches();
   const count = getPagedItems(query.data).length;
   return (
-    <SignInGate>
+    <SignInGate message="Save a search, and hear when something new matches it.">
       <Screen
         header={
           <Header title="Saved searches">

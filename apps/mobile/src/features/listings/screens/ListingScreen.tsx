@@ -31,6 +31,8 @@ import { useListing } from '../hooks';
 import { getListingTitle } from '../listingText';
 import { useOwnerActions } from '../useOwnerActions';
 
+const NOT_FOUND_MESSAGE = 'This listing may have sold, expired or been removed.';
+
 interface ListingDetailProps {
   listing: Listing;
   onRefresh: () => Promise<unknown>;
@@ -48,7 +50,7 @@ function ListingDetail({ listing, onRefresh }: ListingDetailProps): ReactNode {
   const advice = getDepositAdvice(listing.kind);
 
   const isPublic = listing.status === 'active' && !isListingExpired(listing, now);
-  if (!isPublic && !isOwner) return <NotFoundScreen />;
+  if (!isPublic && !isOwner) return <NotFoundScreen message={NOT_FOUND_MESSAGE} />;
 
   return (
     <DetailScreen
@@ -106,7 +108,7 @@ export function ListingScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   const query = useListing(id);
   return (
-    <ScreenQueryBoundary query={query} layout="detail">
+    <ScreenQueryBoundary query={query} layout="detail" notFoundMessage={NOT_FOUND_MESSAGE}>
       {(listing) => <ListingDetail listing={listing} onRefresh={query.refetch} />}
     </ScreenQueryBoundary>
   );

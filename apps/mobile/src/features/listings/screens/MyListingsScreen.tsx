@@ -95,7 +95,7 @@ function MyListings(): ReactNode {
         key={status}
         query={query}
         renderItem={(listing) => <MyListingCard key={listing.id} listing={listing} />}
-        skeleton={<RowsSkeleton imageClassName="size-24 rounded-md" count={4} />}
+        skeleton={<RowsSkeleton imageClassName="size-24 rounded-md" count={4} hasFooter />}
         emptyState={<EmptyState {...STATUS_TABS[status].emptyState} action={postAction} />}
       />
     </Screen>
@@ -104,7 +104,7 @@ function MyListings(): ReactNode {
 
 export function MyListingsScreen(): ReactNode {
   return (
-    <SignInGate>
+    <SignInGate message="Post listings for free, and manage them here.">
       <MyListings />
     </SignInGate>
   );

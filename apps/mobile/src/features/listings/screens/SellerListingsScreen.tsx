@@ -1,9 +1,10 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { getPagedItems } from '@/api';
 import { navigateBack } from '@/lib';
-import { Card, EmptyState, Header, PagedList, Screen } from '@/ui';
+import { Card, EmptyState, Header, PagedList, Screen, SkeletonRow } from '@/ui';
 
 import type { Seller } from '../api';
 import { CardsSkeleton } from '../cards/CardsSkeleton';
@@ -28,7 +29,14 @@ export function SellerListingsScreen(): ReactNode {
           ) : null
         }
         renderItem={(listing) => <ListingTile listing={listing} />}
-        skeleton={<CardsSkeleton layout="tile" />}
+        skeleton={
+          <View className="gap-3">
+            <Card className="p-4">
+              <SkeletonRow imageClassName="my-1.5 size-12 rounded-md" />
+            </Card>
+            <CardsSkeleton layout="tile" />
+          </View>
+        }
         emptyState={
           <EmptyState
             illustration="tag"

@@ -1,7 +1,17 @@
 import type { ReactNode } from 'react';
 
 import { useCurrentUser } from '@/auth';
-import { Header, QueryBoundary, RowsSkeleton, Screen, ScrollContent, SignInGate, Text } from '@/ui';
+import {
+  Header,
+  QueryBoundary,
+  RowGroup,
+  Screen,
+  ScrollContent,
+  SignInGate,
+  Skeleton,
+  SkeletonRow,
+  Text,
+} from '@/ui';
 
 import { ChannelSettings } from '../components/ChannelSettings';
 import { PushPermissionNotice } from '../components/PushPermissionNotice';
@@ -17,7 +27,13 @@ export function NotificationSettingsScreen(): ReactNode {
           <PushPermissionNotice />
           <QueryBoundary
             query={query}
-            skeleton={<RowsSkeleton imageClassName="size-6 rounded-full" count={8} />}
+            skeleton={
+              <RowGroup title="Push">
+                <Skeleton count={8} className="px-4">
+                  <SkeletonRow imageClassName="size-6 rounded-full" className="h-[63px] pr-16" />
+                </Skeleton>
+              </RowGroup>
+            }
           >
             {(settings) => (
               <>

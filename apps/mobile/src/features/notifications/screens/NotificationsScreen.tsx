@@ -90,7 +90,7 @@ export function NotificationsScreen(): ReactNode {
   const guardWrite = useWriteGuard();
   const { mutate: markAllRead } = useMarkAllRead();
   return (
-    <SignInGate>
+    <SignInGate message="Hear about offers, replies and new matches as they happen.">
       <Screen
         header={
           <Header title="Notifications">

@@ -54,7 +54,7 @@ function FavouriteList({ targetType }: { targetType: TargetType }): ReactNode {
 export function FavouritesScreen(): ReactNode {
   const [targetType, setTargetType] = useState<TargetType>('business');
   return (
-    <SignInGate>
+    <SignInGate message="Keep the businesses and listings you like in one place.">
       <Screen header={<Header title="Favourites" />}>
         <SegmentedControl
           options={TARGET_TYPE_OPTIONS}

@@ -6,11 +6,16 @@ import { NotFoundScreen, ScreenQueryBoundary, SignInGate } from '@/ui';
 
 interface OwnedBusinessGateProps {
   businessId: string;
+  layout?: 'form' | 'cards';
   children: (business: Business) => ReactNode;
 }
 
 /** Wraps a screen for a business's owner, which anyone can reach by a link. */
-export function OwnedBusinessGate({ businessId, children }: OwnedBusinessGateProps): ReactNode {
+export function OwnedBusinessGate({
+  businessId,
+  layout = 'form',
+  children,
+}: OwnedBusinessGateProps): ReactNode {
   const query = useMyBusinesses();
 
   function renderContent(businesses: Business[]): ReactNode {
@@ -20,7 +25,7 @@ export function OwnedBusinessGate({ businessId, children }: OwnedBusinessGatePro
 
   return (
     <SignInGate>
-      <ScreenQueryBoundary query={query} layout="form">
+      <ScreenQueryBoundary query={query} layout={layout}>
         {renderContent}
       </ScreenQueryBoundary>
     </SignInGate>

@@ -9,6 +9,7 @@ import type { ReactNode } from 'react';
 import { useWriteGuard } from '@/auth';
 import { useOpenConversation } from '@/features/chat';
 import { formatCount, formatPrice, useIsNarrow } from '@/lib';
+import { MAX_CONTROL_FONT_SCALE } from '@/theme';
 import { Button, Footer, Notice, useConfirmation } from '@/ui';
 
 // A longer price wraps the button's label. The confirmation states it in full.
@@ -51,7 +52,12 @@ export function AcceptFooter({
   return (
     <>
       {refusal ? (
-        <Notice tone="warning" message={QUOTE_ERRORS[refusal].message} className="mx-4 my-3" />
+        <Notice
+          tone="warning"
+          message={QUOTE_ERRORS[refusal].message}
+          maxFontScale={MAX_CONTROL_FONT_SCALE}
+          className="mx-4 my-3"
+        />
       ) : null}
       <Footer>
         <Button

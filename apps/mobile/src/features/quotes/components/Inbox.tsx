@@ -10,7 +10,7 @@ import { useInbox, useQuoteSummary } from '../hooks';
 import { InboxBusinessPicker } from './InboxBusinessPicker';
 import { InboxCard } from './InboxCard';
 import { InboxEmptyState } from './InboxEmptyState';
-import { RequestCardsSkeleton } from './RequestCardsSkeleton';
+import { InboxSkeleton } from './RequestSkeletons';
 
 interface InboxProps {
   /** All of the owner's businesses. */
@@ -61,7 +61,7 @@ export function Inbox({ businesses, business, onSelectBusiness }: InboxProps): R
         query={query}
         scrollResetKey={`${business.id}:${state}`}
         renderItem={(request) => <InboxCard request={request} now={now} />}
-        skeleton={<RequestCardsSkeleton imageClassName="size-9 rounded-full" />}
+        skeleton={<InboxSkeleton />}
         emptyState={
           <InboxEmptyState business={business} state={state} onShowNew={() => setState('new')} />
         }

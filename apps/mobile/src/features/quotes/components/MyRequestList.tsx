@@ -1,12 +1,11 @@
 import type { ReactNode } from 'react';
 
 import { useCurrentTime } from '@/lib';
-import { EmptyState, PagedList } from '@/ui';
+import { EmptyState, PagedList, RowsSkeleton } from '@/ui';
 
 import { useMyRequests } from '../hooks';
 import { useOpenRequestForm } from '../navigationHooks';
 import { MyRequestCard } from './MyRequestCard';
-import { RequestCardsSkeleton } from './RequestCardsSkeleton';
 
 export function MyRequestList(): ReactNode {
   const query = useMyRequests();
@@ -16,7 +15,7 @@ export function MyRequestList(): ReactNode {
     <PagedList
       query={query}
       renderItem={(request) => <MyRequestCard request={request} now={now} />}
-      skeleton={<RequestCardsSkeleton imageClassName="size-16 rounded-md" />}
+      skeleton={<RowsSkeleton imageClassName="size-16 rounded-md" count={4} hasFooter />}
       emptyState={
         <EmptyState
           illustration="clipboard"

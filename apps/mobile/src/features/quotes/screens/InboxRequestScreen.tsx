@@ -11,8 +11,11 @@ import { InboxRequestMenu } from '../components/InboxRequestMenu';
 import { InboxRequestNotice } from '../components/InboxRequestNotice';
 import { OwnOfferCard } from '../components/OwnOfferCard';
 import { RequestDetails } from '../components/RequestDetails';
+import { InboxRequestSkeleton } from '../components/RequestSkeletons';
 import { UsualPriceLine } from '../components/UsualPriceLine';
 import { useInboxRequest } from '../hooks';
+
+const TITLE = 'Quote request';
 
 export function InboxRequestScreen(): ReactNode {
   const { id: businessId, requestId } = useLocalSearchParams<{ id: string; requestId: string }>();
@@ -21,11 +24,16 @@ export function InboxRequestScreen(): ReactNode {
 
   return (
     <SignInGate>
-      <ScreenQueryBoundary query={query} layout="cards">
+      <ScreenQueryBoundary
+        query={query}
+        layout="cards"
+        title={TITLE}
+        skeleton={<InboxRequestSkeleton />}
+      >
         {(request) => (
           <Screen
             header={
-              <Header title="Quote request">
+              <Header title={TITLE}>
                 <InboxRequestMenu request={request} now={now} />
               </Header>
             }

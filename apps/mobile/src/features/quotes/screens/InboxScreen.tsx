@@ -2,9 +2,12 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 
 import { useMyBusinesses } from '@/features/businesses';
-import { Header, NotFoundState, Screen, ScreenQueryBoundary, SignInGate } from '@/ui';
+import { Header, NotFoundScreen, Screen, ScreenQueryBoundary, SignInGate } from '@/ui';
 
 import { Inbox } from '../components/Inbox';
+import { InboxSkeleton } from '../components/RequestSkeletons';
+
+const TITLE = 'Quote requests';
 
 export function InboxScreen(): ReactNode {
   const params = useLocalSearchParams<{ id: string }>();
@@ -14,20 +17,17 @@ export function InboxScreen(): ReactNode {
 
   return (
     <SignInGate>
-      <ScreenQueryBoundary query={query} layout="cards">
+      <ScreenQueryBoundary query={query} layout="cards" title={TITLE} skeleton={<InboxSkeleton />}>
         {(businesses) => {
           const business = businesses.find(({ id }) => id === businessId);
+          if (!business) return <NotFoundScreen />;
           return (
-            <Screen header={<Header title="Quote requests" />}>
-              {business ? (
-                <Inbox
-                  businesses={businesses}
-                  business={business}
-                  onSelectBusiness={setChosenBusinessId}
-                />
-              ) : (
-                <NotFoundState />
-              )}
+            <Screen header={<Header title={TITLE} />}>
+              <Inbox
+                businesses={businesses}
+                business={business}
+                onSelectBusiness={setChosenBusinessId}
+              />
             </Screen>
           );
         }}

@@ -5,6 +5,7 @@ import { hrefs } from '@/lib';
 import { ScreenQueryBoundary, SignInGate } from '@/ui';
 
 import { OfferComparison } from '../components/OfferComparison';
+import { OfferComparisonSkeleton } from '../components/RequestSkeletons';
 import { useQuoteRequest } from '../hooks';
 
 /** A business owner who follows a link to a request continues to their inbox's view of it. */
@@ -13,7 +14,12 @@ export function QuoteRequestScreen(): ReactNode {
   const query = useQuoteRequest(id);
   return (
     <SignInGate>
-      <ScreenQueryBoundary query={query} layout="cards">
+      <ScreenQueryBoundary
+        query={query}
+        layout="cards"
+        title="Quote request"
+        skeleton={<OfferComparisonSkeleton />}
+      >
         {(request) =>
           'businessId' in request ? (
             <Redirect href={hrefs.inboxRequest(request.businessId, request.id)} />

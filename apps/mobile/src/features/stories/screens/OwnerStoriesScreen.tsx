@@ -80,6 +80,8 @@ function OwnerStories({ businessId }: { businessId: string }): ReactNode {
 export function OwnerStoriesScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <OwnedBusinessGate businessId={id}>{() => <OwnerStories businessId={id} />}</OwnedBusinessGate>
+    <OwnedBusinessGate businessId={id} layout="cards">
+      {() => <OwnerStories businessId={id} />}
+    </OwnedBusinessGate>
   );
 }

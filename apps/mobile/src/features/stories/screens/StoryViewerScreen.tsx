@@ -11,10 +11,11 @@ import {
   EmptyState,
   Header,
   IconButton,
-  ScreenStatusBar,
   Photo,
   QueryBoundary,
   Screen,
+  ScreenStatusBar,
+  ScrollContent,
 } from '@/ui';
 
 import type { Step } from '../components/StoryGestureArea';
@@ -66,16 +67,18 @@ export function StoryViewerScreen(): ReactNode {
       : { label: 'View business', onPress: () => router.replace(hrefs.business(businessId)) };
     return (
       <Screen header={<Header variant="modal" />}>
-        <QueryBoundary query={query} skeleton={null}>
-          {() => (
-            <EmptyState
-              illustration="hourglass"
-              title="This story is gone"
-              message="Stories last for 24 hours at most."
-              action={action}
-            />
-          )}
-        </QueryBoundary>
+        <ScrollContent>
+          <QueryBoundary query={query} skeleton={null}>
+            {() => (
+              <EmptyState
+                illustration="hourglass"
+                title="This story is gone"
+                message="Stories last for 24 hours at most."
+                action={action}
+              />
+            )}
+          </QueryBoundary>
+        </ScrollContent>
       </Screen>
     );
   }
