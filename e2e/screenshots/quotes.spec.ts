@@ -82,8 +82,8 @@ test('long text, a lapsed offer and the prompt after accepting', async ({ page, 
   await captureScreen(page, 'quotes-compare-lapsed');
 
   await page.getByRole('radio', { name: /^Featherstonehaugh/ }).click();
-  await pressButton(page, /^Accept \$/);
   await pressButton(page, 'Accept offer');
+  await page.getByRole('dialog').getByRole('button', { name: 'Accept offer' }).click();
   await expect(page.getByText('Offer accepted')).toBeVisible();
   await captureScreen(page, 'quotes-hired');
 });

@@ -1,5 +1,5 @@
 import { captureScreen } from '../../support/captureScreen';
-import { test } from '../../support/fixtures';
+import { expect, test } from '../../support/fixtures';
 import { openApp } from '../../support/openApp';
 import { openScreen, type ScreenName } from '../../support/screens';
 import { scrollDown } from '../../support/scrollDown';
@@ -76,6 +76,7 @@ for (const name of [...SCREENS, ...LONG_SCREENS]) {
 for (const [name, options] of Object.entries({
   welcome: { cityId: null },
   'sign-in': { path: '/sign-in' },
+  'search-suggestions': { path: '/search' },
   guest: { path: '/quotes' },
   'not-found': { path: '/unknown' },
 })) {
@@ -83,5 +84,19 @@ for (const [name, options] of Object.entries({
     await openApp(page, backend, options);
     await waitForContent(page);
     await captureScreen(page, `large-text-${name}`);
+  });
+}
+
+const SHEETS: [screenName: ScreenName, buttonName: RegExp][] = [
+  ['market-cars', /^Filters/],
+  ['business', /^(Open|Clos(ed|es))\b(?! photo)/],
+];
+
+for (const [name, buttonName] of SHEETS) {
+  test(`${name} sheet with large text`, async ({ page, backend, demoFixture }) => {
+    await openScreen(page, backend, name, demoFixture);
+    await page.getByRole('button', { name: buttonName }).first().click();
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await captureScreen(page, `large-text-${name}-sheet`);
   });
 }

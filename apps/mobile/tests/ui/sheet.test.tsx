@@ -2,8 +2,9 @@ import { BottomSheetModal } from '@gorhom/bottom-sheet';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Profiler } from 'react';
 
-import { SearchSheet, Sheet } from '@/ui';
+import { FormSheet, SearchSheet, Sheet } from '@/ui';
 
+import { setOnline } from '../support/interactions';
 import { renderWithOverlays } from '../support/renderWithOverlays';
 
 jest.mock('expo-router', () => ({
@@ -47,5 +48,19 @@ describe('SearchSheet', () => {
     fireEvent.changeText(input, 'Ch');
 
     expect(handleCommit).toHaveNthReturnedWith(1, 'Ch');
+  });
+});
+
+describe('FormSheet', () => {
+  it('disables its submit button with the reason while offline', async () => {
+    const flow = { error: null, isSubmitting: false, submitStep: jest.fn() };
+    const services = renderWithOverlays(
+      <FormSheet isOpen title="Report listing" flow={flow} submitLabel="Send report" />,
+    );
+
+    await setOnline(services, false);
+
+    expect(await screen.findByText(/You’re offline/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Send report' })).toBeDisabled();
   });
 });

@@ -48,9 +48,15 @@ function RowValue({ value, badgeLabel, className }: RowProps & { className: stri
 export function Row(props: RowProps): ReactNode {
   const { label, description, icon, leading, trailing, isSelected, isDestructive, onPress } = props;
   const hasLargeText = useHasLargeText();
+  // Large text has no room between an icon and a switch.
+  const showsIcon = !(hasLargeText && trailing);
   const content = (
     <>
-      {icon ? <Icon name={icon} size={22} color={isDestructive ? 'error' : 'primary'} /> : leading}
+      {icon && showsIcon ? (
+        <Icon name={icon} size={22} color={isDestructive ? 'error' : 'primary'} />
+      ) : (
+        leading
+      )}
       <View className="flex-1">
         <Text
           weight={description || isSelected ? 'semibold' : 'regular'}

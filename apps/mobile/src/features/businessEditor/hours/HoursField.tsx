@@ -63,16 +63,18 @@ export function HoursField<Values extends FieldValues, Output>(
               containerClassName={index > 0 ? 'border-t border-divider' : undefined}
               className="min-h-11 flex-row items-center gap-2 px-3.5 py-2"
             >
-              <Text variant="label" weight="medium">
-                {formatWeekday(weekday, 'weekday')}
-              </Text>
-              <Text
-                variant="label"
-                color={hours[weekday].length > 0 ? 'main' : 'subtle'}
-                className="flex-1 text-right"
-              >
-                {formatDayHours(hours[weekday])}
-              </Text>
+              <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+                <Text variant="label" weight="medium">
+                  {formatWeekday(weekday, 'weekday')}
+                </Text>
+                <Text
+                  variant="label"
+                  color={hours[weekday].length > 0 ? 'main' : 'subtle'}
+                  className="grow text-right"
+                >
+                  {formatDayHours(hours[weekday])}
+                </Text>
+              </View>
               <Icon name="chevron-forward" size={16} color="subtle" />
             </Touchable>
           ))}

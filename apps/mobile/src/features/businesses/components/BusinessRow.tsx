@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { FavouriteButton } from '@/features/favourites';
 import { useCurrentTime, useIsNarrow } from '@/lib';
-import { MAX_TITLE_FONT_SCALE } from '@/theme';
+import { useHasLargeText } from '@/theme';
 import { Badge, RatingLine, RowsSkeleton, Text, TouchableCard } from '@/ui';
 
 import { formatBusinessDistance, getBusinessBadge } from '../formatBusiness';
@@ -31,6 +31,7 @@ export const BusinessRow = memo(function BusinessRow({
 }: BusinessRowProps): ReactNode {
   const now = useCurrentTime();
   const openBusiness = useOpenBusiness();
+  const hasLargeText = useHasLargeText();
   const imageClassName = useImageClassName();
   const badge = getBusinessBadge(business, now);
   const location = showsDistance ? formatBusinessDistance(business) : business.district;
@@ -42,15 +43,13 @@ export const BusinessRow = memo(function BusinessRow({
 
   return (
     <View>
-      <TouchableCard onPress={handlePress} className="flex-row gap-3 p-3">
+      <TouchableCard
+        onPress={handlePress}
+        className={`gap-3 p-3 ${hasLargeText ? '' : 'flex-row'}`}
+      >
         <BusinessImage business={business} className={imageClassName} />
-        <View className="flex-1 gap-1">
-          <Text
-            weight="semibold"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-            className="pr-8"
-          >
+        <View className={`gap-1 ${hasLargeText ? '' : 'flex-1'}`}>
+          <Text weight="semibold" numberOfLines={2} className="pr-8">
             {business.name}
           </Text>
           <RatingLine

@@ -16,7 +16,7 @@ export function HoursTable({ hours, today }: { hours: WeeklyHours; today?: Weekd
           <View
             key={weekday}
             accessible
-            className={`flex-row gap-4 rounded-sm p-2 ${isToday ? 'bg-primaryTint' : ''}`}
+            className={`flex-row flex-wrap gap-x-4 rounded-sm p-2 ${isToday ? 'bg-primaryTint' : ''}`}
           >
             <Text variant="label" weight={weight}>
               {formatWeekday(weekday, 'weekday')}
@@ -25,7 +25,7 @@ export function HoursTable({ hours, today }: { hours: WeeklyHours; today?: Weekd
               variant="label"
               weight={weight}
               color={isToday ? 'main' : 'secondary'}
-              className="flex-1 text-right"
+              className="grow text-right"
             >
               {formatDayHours(hours[weekday])}
             </Text>

@@ -26,7 +26,7 @@ function CategoriesSkeleton(): ReactNode {
   return (
     <Skeleton count={2} className="gap-4">
       <SkeletonBlock className="my-3 h-5 w-24 rounded-xs" />
-      <SkeletonCategoryGrid count={12} tileClassName="w-1/3" />
+      <SkeletonCategoryGrid count={12} />
     </Skeleton>
   );
 }
@@ -48,7 +48,6 @@ export function CategoriesScreen(): ReactNode {
                       name={leaf.name}
                       icon={leaf.icon}
                       onPress={() => openCategory(leaf.id)}
-                      className="w-1/3"
                     />
                   ))}
                 </Card>

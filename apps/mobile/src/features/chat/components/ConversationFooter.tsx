@@ -1,6 +1,7 @@
 import type { Conversation } from '@townlane/contract';
 import type { ReactNode } from 'react';
 
+import { MAX_CONTROL_FONT_SCALE } from '@/theme';
 import { Button, Footer, Notice, Text } from '@/ui';
 
 import { getPeerName } from '../formatConversation';
@@ -24,6 +25,7 @@ export function ConversationFooter({ conversation, onSend }: ConversationFooterP
       <Footer>
         <Notice
           tone="neutral"
+          maxFontScale={MAX_CONTROL_FONT_SCALE}
           message="This person is no longer on Townlane, so you can’t reply."
           className="flex-1"
         />
@@ -33,7 +35,13 @@ export function ConversationFooter({ conversation, onSend }: ConversationFooterP
   if (isPeerBlocked) {
     return (
       <Footer>
-        <Text variant="detail" color="secondary" numberOfLines={3} className="flex-1 self-center">
+        <Text
+          variant="detail"
+          color="secondary"
+          numberOfLines={3}
+          maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+          className="flex-1"
+        >
           You blocked {name}.
         </Text>
         {peerId ? (
@@ -42,7 +50,6 @@ export function ConversationFooter({ conversation, onSend }: ConversationFooterP
             variant="tinted"
             size="small"
             onPress={() => setUserBlocked({ userId: peerId, name, isBlocked: false })}
-            className="self-center"
           />
         ) : null}
       </Footer>

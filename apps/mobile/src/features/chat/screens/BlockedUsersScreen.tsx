@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatTimeAgo } from '@/lib';
+import { useHasLargeText } from '@/theme';
 import {
   Avatar,
   Button,
@@ -20,9 +21,10 @@ import { useBlockedUsers, useSetUserBlocked } from '../hooks';
 
 function BlockedUserRow({ user }: { user: BlockedUser }): ReactNode {
   const setUserBlocked = useSetUserBlocked();
+  const hasLargeText = useHasLargeText();
   const name = user.businessName ?? user.displayName;
   return (
-    <Card className="flex-row items-center gap-3 p-3">
+    <Card className="flex-row flex-wrap items-center gap-3 p-3">
       <Avatar user={{ ...user, displayName: name }} size={48} />
       <View className="flex-1">
         <Text weight="semibold" numberOfLines={2}>
@@ -37,6 +39,7 @@ function BlockedUserRow({ user }: { user: BlockedUser }): ReactNode {
         variant="tinted"
         size="small"
         onPress={() => setUserBlocked({ userId: user.id, name, isBlocked: false })}
+        className={hasLargeText ? 'w-full' : undefined}
       />
     </Card>
   );

@@ -5,10 +5,12 @@ import { View } from 'react-native';
 
 import { BusinessImage } from '@/features/businesses';
 import { hrefs } from '@/lib';
+import { MAX_CONTROL_FONT_SCALE, useHasLargeText } from '@/theme';
 import { Text, Touchable } from '@/ui';
 
 /** Offers unclaimed businesses in place of a new registration. Renders nothing without any. */
 export function ClaimSuggestions({ businesses }: { businesses: Business[] }): ReactNode {
+  const hasLargeText = useHasLargeText();
   if (businesses.length === 0) return null;
 
   return (
@@ -25,7 +27,9 @@ export function ClaimSuggestions({ businesses }: { businesses: Business[] }): Re
           onPress={() => router.replace(hrefs.claim(business.id))}
           className="flex-row items-center gap-3 rounded-md bg-card p-2.5"
         >
-          <BusinessImage business={business} className="size-11 rounded-sm" />
+          {hasLargeText ? null : (
+            <BusinessImage business={business} className="size-11 rounded-sm" />
+          )}
           <View className="flex-1">
             <Text variant="label" weight="semibold" numberOfLines={2}>
               {business.name}
@@ -34,7 +38,13 @@ export function ClaimSuggestions({ businesses }: { businesses: Business[] }): Re
               {business.address}
             </Text>
           </View>
-          <Text variant="label" weight="semibold" color="primary" className="pr-1">
+          <Text
+            variant="label"
+            weight="semibold"
+            color="primary"
+            maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
+            className="pr-1"
+          >
             Claim
           </Text>
         </Touchable>

@@ -71,7 +71,6 @@ export function PendingClaim({ business, claim }: { business: Business; claim: C
           variant="secondary"
           isLoading={withdrawal.isPending}
           onPress={() => guardWrite(confirmWithdrawal)}
-          className="flex-1"
         />
         <Button label="Done" onPress={navigateBack} className="flex-1" />
       </Footer>

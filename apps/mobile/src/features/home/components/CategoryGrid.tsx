@@ -21,14 +21,14 @@ export function CategoryGrid({
           name={name}
           icon={icon}
           onPress={() => router.navigate(hrefs.search({ categoryId: id }))}
-          className="w-1/4"
+          columnCount={4}
         />
       ))}
       <CategoryTile
         name="More"
         icon="sparkles"
         onPress={() => router.navigate(hrefs.categories)}
-        className="w-1/4"
+        columnCount={4}
       />
     </Card>
   );

@@ -16,7 +16,7 @@ export function HomeSkeleton(): ReactNode {
             </View>
           ))}
         </View>
-        <SkeletonCategoryGrid count={8} tileClassName="w-1/4" />
+        <SkeletonCategoryGrid count={8} columnCount={4} />
         <Card className="px-4 py-3">
           <SkeletonRow imageClassName="size-10 rounded-full" />
         </Card>

@@ -74,12 +74,8 @@ export function FilterSheet({
       size={name === 'all' ? 'full' : 'content'}
       footer={
         <>
-          <Button variant="secondary" label="Reset" onPress={resetFields} className="flex-1" />
-          <Button
-            label={applyLabel}
-            onPress={form.handleSubmit(applyFilters)}
-            className="flex-[2]"
-          />
+          <Button variant="secondary" label="Reset" onPress={resetFields} className="min-w-24" />
+          <Button label={applyLabel} onPress={form.handleSubmit(applyFilters)} className="flex-1" />
         </>
       }
     >

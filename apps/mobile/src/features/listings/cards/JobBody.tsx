@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/theme';
 import { Badge, Cover, LISTING_ILLUSTRATIONS, Text } from '@/ui';
 
 import { listKeyFacts } from '../attributes';
@@ -9,16 +10,17 @@ import { CardCaption } from './CardCaption';
 import type { CardBodyProps } from './types';
 
 export function JobBody({ listing, caption, sellerName, logoUrl }: CardBodyProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <View className="gap-3 p-4">
-      <View className="flex-row gap-3 pr-8">
+      <View className={hasLargeText ? 'gap-3' : 'flex-row gap-3 pr-8'}>
         <Cover
           url={listing.photoUrls[0] ?? logoUrl}
           illustration={LISTING_ILLUSTRATIONS[listing.kind]}
           gradientKey={listing.title}
           className="size-14 rounded-md"
         />
-        <View className="flex-1">
+        <View className={hasLargeText ? 'w-full' : 'flex-1'}>
           <Text weight="semibold" numberOfLines={3}>
             {listing.title}
           </Text>

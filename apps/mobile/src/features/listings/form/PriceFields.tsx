@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/theme';
 import { ChoiceField, PriceField } from '@/ui';
 
 import { CurrencyField } from '../components/CurrencyField';
@@ -19,13 +20,14 @@ export function PriceFields({ form }: ListingFormProps): ReactNode {
     control: form.control,
     name: ['kind', 'dealType', 'pricePeriod', 'currency'],
   });
+  const hasLargeText = useHasLargeText();
   const terms = normalizeDealTerms(kind, { dealType, pricePeriod });
   const isJob = kind === 'job';
   const amountLabel = isJob ? 'Pay' : 'Price';
 
   return (
     <>
-      <View className="flex-row gap-3">
+      <View className="flex-row flex-wrap gap-3">
         <View className="flex-1">
           <PriceField
             form={form}
@@ -37,7 +39,7 @@ export function PriceFields({ form }: ListingFormProps): ReactNode {
             periodLabel={terms.pricePeriod ? `per ${terms.pricePeriod}` : undefined}
           />
         </View>
-        <View className="w-28">
+        <View className={hasLargeText ? 'w-full' : 'w-28'}>
           <CurrencyField form={form} name="currency" label="Currency" />
         </View>
       </View>

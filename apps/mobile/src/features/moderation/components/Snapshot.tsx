@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { StarRow } from '@/features/reviews';
 import { formatPrice } from '@/lib';
+import { useHasLargeText } from '@/theme';
 import { Photo, PhotoGrid, Text } from '@/ui';
 
 interface SnapshotProps {
@@ -46,15 +47,16 @@ function SnapshotText({
 
 /** The first photo and the first lines of the content. */
 export function SnapshotPreview({ snapshot }: SnapshotProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   const [imageUrl] = snapshot.imageUrls;
   return (
-    <View className="flex-row gap-3 rounded-md bg-page p-3">
+    <View className={`gap-3 rounded-md bg-page p-3 ${hasLargeText ? '' : 'flex-row'}`}>
       {imageUrl ? (
         <View className="size-16 overflow-hidden rounded-sm bg-primaryTint">
           <Photo url={imageUrl} />
         </View>
       ) : null}
-      <View className="flex-1 gap-1">
+      <View className={`gap-1 ${hasLargeText ? '' : 'flex-1'}`}>
         <SnapshotText snapshot={snapshot} maxLineCount={3} />
       </View>
     </View>

@@ -31,12 +31,14 @@ function Fact({ icon, label, value, hasDivider = true }: FactProps): ReactNode {
       className={`flex-row items-center gap-2.5 border-divider ${hasDivider ? 'border-t pt-3' : ''}`}
     >
       <Icon name={icon} size={18} color="primary" />
-      <Text variant="detail" color="secondary">
-        {label}
-      </Text>
-      <Text variant="detail" weight="semibold" className="flex-1 text-right">
-        {value}
-      </Text>
+      <View className="flex-1 flex-row flex-wrap items-center gap-x-2">
+        <Text variant="detail" color="secondary">
+          {label}
+        </Text>
+        <Text variant="detail" weight="semibold" className="grow text-right">
+          {value}
+        </Text>
+      </View>
     </View>
   );
 }

@@ -11,19 +11,20 @@ import {
   Footer,
   Header,
   PagedList,
-  QueryBoundary,
   Screen,
-  SkeletonBlock,
+  ScreenQueryBoundary,
   Text,
 } from '@/ui';
 
 import { RatingSummary } from '../components/RatingSummary';
 import { ReviewItem } from '../components/ReviewItem';
-import { ReviewsSkeleton } from '../components/ReviewsSkeleton';
+import { ReviewsScreenSkeleton, ReviewsSkeleton } from '../components/ReviewsSkeleton';
 import { StarFilter } from '../components/StarFilter';
 import { getNoReviewsMessage } from '../getNoReviewsMessage';
 import { useReviews, useReviewSummary } from '../hooks';
 import { useReviewAction } from '../useReviewAction';
+
+const TITLE = 'Reviews';
 
 function ReviewList({ business }: { business: Business }): ReactNode {
   const [stars, setStars] = useState<number>();
@@ -94,19 +95,17 @@ function ReviewList({ business }: { business: Business }): ReactNode {
 export function ReviewsScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>();
   return (
-    <Screen header={<Header title="Reviews" />}>
-      <QueryBoundary
-        query={useBusiness(id)}
-        skeleton={
-          <View className="gap-3 px-4 pt-2">
-            <SkeletonBlock className="h-36 rounded-lg" />
-            <SkeletonBlock className="h-9 rounded-full" />
-            <ReviewsSkeleton className="rounded-lg bg-card p-4" />
-          </View>
-        }
-      >
-        {(business) => <ReviewList business={business} />}
-      </QueryBoundary>
-    </Screen>
+    <ScreenQueryBoundary
+      query={useBusiness(id)}
+      layout="cards"
+      title={TITLE}
+      skeleton={<ReviewsScreenSkeleton />}
+    >
+      {(business) => (
+        <Screen header={<Header title={TITLE} />}>
+          <ReviewList business={business} />
+        </Screen>
+      )}
+    </ScreenQueryBoundary>
   );
 }

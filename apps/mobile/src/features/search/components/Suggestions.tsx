@@ -1,18 +1,9 @@
 import type { ReactNode } from 'react';
 import { Keyboard, View } from 'react-native';
 
-import { CategoryTile, useCategories } from '@/features/categories';
+import { CategoryTile, SkeletonCategoryGrid, useCategories } from '@/features/categories';
 import { useCurrentCity } from '@/features/cities';
-import {
-  Card,
-  QueryBoundary,
-  Row,
-  RowGroup,
-  ScrollContent,
-  SectionHeader,
-  Skeleton,
-  SkeletonBlock,
-} from '@/ui';
+import { Card, QueryBoundary, Row, RowGroup, ScrollContent, SectionHeader, Skeleton } from '@/ui';
 
 import type { RecentSearches } from '../useRecentSearches';
 
@@ -65,7 +56,7 @@ export function Suggestions({
           query={categoriesQuery}
           skeleton={
             <Skeleton>
-              <SkeletonBlock className="h-80 rounded-lg" />
+              <SkeletonCategoryGrid count={12} />
             </Skeleton>
           }
         >
@@ -78,7 +69,6 @@ export function Suggestions({
                     name={name}
                     icon={icon}
                     onPress={() => selectCategory(id)}
-                    className="w-1/3"
                   />
                 ),
               )}

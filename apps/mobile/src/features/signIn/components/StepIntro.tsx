@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useHasLargeText } from '@/theme';
 import { Illustration, Text, type IllustrationName } from '@/ui';
 
 interface StepIntroProps {
@@ -10,11 +11,14 @@ interface StepIntroProps {
 }
 
 export function StepIntro({ illustration, title, message }: StepIntroProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
     <View className="gap-2">
-      <View className="mb-2 size-20 items-center justify-center rounded-xl bg-primaryTint">
-        <Illustration name={illustration} size={52} />
-      </View>
+      {hasLargeText ? null : (
+        <View className="mb-2 size-20 items-center justify-center rounded-xl bg-primaryTint">
+          <Illustration name={illustration} size={52} />
+        </View>
+      )}
       <Text role="heading" variant="display">
         {title}
       </Text>
