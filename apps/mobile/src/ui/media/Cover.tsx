@@ -42,7 +42,11 @@ export function Cover({
         style={StyleSheet.absoluteFill}
       />
       {url && attemptKey !== failedAttemptKey ? (
-        <Photo url={url} size={size} onError={() => setFailedAttemptKey(attemptKey)} />
+        <>
+          {/* A list has cached the thumbnail, so it shows at once, and offline too. */}
+          <Photo url={url} onError={() => setFailedAttemptKey(attemptKey)} />
+          {size === 'full' ? <Photo url={url} size="full" /> : null}
+        </>
       ) : (
         <View className="absolute inset-0 items-center justify-center">
           <Illustration name={illustration} size="58%" />
