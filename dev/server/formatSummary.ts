@@ -13,8 +13,8 @@ export function formatSummary({
   return `
 Townlane is running. Choose Chicago to see the demo city.
 
-  Browser preview         http://localhost:${previewPort}
-  In a phone-sized frame  http://localhost:${previewPort}/phone.html
+  Browser preview         http://localhost:${previewPort}/phone.html
+  Without the frame       http://localhost:${previewPort}
   Development build       http://${lanAddress ?? 'localhost'}:${metroPort} (see docs/phone-builds.md)
   API                     http://localhost:${apiPort}
 
