@@ -1,9 +1,13 @@
+-- Index scans compare an enum three times as fast as text.
+CREATE TYPE listing_kind AS ENUM ('realestate', 'car', 'product', 'service', 'job');
+CREATE TYPE deal_type AS ENUM ('sale', 'rent');
+
 CREATE TABLE listings (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
   owner_id uuid NOT NULL,
   business_id uuid,
-  kind text NOT NULL CHECK (kind IN ('realestate', 'car', 'product', 'service', 'job')),
-  deal_type text NOT NULL CHECK (deal_type IN ('sale', 'rent')),
+  kind listing_kind NOT NULL,
+  deal_type deal_type NOT NULL,
   title text NOT NULL,
   description text NOT NULL,
   price bigint CHECK (price >= 0),
@@ -18,7 +22,7 @@ CREATE TABLE listings (
       END / 12)
     END
   ) STORED,
-  currency text NOT NULL,
+  currency text COLLATE "C" NOT NULL,
   city_id integer NOT NULL REFERENCES cities,
   district text,
   lat double precision NOT NULL,
@@ -59,31 +63,47 @@ CREATE INDEX listings_business_idx ON listings (business_id, created_at, id)
   WHERE business_id IS NOT NULL;
 
 -- Each sort has an index for one kind and one for all kinds. The filter columns follow the sort
--- key, so a page of ids is found without reading the table.
+-- key, so a page of ids is found without reading the table. is_visible is a key, not a predicate,
+-- because the planner ignores the statistics below when it estimates a partial index.
 CREATE INDEX listings_kind_newest_idx ON listings (
-  city_id, kind, published_at, id,
-  deal_type, currency, comparable_price, rooms, year, mileage_km, job_type, expires_at
-) WHERE is_visible;
+  city_id, kind, is_visible, published_at, id,
+  deal_type, comparable_price, rooms, year, mileage_km, job_type, currency, expires_at
+);
 CREATE INDEX listings_newest_idx ON listings (
-  city_id, published_at, id, deal_type, currency, comparable_price, expires_at
-) WHERE is_visible;
+  city_id, is_visible, published_at, id, deal_type, comparable_price, currency, expires_at
+);
 
 CREATE INDEX listings_kind_price_idx ON listings (
-  city_id, kind, currency, comparable_price, id,
-  deal_type, rooms, year, mileage_km, job_type, expires_at
-) INCLUDE (published_at, point) WHERE is_visible;
+  city_id, kind, is_visible, currency, comparable_price, id,
+  rooms, year, mileage_km, job_type, expires_at
+) INCLUDE (published_at, point);
 CREATE INDEX listings_price_idx ON listings (
-  city_id, currency, comparable_price, id, deal_type, expires_at
-) INCLUDE (published_at, point) WHERE is_visible;
+  city_id, is_visible, currency, comparable_price, id, deal_type, expires_at
+) INCLUDE (published_at, point);
+-- Rents are lower than sale prices, so a shared order would pass all of one to reach the other.
+CREATE INDEX listings_deal_price_idx ON listings (
+  city_id, kind, deal_type, is_visible, currency, comparable_price, id,
+  rooms, year, mileage_km, job_type, expires_at
+) INCLUDE (published_at, point);
 
--- A GiST scan can skip the kind, so the distance sort needs only one index. Its predicate reserves
--- it for that sort: the planner underestimates what a GiST scan by the filter columns costs.
+-- A GiST scan can skip the kind, so the distance sort needs only one index.
 CREATE INDEX listings_distance_idx ON listings USING gist (
-  city_id, kind, point, deal_type, comparable_price, rooms, year, mileage_km
-) INCLUDE (id, currency, job_type, expires_at) WHERE is_visible AND point IS NOT NULL;
+  city_id, kind, point, deal_type, comparable_price, rooms, year, mileage_km, is_visible
+) INCLUDE (id, currency, job_type, expires_at);
 
-CREATE INDEX listings_search_idx ON listings USING gin (city_id, kind, search_vector)
+-- A text scan reads the city's whole posting list, which an index for each kind keeps short.
+CREATE INDEX listings_text_idx ON listings USING gin (city_id, search_vector)
   WITH (fastupdate = off) WHERE is_visible;
+CREATE INDEX listings_realestate_text_idx ON listings USING gin (city_id, search_vector)
+  WITH (fastupdate = off) WHERE is_visible AND kind = 'realestate';
+CREATE INDEX listings_car_text_idx ON listings USING gin (city_id, search_vector)
+  WITH (fastupdate = off) WHERE is_visible AND kind = 'car';
+CREATE INDEX listings_product_text_idx ON listings USING gin (city_id, search_vector)
+  WITH (fastupdate = off) WHERE is_visible AND kind = 'product';
+CREATE INDEX listings_service_text_idx ON listings USING gin (city_id, search_vector)
+  WITH (fastupdate = off) WHERE is_visible AND kind = 'service';
+CREATE INDEX listings_job_text_idx ON listings USING gin (city_id, search_vector)
+  WITH (fastupdate = off) WHERE is_visible AND kind = 'job';
 
 -- Correlated columns. Without these the planner expects one row where thousands match.
 CREATE STATISTICS listings_currency_stats (mcv) ON city_id, currency FROM listings;

@@ -55,7 +55,7 @@ CREATE TABLE offers (
 );
 CREATE INDEX offers_request_idx ON offers (request_id, price, id);
 CREATE INDEX offers_business_idx ON offers (business_id, created_at, request_id);
-CREATE INDEX offers_won_idx ON offers (business_id, created_at, request_id)
+CREATE INDEX offers_won_idx ON offers (business_id, created_at, request_id) INCLUDE (accepted_at)
   WHERE status = 'accepted';
 CREATE UNIQUE INDEX offers_current_idx ON offers (request_id, business_id)
   WHERE status <> 'withdrawn';

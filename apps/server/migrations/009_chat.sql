@@ -52,7 +52,8 @@ CREATE TABLE messages (
   hidden_reason text,
   CHECK ((text IS NULL) <> (image_url IS NULL)),
   CONSTRAINT messages_client_id_key UNIQUE (sender_id, client_id),
-  UNIQUE (conversation_id, sequence_number)
+  -- The included columns serve a business's daily message counts.
+  UNIQUE (conversation_id, sequence_number) INCLUDE (sender_id, created_at)
 );
 
 CREATE TABLE socket_tokens (

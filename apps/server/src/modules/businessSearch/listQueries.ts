@@ -1,13 +1,11 @@
 import { MAX_EXACT_COUNT, type BusinessSort, type Coordinates } from '@townlane/contract';
 
+import { buildNearestSql } from '../../db/nearestSql';
 import { queryRow, queryRows, SqlParameters, type Database } from '../../db/query';
 import { buildFilterSql, type BusinessFilter } from './filter';
 
 // Greater than every rating_rank, so that one number holds a tier and a rank.
 const RELEVANCE_TIER_SIZE = 200_000_000;
-// A scan by distance restarts at the origin on each page. From this offset on, sorting all the
-// matches of a text costs less.
-const MAX_TEXT_SCAN_OFFSET = 100;
 
 /** A business's position in a sorted list. */
 export interface SortPosition {
@@ -82,23 +80,17 @@ function buildNewestSql(
 
 function buildDistanceSql(options: ListOptions, parameters: SqlParameters): string {
   const { filter, origin, after, offset = 0, rowCount } = options;
-  const chordSql = `point <-> to_unit_vector(${parameters.addValues([origin.lat, origin.lng])})`;
-  const keysetSql = after
-    ? `AND (${chordSql}, id) > (${parameters.addValues([after.sortValue, after.id])})`
-    : '';
-  const rowCountSql = parameters.addValue(rowCount);
-  const sortsAllMatches = filter.tsquery !== undefined && offset >= MAX_TEXT_SCAN_OFFSET;
-  // The GiST index orders by distance alone. WITH TIES keeps every row that shares the last point.
-  const nearestSql = `ORDER BY "sortValue" FETCH FIRST ${rowCountSql} ROWS WITH TIES`;
-  return `SELECT id, "sortValue"
-    FROM (
-      SELECT id, ${chordSql} AS "sortValue"
-      FROM businesses
-      WHERE ${buildFilterSql(filter, parameters)} ${keysetSql}
-      ${sortsAllMatches ? '' : nearestSql}
-    ) nearest
-    ORDER BY "sortValue", id
-    LIMIT ${rowCountSql}`;
+  const nearestSql = buildNearestSql(
+    {
+      matchesSql: `businesses WHERE ${buildFilterSql(filter, parameters)}`,
+      origin,
+      after: after && { chord: after.sortValue, id: after.id },
+      offset,
+      rowCount,
+    },
+    parameters,
+  );
+  return `SELECT id, chord AS "sortValue" FROM (${nearestSql}) page ORDER BY chord, id`;
 }
 
 const SQL_BUILDERS = {

@@ -26,7 +26,7 @@ const DAILY_ACTIVITY_SQL = `
   ), accepted AS (
     SELECT (accepted_at AT TIME ZONE $2)::date AS date, count(*)
     FROM offers
-    WHERE business_id = $1 AND accepted_at >= ${RANGE_START_SQL}
+    WHERE business_id = $1 AND status = 'accepted' AND accepted_at >= ${RANGE_START_SQL}
     GROUP BY 1
   )
   SELECT date, coalesce(viewed.view_count, 0) AS views, coalesce(received.count, 0) AS messages,

@@ -8,6 +8,7 @@ import {
 } from '@townlane/contract';
 import { z } from 'zod';
 
+import { buildNearestSql } from '../../db/nearestSql';
 import { queryRow, queryRows, SqlParameters, type Database } from '../../db/query';
 import { buildListingConditions, type ListingCriteria } from './conditions';
 
@@ -22,7 +23,12 @@ export const priceKeysetSchema = z.object({
 });
 type PriceKeyset = z.infer<typeof priceKeysetSchema>;
 
-export const distanceKeysetSchema = z.object({ chord: z.number().min(0).max(3), id: uuidSchema });
+export const distanceKeysetSchema = z.object({
+  chord: z.number().min(0).max(3),
+  id: uuidSchema,
+  /** How many rows precede the next one. */
+  offset: z.int32().min(0),
+});
 type DistanceKeyset = z.infer<typeof distanceKeysetSchema>;
 
 export function listKeysetsByNewest(
@@ -101,7 +107,7 @@ export async function listKeysetsByPrice(
   return rows;
 }
 
-export function listKeysetsByDistance(
+export async function listKeysetsByDistance(
   db: Database,
   criteria: ListingCriteria,
   origin: Coordinates,
@@ -109,25 +115,15 @@ export function listKeysetsByDistance(
   limit: number,
 ): Promise<DistanceKeyset[]> {
   const parameters = new SqlParameters();
-  // The last condition is the predicate of listings_distance_idx.
-  const conditions = [...buildListingConditions(criteria, parameters), 'point IS NOT NULL'];
-  const chordSql = `point <-> to_unit_vector(${parameters.addValues([origin.lat, origin.lng])})`;
-  if (after)
-    conditions.push(`(${chordSql}, id) > (${parameters.addValues([after.chord, after.id])})`);
-  // Ordering by id too would lose the index order, so ties are fetched whole and ordered outside.
-  return queryRows(
+  const conditions = buildListingConditions(criteria, parameters);
+  const matchesSql = `listings listing WHERE ${conditions.join(' AND ')}`;
+  const offset = after?.offset ?? 0;
+  const rows = await queryRows<Omit<DistanceKeyset, 'offset'>>(
     db,
-    `SELECT chord, id
-     FROM (
-       SELECT ${chordSql} AS chord, id
-       FROM listings listing
-       WHERE ${conditions.join(' AND ')}
-       ORDER BY chord
-       FETCH FIRST (${parameters.addValue(limit)}) ROWS WITH TIES
-     ) nearest
-     ORDER BY chord, id`,
+    buildNearestSql({ matchesSql, origin, after, offset, rowCount: limit }, parameters),
     parameters.values,
   );
+  return rows.map((row, index) => ({ ...row, offset: offset + index + 1 }));
 }
 
 /** Stops at MAX_EXACT_COUNT + 1. */
@@ -137,11 +133,15 @@ export async function countMatchingListings(
 ): Promise<number> {
   const parameters = new SqlParameters();
   const conditions = buildListingConditions(criteria, parameters);
+  // The order lets the scan stop early for a frequent word, whose bitmap would cover the city.
   const row = await queryRow<{ count: number }>(
     db,
     `SELECT count(*)
      FROM (
-       SELECT FROM listings listing WHERE ${conditions.join(' AND ')} LIMIT ${MAX_EXACT_COUNT + 1}
+       SELECT FROM listings listing
+       WHERE ${conditions.join(' AND ')}
+       ORDER BY published_at DESC
+       LIMIT ${MAX_EXACT_COUNT + 1}
      ) matches`,
     parameters.values,
   );

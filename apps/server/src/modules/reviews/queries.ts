@@ -6,15 +6,13 @@ import { queryOptionalRow, queryRows, SqlParameters, type Database } from '../..
 import { buildPublicUserSql } from '../account';
 
 function buildSelectReviewsSql(viewerIdSql: string): string {
-  // The count probes an index for each review, where EXISTS would hash every hire.
+  // Hires are read by author alone. By business, each review would scan all of a busy one's hires.
   return `
     SELECT review.id, review.business_id AS "businessId", review.author_id AS "authorId",
       (SELECT ${buildPublicUserSql('users')} FROM users WHERE users.id = review.author_id) AS author,
       review.stars, review.text,
-      (
-        SELECT count(*) > 0 FROM hires
-        WHERE customer_id = review.author_id AND business_id = review.business_id
-      ) AS "isVerifiedHire",
+      review.business_id IN (SELECT business_id FROM hires WHERE customer_id = review.author_id)
+        AS "isVerifiedHire",
       CASE WHEN review.reply_text IS NOT NULL AND (
         review.reply_hidden_reason IS NULL
         OR ${viewerIdSql} = (SELECT owner_id FROM businesses WHERE id = review.business_id)
