@@ -4,7 +4,11 @@ import { createInterface } from 'node:readline';
 import { ROOT_DIRECTORY } from '../paths';
 import { DEV_ENVIRONMENT } from '../server/devEnvironment';
 
-const BUILD_ARGUMENTS = ['--enable-source-maps', 'apps/server/dist/main.js'];
+const BUILD_ARGUMENTS = [
+  '--enable-source-maps',
+  '--max-old-space-size=1024',
+  'apps/server/dist/main.js',
+];
 const MAX_OUTPUT_LINE_COUNT = 100_000;
 const LISTENING_PATTERN = /"port":(\d+),"msg":"Listening"/;
 

@@ -56,9 +56,9 @@ ALTER TABLE businesses
 ALTER TABLE businesses SET (toast_tuple_target = 8160);
 ALTER TABLE listings SET (toast_tuple_target = 8160);
 
--- With the default sample, a rare word looks common enough to scan a whole city for it.
-ALTER TABLE businesses ALTER search_vector SET STATISTICS 300;
-ALTER TABLE listings ALTER search_vector SET STATISTICS 1000;
+-- With the default sample, a rare word looks common enough to scan a whole city for it. A larger
+-- one slows planning, which decompresses the word list several times.
+ALTER TABLE listings ALTER search_vector SET STATISTICS 300;
 
 -- The trailing columns let a scan apply the filters without reading the table.
 CREATE INDEX businesses_rating_idx ON businesses
@@ -66,6 +66,12 @@ CREATE INDEX businesses_rating_idx ON businesses
   INCLUDE (open_minutes) WHERE is_visible;
 CREATE INDEX businesses_newest_idx ON businesses
   (city_id, created_at, id, category_id, rating_avg, lat, lng)
+  INCLUDE (open_minutes) WHERE is_visible;
+CREATE INDEX businesses_category_rating_idx ON businesses
+  (city_id, category_id, rating_rank, id, rating_avg, lat, lng)
+  INCLUDE (open_minutes) WHERE is_visible;
+CREATE INDEX businesses_category_newest_idx ON businesses
+  (city_id, category_id, created_at, id, rating_avg, lat, lng)
   INCLUDE (open_minutes) WHERE is_visible;
 CREATE INDEX businesses_map_idx ON businesses (city_id, lat, lng, category_id, rating_avg)
   INCLUDE (open_minutes, id, rating_rank, created_at, point) WHERE is_visible;

@@ -8,6 +8,8 @@ const REQUEST_STATEMENT_TIMEOUT_MS = 5_000;
 const RESPONSE_MARGIN_MS = 1_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 30_000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
+// A new connection is slow until it has planned the named statements and mapped the buffers.
+const IDLE_CONNECTION_TIMEOUT_MS = 600_000;
 
 /** The settings that bound a statement, also when the database or this instance goes silent. */
 export function createTimeoutOptions(statementTimeoutMs: number): pg.PoolConfig {
@@ -42,6 +44,7 @@ export function createPool(
     connectionString: config.databaseUrl,
     max: config.databasePoolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: createTypeParsers(),

@@ -3,6 +3,7 @@ import type { Request, Response } from 'express';
 import type { z } from 'zod';
 
 import type { Context } from '../context';
+import type { JsonText } from '../db/jsonText';
 
 /** The signed-in caller. */
 export interface SessionUser {
@@ -55,7 +56,7 @@ interface RouteDefinition<RouteAccess extends Access, Params, Query, Body, Resul
       Query,
       Body
     >,
-  ): NoInfer<Result> | Promise<NoInfer<Result>>;
+  ): NoInfer<Result> | Promise<NoInfer<Result | JsonText<Result>>>;
 }
 
 export type Route = RouteDefinition<Access, unknown, unknown, unknown, unknown>;

@@ -3,6 +3,7 @@ import { Router, type RequestHandler } from 'express';
 import { parseInput } from '../ApiError';
 import { createContext, runInTransaction } from '../context';
 import { isWriteConflictError } from '../db/errors';
+import { JsonText } from '../db/jsonText';
 import type { Dependencies } from '../dependencies';
 import { assertAccess, authenticateRequest } from './authenticate';
 import { runIdempotently } from './idempotency';
@@ -66,7 +67,8 @@ function createRequestHandler(dependencies: Dependencies, route: Route): Request
         : await route.handle(input);
 
     if (response.headersSent) return;
-    if (route.response) response.status(route.status ?? 200).json(result);
+    if (result instanceof JsonText) response.type('json').send(result.text);
+    else if (route.response) response.status(route.status ?? 200).json(result);
     else response.status(204).end();
   };
 }

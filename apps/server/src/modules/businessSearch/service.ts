@@ -11,8 +11,9 @@ import {
 } from '@townlane/contract';
 
 import type { Context } from '../../context';
+import { serializePage, type JsonText } from '../../db/jsonText';
 import { createPage } from '../../db/pagination';
-import { listBusinessesByIds } from '../businesses';
+import { listBusinessesByIds, serializeVisibleBusinesses } from '../businesses';
 import { getCity } from '../cities';
 import { searchWithCorrection, type TextSearchResult } from '../textSearch';
 import { mergeOverlappingClusters } from './clusters';
@@ -39,7 +40,7 @@ async function runSearch<Row>(
 export async function searchBusinesses(
   context: Context,
   query: BusinessSearchQuery,
-): Promise<BusinessSearchPage> {
+): Promise<JsonText<BusinessSearchPage>> {
   const { sort, limit } = query;
   const after = parseSearchCursor(query.cursor, sort);
   const offset = after?.offset ?? 0;
@@ -63,12 +64,12 @@ export async function searchBusinesses(
     offset: offset + limit,
   }));
   const businessIds = items.map((position) => position.id);
-  return {
-    items: await listBusinessesByIds(context, businessIds, origin),
+  const businesses = await serializeVisibleBusinesses(context.db, businessIds, origin, context.now);
+  return serializePage(businesses, {
     nextCursor,
     isDistanceFromCityCenter: query.lat === undefined,
     correctedQuery,
-  };
+  });
 }
 
 /** The start of the rating order, where businesses with fewer than 3 reviews come last. */

@@ -49,5 +49,6 @@ export function buildBusinessColumnsSql({
       LIMIT 1
     ) AS campaign,
     CASE WHEN business.is_visible THEN 'active' ELSE 'hidden' END AS status,
-    business.hidden_reason AS "hiddenReason", business.created_at AS "createdAt"`;
+    business.hidden_reason AS "hiddenReason",
+    ${buildIsoTimestampSql('business.created_at')} AS "createdAt"`;
 }

@@ -1,5 +1,6 @@
 import type { Business, Coordinates } from '@townlane/contract';
 
+import { JsonText, queryJsonText } from '../../db/jsonText';
 import type { TimeKeyset } from '../../db/pagination';
 import { queryRows, type Database } from '../../db/query';
 import { buildBusinessColumnsSql, BUSINESS_JOINS_SQL } from './businessColumns';
@@ -49,6 +50,21 @@ export async function listVisibleBusinesses(
     values: [businessIds, now, origin?.lat, origin?.lng],
   });
   return result.rows;
+}
+
+/** Like `listVisibleBusinesses`, for a response that needs no field of them. */
+export async function serializeVisibleBusinesses(
+  db: Database,
+  businessIds: string[],
+  origin: Coordinates,
+  now: Date,
+): Promise<JsonText<Business[]>> {
+  if (businessIds.length === 0) return new JsonText('[]');
+  return queryJsonText(db, {
+    name: 'serialize_businesses',
+    text: LIST_BUSINESSES_SQL,
+    values: [businessIds, now, origin.lat, origin.lng],
+  });
 }
 
 /** The businesses of `ownerId`, hidden ones included, oldest first. */

@@ -1,5 +1,7 @@
 import type { Coordinates, Listing } from '@townlane/contract';
 
+import { buildIsoTimestampSql } from '../../db/isoTimestamp';
+import { JsonText, queryJsonText } from '../../db/jsonText';
 import type { Database } from '../../db/query';
 import { buildActiveListingSql } from '../../db/visibilitySql';
 import { buildPublicUserSql } from '../account';
@@ -33,7 +35,8 @@ const SELECT_LISTINGS_SQL = `
     listing.attrs, to_json(listing.photo_urls) AS "photoUrls",
     ${buildListingStatusSql('$2')} AS status,
     ${buildLifecycleSql('$2')} AS lifecycle, listing.hidden_reason AS "hiddenReason",
-    ${buildPublicUserSql('seller')} AS seller, seller.created_at AS "sellerJoinedAt",
+    ${buildPublicUserSql('seller')} AS seller,
+    ${buildIsoTimestampSql('seller.created_at')} AS "sellerJoinedAt",
     (
       SELECT json_build_object(
         'id', id, 'name', name, 'logoUrl', logo_url,
@@ -42,8 +45,9 @@ const SELECT_LISTINGS_SQL = `
       FROM businesses
       WHERE id = listing.business_id AND is_visible
     ) AS business,
-    listing.created_at AS "createdAt", listing.published_at AS "publishedAt",
-    listing.expires_at AS "expiresAt"
+    ${buildIsoTimestampSql('listing.created_at')} AS "createdAt",
+    ${buildIsoTimestampSql('listing.published_at')} AS "publishedAt",
+    ${buildIsoTimestampSql('listing.expires_at')} AS "expiresAt"
   FROM unnest($1::uuid[]) WITH ORDINALITY AS requested (id, index)
   JOIN listings listing ON listing.id = requested.id
   JOIN users seller ON seller.id = listing.owner_id
@@ -72,4 +76,19 @@ export async function selectListings(
     values: [ids, now, viewerId, origin?.lat, origin?.lng],
   });
   return result.rows;
+}
+
+/** Like `selectListings` without a viewer, for a response that needs no field of them. */
+export async function serializePublicListings(
+  db: Database,
+  ids: string[],
+  origin: Coordinates,
+  now: Date,
+): Promise<JsonText<Listing[]>> {
+  if (ids.length === 0) return new JsonText('[]');
+  return queryJsonText(db, {
+    name: 'serialize_listings',
+    text: SELECT_LISTINGS_SQL,
+    values: [ids, now, null, origin.lat, origin.lng],
+  });
 }

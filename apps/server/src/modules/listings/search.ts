@@ -8,12 +8,13 @@ import type {
 } from '@townlane/contract';
 
 import type { Context } from '../../context';
+import { serializePage, type JsonText } from '../../db/jsonText';
 import { createPage, parseCursor } from '../../db/pagination';
 import type { Database } from '../../db/query';
 import { getCity } from '../cities';
 import { searchWithCorrection } from '../textSearch';
 import type { ListingCriteria } from './conditions';
-import { selectListings } from './queries';
+import { serializePublicListings } from './queries';
 import {
   countMatchingListings,
   distanceKeysetSchema,
@@ -55,7 +56,7 @@ function listKeysets(
 export async function searchListings(
   context: Context,
   query: ListingQuery,
-): Promise<ListingSearchPage> {
+): Promise<JsonText<ListingSearchPage>> {
   const { db, now } = context;
   const city = await getCity(db, query.cityId);
   const origin = { lat: query.lat ?? city.lat, lng: query.lng ?? city.lng };
@@ -63,9 +64,10 @@ export async function searchListings(
     listKeysets(db, criteria, origin, query),
   );
 
-  const page = createPage(rows, query.limit, (keyset) => keyset);
-  const ids = page.items.map((keyset) => keyset.id);
-  return { ...page, items: await selectListings(db, ids, { now, origin }), correctedQuery };
+  const { items, nextCursor } = createPage(rows, query.limit, (keyset) => keyset);
+  const ids = items.map((keyset) => keyset.id);
+  const listings = await serializePublicListings(db, ids, origin, now);
+  return serializePage(listings, { nextCursor, correctedQuery });
 }
 
 export async function countListings(

@@ -12,7 +12,7 @@ import { MAX_PUSH_BATCH_SIZE } from '../../push/pushSender';
 import { insertDeliveries, listDeliveryRows, type DeliveryRow } from './deliveryQueries';
 import { describeSubject } from './describeSubject';
 import type { Recipient } from './queries';
-import { splitIntoBatches } from './splitIntoBatches';
+import { splitIntoBatches } from '../../splitIntoBatches';
 import type { Description } from './subjects';
 
 // The server does not know the locale of the recipient's device.

@@ -19,7 +19,7 @@ import {
   type NotificationRow,
   type Recipient,
 } from './queries';
-import { splitIntoBatches } from './splitIntoBatches';
+import { splitIntoBatches } from '../../splitIntoBatches';
 
 const RECIPIENT_BATCH_SIZE = 1000;
 

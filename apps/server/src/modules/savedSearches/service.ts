@@ -7,6 +7,7 @@ import {
 
 import { ApiError, createFieldError } from '../../ApiError';
 import type { Context } from '../../context';
+import { splitIntoBatches } from '../../splitIntoBatches';
 import { lockUser } from '../account';
 import { getCity } from '../cities';
 import { parseTextQuery } from '../textSearch';
@@ -21,10 +22,16 @@ import {
   type SavedSearchRow,
 } from './queries';
 
-function listUnseenMatches({ db, now }: Context, rows: SavedSearchRow[]): Promise<Matches[]> {
+// The estimated cost of more searches in one statement triggers PostgreSQL's JIT compiler, which
+// takes ten times as long as the searches.
+const SEARCHES_PER_STATEMENT = 4;
+
+async function listUnseenMatches({ db, now }: Context, rows: SavedSearchRow[]): Promise<Matches[]> {
   const publishedUntil = now.toISOString();
   const scopes = rows.map((row) => ({ ...row, publishedAfter: row.seenAt, publishedUntil }));
-  return listMatches(db, scopes, now);
+  const batches = splitIntoBatches(scopes, SEARCHES_PER_STATEMENT);
+  const matches = await Promise.all(batches.map((batch) => listMatches(db, batch, now)));
+  return matches.flat();
 }
 
 function buildSavedSearch(
