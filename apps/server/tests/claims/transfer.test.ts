@@ -3,12 +3,21 @@ import { randomUUID } from 'node:crypto';
 import { createTestConversation, sendTestMessage } from '@townlane/dev/testing/factories/chat';
 import { createTestListing } from '@townlane/dev/testing/factories/listings';
 import {
+  createTestModerator,
+  createTestReport,
+  hideTestReport,
+} from '@townlane/dev/testing/factories/moderation';
+import {
   createTestCampaign,
   createTestEvent,
   createTestPublisher,
   createTestStory,
 } from '@townlane/dev/testing/factories/promotions';
-import { createTestOffer, createTestQuoteRequest } from '@townlane/dev/testing/factories/quotes';
+import {
+  acceptTestOffer,
+  createTestOffer,
+  createTestQuoteRequest,
+} from '@townlane/dev/testing/factories/quotes';
 import { createTestReview } from '@townlane/dev/testing/factories/reviews';
 import { uploadTestImage } from '@townlane/dev/testing/factories/uploads';
 import { createTestUser } from '@townlane/dev/testing/factories/users';
@@ -17,7 +26,9 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { createContext, runInTransaction } from '../../src/context';
 import { transferBusiness } from '../../src/modules/claims';
 import { runAdminCommand } from '../support/adminCommand';
+import { listTargetActions } from '../support/moderation';
 import { setUpTestServer } from '../support/setUpTestServer';
+import { connectUser } from '../support/sockets';
 
 const server = await setUpTestServer();
 let previousOwner, newOwner, customer, business, path;
@@ -53,6 +64,15 @@ describe('a transfer', () => {
     expect(body).toMatchObject({ business: null, peer: { id: previousOwner.id } });
   });
 
+  it('updates a chat that is open', async () => {
+    const { id } = await createTestConversation(customer, { businessId: business.id });
+    const socket = await connectUser(server, customer);
+
+    await runTransfer();
+
+    expect(await socket.takeFrame('conversation.changed')).toMatchObject({ conversationId: id });
+  });
+
   it('returns the business’s listings to their author, closed', async () => {
     const { id } = await createTestListing(previousOwner, { businessId: business.id });
 
@@ -69,6 +89,26 @@ describe('a transfer', () => {
     await runTransfer();
 
     expect((await customer.post(`/offers/${offer.id}/accept`)).status).toBe(409);
+  });
+
+  it('keeps an accepted offer without the previous owner’s note', async () => {
+    const request = await createTestQuoteRequest(customer, { cityId: business.cityId });
+    const input = { businessId: business.id, note: 'Call my mobile, 312 555 0199.' };
+    await acceptTestOffer(customer, (await createTestOffer(previousOwner, request.id, input)).id);
+
+    await runTransfer();
+
+    const { body } = await newOwner.get('/me/export');
+    expect(body.records.offers).toMatchObject([{ status: 'accepted', note: '' }]);
+  });
+
+  it('shows the new owner a request that the previous owner dismissed', async () => {
+    const { id } = await createTestQuoteRequest(customer, { cityId: business.cityId });
+    await previousOwner.post(`${path}/quote-requests/${id}/dismiss`).expect(204);
+
+    await runTransfer();
+
+    expect((await newOwner.get(`${path}/quote-requests`)).body.items).toMatchObject([{ id }]);
   });
 
   it('removes the previous owner’s images', async () => {
@@ -126,6 +166,39 @@ describe('a transfer', () => {
     await runTransfer(previousOwner);
 
     expect((await server.guest.get(`/campaigns/${id}`)).status).toBe(200);
+  });
+});
+
+describe('a purge after a transfer', () => {
+  let moderator;
+  beforeEach(async () => {
+    moderator = await createTestModerator(server);
+  });
+
+  async function purgeUser(user) {
+    await user.post('/me/delete-request').expect(200);
+    await moderator.post(`/users/${user.id}/purge`).expect(204);
+  }
+
+  it('of the previous owner keeps a hide of the business restorable', async () => {
+    await hideTestReport(moderator, await createTestReport(customer, 'business', business.id));
+    await runTransfer();
+
+    await purgeUser(previousOwner);
+
+    expect(await listTargetActions(moderator, business.id)).toMatchObject([
+      { author: null, isRestorable: true },
+    ]);
+  });
+
+  it('of the new owner keeps a hide of the previous owner’s listing restorable', async () => {
+    const { id } = await createTestListing(previousOwner, { businessId: business.id });
+    await hideTestReport(moderator, await createTestReport(customer, 'listing', id));
+    await runTransfer();
+
+    await purgeUser(newOwner);
+
+    expect(await listTargetActions(moderator, id)).toMatchObject([{ isRestorable: true }]);
   });
 });
 

@@ -1,4 +1,9 @@
 import { createClaimScenario } from '@townlane/dev/testing/factories/claims';
+import {
+  createTestReport,
+  HIDE_REASON,
+  hideTestReport,
+} from '@townlane/dev/testing/factories/moderation';
 import { describe, expect, it } from 'vitest';
 
 import { setUpNotificationServer } from '../support/notifications';
@@ -20,4 +25,16 @@ describe('the decision on a claim', () => {
       { body: expectedBody, path: `/businesses/${business.id}` },
     ]);
   });
+});
+
+it('tells the new owner of a hide whose report is older than the approval', async () => {
+  const { business, claim, claimant, moderator } = await createClaimScenario(server);
+  const report = await createTestReport(moderator, 'business', business.id);
+  await moderator.post(`/moderation/claims/${claim.id}/approve`).expect(204);
+
+  await hideTestReport(moderator, report);
+
+  expect(await collectNotifications(claimant, 'content_hidden')).toMatchObject([
+    { body: HIDE_REASON },
+  ]);
 });

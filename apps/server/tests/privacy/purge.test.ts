@@ -2,12 +2,15 @@ import { existsSync } from 'node:fs';
 
 import { getThumbnailUrl } from '@townlane/contract';
 import { createTestChat } from '@townlane/dev/testing/factories/chat';
+import { createClaimScenario, createTestClaim } from '@townlane/dev/testing/factories/claims';
 import { createTestListing } from '@townlane/dev/testing/factories/listings';
 import {
   createTestModerator,
   createTestReport,
   hideTestReport,
 } from '@townlane/dev/testing/factories/moderation';
+import { createTestEvent, createTestPublisher } from '@townlane/dev/testing/factories/promotions';
+import { uploadTestImage } from '@townlane/dev/testing/factories/uploads';
 import { createTestUser } from '@townlane/dev/testing/factories/users';
 import { createQuoteScenario } from '@townlane/dev/testing/quoteScenarios';
 import { beforeAll, describe, expect, it } from 'vitest';
@@ -209,6 +212,34 @@ describe('a purge', () => {
     await purgeAsModerator(owner);
 
     expect(await findTablesContaining([conversationId])).toEqual([]);
+  });
+
+  it('releases the photos of another user’s claim on the user’s business', async () => {
+    const { business, claimant, claim } = await createClaimScenario(server);
+    const otherClaimant = await createTestUser(server);
+    const photoUrl = await uploadTestImage(otherClaimant);
+    await createTestClaim(otherClaimant, business.id, { photoUrls: [photoUrl] });
+    await moderator.post(`/moderation/claims/${claim.id}/approve`).expect(204);
+
+    await purgeAsModerator(claimant);
+
+    expect((await moderator.get(photoUrl)).status).toBe(404);
+  });
+
+  it('leaves a report about the user’s community event decidable', async () => {
+    const { business } = await createTestPublisher(server);
+    const organiser = await createTestModerator(server);
+    const event = await createTestEvent(organiser, business, {
+      businessId: undefined,
+      cityId: business.cityId,
+      address: 'Main Square',
+      imageUrl: await uploadTestImage(organiser),
+    });
+    const report = await createTestReport(moderator, 'event', event.id);
+
+    await purgeAsModerator(organiser);
+
+    expect((await moderator.post(`/reports/${report.id}/dismiss`)).status).toBe(200);
   });
 
   it('keeps a hide restorable without its reporter and its moderator', async () => {

@@ -1,20 +1,26 @@
 import type { Context } from '../../context';
 import type { Database } from '../../db/query';
 import { roundListingPins } from '../businesses';
+import { refreshConversations } from '../chat';
 import { withdrawSentOffers } from '../quotes';
 import { findReviewByAuthor, markReviewDeleted, recomputeRatings } from '../reviews';
 import { deleteAttachments } from '../uploads';
 import { decideClaim } from './decideClaim';
 import {
-  clearOwnerDetails,
-  deletePromotions,
-  detachConversations,
-  detachListings,
+  assignOpenReports,
   lockActiveUser,
   lockOwnership,
   updateOwner,
   type Ownership,
 } from './ownershipQueries';
+import {
+  clearOfferNotes,
+  clearOwnerDetails,
+  deleteDismissals,
+  deletePromotions,
+  detachConversations,
+  detachListings,
+} from './previousOwnerQueries';
 import { listPendingClaimRecords, type ClaimDecision } from './queries';
 
 const COMPETING_CLAIM_DECISION: ClaimDecision = {
@@ -32,6 +38,7 @@ export async function assignOwner(
   ownerId: string,
 ): Promise<void> {
   await updateOwner(db, businessId, ownerId, now);
+  await assignOpenReports(db, businessId, ownerId);
 
   // An owner cannot review their own business.
   const ownReview = await findReviewByAuthor(db, businessId, ownerId);
@@ -49,9 +56,11 @@ export async function assignOwner(
 /** Nothing that a mistaken owner published or promised may stay in the business's name. */
 async function removeOwner(db: Database, businessId: string, now: Date): Promise<void> {
   await withdrawSentOffers(db, [businessId], now);
+  await clearOfferNotes(db, businessId);
+  await deleteDismissals(db, businessId);
   await roundListingPins(db, businessId);
   await detachListings(db, businessId);
-  await detachConversations(db, businessId);
+  await refreshConversations(db, await detachConversations(db, businessId));
   await deletePromotions(db, businessId);
   await clearOwnerDetails(db, businessId);
   await deleteAttachments(db, { type: 'business', id: businessId });

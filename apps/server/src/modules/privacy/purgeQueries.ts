@@ -24,6 +24,15 @@ const PURGE_STATEMENTS = [
   // Other users' images that this user's reports retain.
   `DELETE FROM upload_attachments
    WHERE target_type = 'report' AND target_id IN (SELECT id FROM reports WHERE reporter_id = $1)`,
+  // Other users' photos in claims on the user's businesses.
+  `DELETE FROM upload_attachments
+   WHERE target_type = 'claim' AND target_id IN (
+     SELECT id FROM business_claims
+     WHERE business_id IN (SELECT id FROM businesses WHERE owner_id = $1)
+   )`,
+  // A business that was transferred while hidden needs its log entry to be restored.
+  `UPDATE moderation_actions SET author_id = NULL, snapshot = NULL
+   WHERE author_id = $1 AND target_type = 'business' AND is_in_effect`,
   // A community event outlives the moderator who uploaded its image.
   `UPDATE events SET image_url = NULL
    WHERE business_id IS NULL AND image_url IN (SELECT url FROM uploads WHERE uploader_id = $1)`,

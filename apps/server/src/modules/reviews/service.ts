@@ -117,9 +117,7 @@ export async function updateReview(
   changes: UpdateReviewInput,
 ): Promise<Review> {
   const review = await lockAuthoredReview(context, authorId, reviewId);
-  // A reviewer of an imported business may have claimed it since.
-  const business = await getBusiness(context, authorId, review.businessId);
-  if (business.ownerId === authorId) throw new ApiError('own_business');
+  await getBusiness(context, authorId, review.businessId);
 
   await updateReviewContent(context.db, reviewId, changes, context.now);
   await screenContent(context, 'review', reviewId);

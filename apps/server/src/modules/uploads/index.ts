@@ -1,6 +1,6 @@
 export { processImage } from './images';
 export { uploadJobHandlers } from './jobs';
 export { getMediaFilePath, isSameImage } from './mediaFiles';
-export { deleteAttachments, insertAttachments } from './queries';
+export { deleteAttachments, insertAttachments, listStoredUrls } from './queries';
 export { uploadRoutes } from './routes';
 export { replaceAttachments, storeImage } from './service';

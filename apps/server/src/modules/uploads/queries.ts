@@ -43,6 +43,14 @@ export async function listAttachableUrls(
   return rows.map((row) => row.url);
 }
 
+/** Those of `urls` that no purge has deleted. */
+export async function listStoredUrls(db: Database, urls: string[]): Promise<string[]> {
+  const rows = await queryRows<{ url: string }>(db, 'SELECT url FROM uploads WHERE url = ANY($1)', [
+    urls,
+  ]);
+  return rows.map((row) => row.url);
+}
+
 export async function insertAttachments(
   db: Database,
   target: AttachmentTarget,
