@@ -135,6 +135,15 @@ describe('a hide does not reach', () => {
     expect(response.body.status).toBe('active');
   });
 
+  it('a note of other symbols than the hidden one', async () => {
+    const { customer, owner, request } = await createQuoteScenario(server);
+    const offer = await sendTestOffer(owner, request, { note: '🤬' });
+    await hideRecord('offer_note', offer, customer);
+    await owner.post(`/offers/${offer.id}/withdraw`).expect(200);
+
+    expect((await sendTestOffer(owner, request, { note: '👍' })).note).toBe('👍');
+  });
+
   it('a story with another image', async () => {
     const { owner, business } = await createTestPublisher(server);
     await hideRecord('story', await createTestStory(owner, business));

@@ -7,8 +7,10 @@ import { foldPhrase } from './foldPhrase';
 import { copyHide, listEarlierHides, updateHiddenReason, type Hide } from './hideQueries';
 import type { ReportableContent } from './queries';
 
+/** Text without letters or digits stays as it is, because all such text folds to "". */
 function foldSnapshotText({ title, text }: ContentSnapshot): string {
-  return foldPhrase([title, text].join(' '));
+  const fullText = [title, text].join(' ');
+  return foldPhrase(fullText) || fullText;
 }
 
 /** A story is identified by its image, and any other record by its title and text. */
