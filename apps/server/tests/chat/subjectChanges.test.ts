@@ -1,5 +1,10 @@
 import { createTestConversation } from '@townlane/dev/testing/factories/chat';
 import { createTestListing } from '@townlane/dev/testing/factories/listings';
+import {
+  createTestModerator,
+  createTestReport,
+  hideTestReport,
+} from '@townlane/dev/testing/factories/moderation';
 import { createTestUser } from '@townlane/dev/testing/factories/users';
 import { createQuoteScenario, sendTestOffer } from '@townlane/dev/testing/quoteScenarios';
 import { describe, expect, it } from 'vitest';
@@ -8,6 +13,7 @@ import { setUpTestServer } from '../support/setUpTestServer';
 import { connectUser } from '../support/sockets';
 
 const server = await setUpTestServer();
+const moderator = await createTestModerator(server);
 
 async function openChat(user, subject) {
   const { id: conversationId } = await createTestConversation(user, subject);
@@ -30,6 +36,15 @@ describe('a chat about a listing', () => {
     const { socket } = await openChat(await createTestUser(server), { listingId });
 
     await changeListing(seller, `/listings/${listingId}`);
+
+    expect(await socket.takeFrame('subject.changed')).toEqual({ type: 'subject.changed' });
+  });
+
+  it('receives subject.changed when a moderator hides the listing', async () => {
+    const { id: listingId } = await createTestListing(await createTestUser(server));
+    const { socket } = await openChat(await createTestUser(server), { listingId });
+
+    await hideTestReport(moderator, await createTestReport(moderator, 'listing', listingId));
 
     expect(await socket.takeFrame('subject.changed')).toEqual({ type: 'subject.changed' });
   });
@@ -58,6 +73,15 @@ describe('a chat about a quote request', () => {
     const { socket } = await openQuoteChat(scenario.owner, scenario.request);
 
     await changeQuote(scenario, offer);
+
+    expect(await socket.takeFrame('subject.changed')).toEqual({ type: 'subject.changed' });
+  });
+
+  it('receives subject.changed when a moderator hides the request', async () => {
+    const { owner, request } = await createQuoteScenario(server);
+    const { socket } = await openQuoteChat(owner, request);
+
+    await hideTestReport(moderator, await createTestReport(owner, 'quote_request', request.id));
 
     expect(await socket.takeFrame('subject.changed')).toEqual({ type: 'subject.changed' });
   });

@@ -1,6 +1,7 @@
 import type { Database } from '../../db/query';
 import { lockBusinesses } from '../businesses';
 import { refreshConversations } from '../chat';
+import { announceListingChange, announceQuoteChange } from '../chatSubjects';
 import { listHiredBusinessIds, recomputeHireCounts } from '../quotes';
 import { type HideableType, type ReportableContent, updateHiddenReason } from '../reports';
 import { recomputeRatings } from '../reviews';
@@ -18,8 +19,10 @@ export async function setHiddenReason(
   await updateHiddenReason(db, type, targetId, reason);
 
   if (type === 'review' && businessId) await recomputeRatings(db, [businessId]);
+  if (type === 'listing') await announceListingChange(db, targetId);
   if (type === 'quote_request' && authorId) {
     await recomputeHireCounts(db, await listHiredBusinessIds(db, authorId));
+    await announceQuoteChange(db, targetId);
   }
   if (type === 'message') {
     const conversationId = await findMessageConversationId(db, targetId);
