@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useCurrentUser } from '@/auth';
-import { usePreference } from '@/runtime';
+import { useCurrentUser, useDataOwnerId } from '@/auth';
 
 import { Header } from '../layout/Header';
 import { Screen } from '../layout/Screen';
@@ -23,7 +22,7 @@ export function SignInGate({
   children,
 }: SignInGateProps): ReactNode {
   const user = useCurrentUser();
-  const dataOwnerId = usePreference('dataOwnerId');
+  const dataOwnerId = useDataOwnerId();
   const [hasSeenSession, setHasSeenSession] = useState(false);
   if (user && !hasSeenSession) setHasSeenSession(true);
 
