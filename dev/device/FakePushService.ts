@@ -34,6 +34,10 @@ export class FakePushService implements PushService {
     return () => void this.listeners.delete(listener);
   }
 
+  async dismissNotifications(): Promise<void> {
+    this.undeliveredNotifications = [];
+  }
+
   /** Without a listener the notification waits, like the tap that launches the app. */
   emitNotification(notification: PushNotification): void {
     if (this.listeners.size === 0) this.undeliveredNotifications.push(notification);

@@ -8,6 +8,7 @@ function clearAccountData({ services, queryClient }: Runtime): void {
   services.storage.drafts.clearItems();
   services.storage.messageQueue.clearItems();
   services.files.clearAccountFiles().catch(services.crashReporter.captureError);
+  services.push.dismissNotifications().catch(services.crashReporter.captureError);
   void queryClient.resetQueries();
 }
 

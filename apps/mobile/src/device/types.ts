@@ -109,6 +109,8 @@ export interface PushService {
   register(onToken: (token: PushToken) => void): Unsubscribe;
   /** Also delivers, once, the tap that launched the app. */
   onNotification(listener: (notification: PushNotification) => void): Unsubscribe;
+  /** Removes the delivered notifications from the system's tray. */
+  dismissNotifications(): Promise<void>;
 }
 
 /** The platform's picker. It is open while mounted. */

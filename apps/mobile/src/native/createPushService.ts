@@ -98,5 +98,6 @@ export function createPushService(): PushService {
     requestPermission,
     register: addTokenListener,
     onNotification: addNotificationListener,
+    dismissNotifications: Notifications.dismissAllNotificationsAsync,
   };
 }

@@ -81,6 +81,15 @@ describe('Profile', () => {
 });
 
 describe('the account’s data on the device', () => {
+  it('dismisses the account’s delivered pushes', async () => {
+    const { services } = await renderSignedIn('/profile');
+    const dismissNotifications = jest.spyOn(services.push, 'dismissNotifications');
+
+    await confirmSignOut();
+
+    expect(dismissNotifications).toHaveBeenCalled();
+  });
+
   it('is cleared on sign-out', async () => {
     const { services } = await renderSignedIn('/profile');
     services.storage.drafts.setItem('example', 'draft');
