@@ -60,7 +60,7 @@ describe('the business page', () => {
   it('says that a distance is approximate and from the city centre', async () => {
     await openBusiness();
 
-    expect(screen.getByText(/about\s.+ from the city center/)).toBeOnTheScreen();
+    expect(screen.getByText(/about\s.+ from the city centre/)).toBeOnTheScreen();
   });
 
   it('has no directions to a business that travels to customers', async () => {

@@ -94,7 +94,7 @@ describe('market', () => {
     await pressControl('Sort: Newest');
     await pressControl('Nearest', 'radio');
 
-    expect(await screen.findByText('Distances from the city center')).toBeOnTheScreen();
+    expect(await screen.findByText('Distances from the city centre')).toBeOnTheScreen();
   });
 
   it('ignores the malformed filters of a link', async () => {

@@ -110,12 +110,12 @@ describe('the list', () => {
   it('measures from the device once the user allows it', async () => {
     const services = await renderApp({ city, path: ALL_RESULTS_PATH });
     services.location.result = { status: 'granted', position: { ...city, lat: city.lat + 0.2 } };
-    await screen.findByText('Distances from the city center');
+    await screen.findByText('Distances from the city centre');
 
     await pressControl('Use my location');
 
     expect(await screen.findAllByText(/Cafés · 17 mi/)).toHaveLength(2);
-    expect(screen.queryByText('Distances from the city center')).toBeNull();
+    expect(screen.queryByText('Distances from the city centre')).toBeNull();
   });
 
   it('repeats a recent search after a restart', async () => {

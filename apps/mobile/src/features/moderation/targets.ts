@@ -37,7 +37,7 @@ export function getTargetHref({ targetType, targetId, business }: ReportGroup): 
 
 /** "By Dana Kim · Rye & Co". */
 export function formatByline({ targetType, author, business }: ReportGroup): string {
-  if (targetType === 'user') return 'Profile and behavior';
+  if (targetType === 'user') return 'Profile and behaviour';
   const parts = [author ? `By ${author.displayName}` : 'No owner'];
   if (business && targetType !== 'business') parts.push(business.name);
   return parts.join(' · ');

@@ -18,7 +18,7 @@ export function CityCenterNote({ className }: { className: string }): ReactNode 
         maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}
         className="flex-1"
       >
-        Distances from the city center
+        Distances from the city centre
       </Text>
       <Touchable
         disabled={isLocating}

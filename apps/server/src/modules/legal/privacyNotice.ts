@@ -34,7 +34,7 @@ export const PRIVACY_NOTICE: LegalDocument = {
       heading: 'Your location',
       paragraphs: [
         'If you allow it, your phone’s position is sent with a request to find your city or measure distances. We don’t store it or write it to our logs, and saved searches don’t include it.',
-        'A pin that you place on a business, listing or event is stored. For private sellers, and businesses that travel to customers, we first round it to about 500 meters.',
+        'A pin that you place on a business, listing or event is stored. For private sellers, and businesses that travel to customers, we first round it to about 500 metres.',
       ],
     },
     {

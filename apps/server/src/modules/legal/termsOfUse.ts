@@ -28,7 +28,7 @@ export const TERMS_OF_USE: LegalDocument = {
     {
       heading: 'What isn’t allowed',
       paragraphs: [
-        'We have no tolerance for objectionable content or abusive behavior. That includes:',
+        'We have no tolerance for objectionable content or abusive behaviour. That includes:',
       ],
       items: [
         'Scams, spam, and misleading prices, photos or claims.',

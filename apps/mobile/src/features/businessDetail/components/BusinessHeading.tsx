@@ -16,7 +16,7 @@ function useDistanceLabel(business: Business): string | null {
   }
   // Such a pin is the city centre itself.
   if (business.locationPrecision === 'city') return null;
-  return `${formatBusinessDistance(business)} from the city center`;
+  return `${formatBusinessDistance(business)} from the city centre`;
 }
 
 function ServiceBadges({ business }: { business: Business }): ReactNode {

@@ -63,7 +63,7 @@ export function ClaimForm({ business, previousClaim }: ClaimFormProps): ReactNod
         form={form}
         name="proof"
         label="How can we tell it’s yours?"
-        placeholder="Your role, plus a license number or a web page that names you"
+        placeholder="Your role, plus a licence number or a web page that names you"
         characterLimit={CLAIM_PROOF_LIMITS.max}
         multiline
       />
@@ -71,7 +71,7 @@ export function ClaimForm({ business, previousClaim }: ClaimFormProps): ReactNod
         form={form}
         name="photoUrls"
         label="Documents"
-        hint="A license, lease or bill that shows the business’s name."
+        hint="A licence, lease or bill that shows the business’s name."
         maxCount={MAX_CLAIM_PHOTOS}
         hasCover={false}
         isOptional

@@ -6,7 +6,7 @@ import { Notice } from '@/ui';
 const APPROXIMATE_REASONS = {
   street: 'We found the street, but not the door.',
   postcode: 'We found only the postal code.',
-  district: 'We found only the neighborhood.',
+  district: 'We found only the neighbourhood.',
   city: 'We couldn’t find that address.',
 };
 

@@ -11,12 +11,12 @@ function describeLocation(
   position: Coordinates | null,
   cityCenter: Coordinates | undefined,
 ): string {
-  if (listing.locationSource === 'city') return 'The map shows the city center.';
+  if (listing.locationSource === 'city') return 'The map shows the city centre.';
 
   const origin = position ?? cityCenter;
   if (!origin) return 'Approximate area';
   const distance = formatDistance(getDistanceMeters(origin, listing));
-  return `Approximate area, ${distance} from ${position ? 'you' : 'the city center'}`;
+  return `Approximate area, ${distance} from ${position ? 'you' : 'the city centre'}`;
 }
 
 export function LocationSection({ listing }: { listing: Listing }): ReactNode {

@@ -24,7 +24,7 @@ function hasDurationElapsed({ acceptedAt, durationDays }: Offer, now: Date): boo
 function listStepsAfterHire({ offer, hasReviewed, now }: HireCardProps): ProgressStep[] {
   if (hasReviewed) {
     return [
-      { title: 'Review posted', description: 'Thanks for helping your neighbors.', state: 'done' },
+      { title: 'Review posted', description: 'Thanks for helping your neighbours.', state: 'done' },
     ];
   }
   if (!offer.business.isAvailable) return [];

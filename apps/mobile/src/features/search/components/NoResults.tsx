@@ -46,7 +46,7 @@ export function NoResults({
     <EmptyState
       illustration="store"
       title={`No businesses in ${city.name} yet`}
-      message="Own one? List it for free and be the first that neighbors find."
+      message="Own one? List it for free and be the first that neighbours find."
       action={{
         label: 'Register business',
         onPress: () => guardWrite(() => router.navigate(hrefs.newBusiness)),

@@ -22,7 +22,7 @@ export function StoryStrip({ groups }: { groups: StoryGroup[] }): ReactNode {
       <InvitationCard
         illustration="camera"
         title="No stories today"
-        message="Own a business? Show your neighbors what’s new."
+        message="Own a business? Show your neighbours what’s new."
         onPress={() => router.navigate(hrefs.dashboard())}
         className="mx-4"
       />
