@@ -176,6 +176,15 @@ describe('a hidden review', () => {
 });
 
 describe('the owner’s reply', () => {
+  it('is hidden from the review’s author once the owner asks for deletion', async () => {
+    const { owner, author, review } = await createReviewedBusiness(server);
+    await owner.put(`/reviews/${review.id}/reply`, { text: 'Thanks' }).expect(200);
+
+    await owner.post('/me/delete-request').expect(200);
+
+    expect((await author.get(`/reviews/${review.id}`)).body.reply).toBeNull();
+  });
+
   it('replaces the previous reply', async () => {
     const { owner, business, review } = await createReviewedBusiness(server);
     await owner.put(`/reviews/${review.id}/reply`, { text: 'Thanks' });

@@ -14,8 +14,8 @@ function buildSelectReviewsSql(viewerIdSql: string): string {
       review.business_id IN (SELECT business_id FROM hires WHERE customer_id = review.author_id)
         AS "isVerifiedHire",
       CASE WHEN review.reply_text IS NOT NULL AND (
-        review.reply_hidden_reason IS NULL
-        OR ${viewerIdSql} = (SELECT owner_id FROM businesses WHERE id = review.business_id)
+        SELECT (is_visible AND review.reply_hidden_reason IS NULL) OR owner_id = ${viewerIdSql}
+        FROM businesses WHERE id = review.business_id
       ) THEN json_build_object(
         'id', review.reply_id,
         'text', review.reply_text,
