@@ -1,4 +1,5 @@
 import {
+  formatMinuteOfDay,
   MINUTES_PER_DAY,
   WEEKDAYS,
   weeklyHoursSchema,
@@ -7,13 +8,9 @@ import {
   type WeeklyHours,
 } from '@townlane/contract';
 
-function formatTime(minuteOfDay: number): string {
-  const parts = [Math.floor(minuteOfDay / 60), minuteOfDay % 60];
-  return parts.map((part) => String(part).padStart(2, '0')).join(':');
-}
-
 function formatInterval({ start, end }: MinuteRange): OpeningInterval {
-  return { open: formatTime(start), close: formatTime(end) };
+  const close = end === MINUTES_PER_DAY ? '24:00' : formatMinuteOfDay(end);
+  return { open: formatMinuteOfDay(start), close };
 }
 
 /** The parts of `weekRanges` within one day, in minutes from its midnight. */

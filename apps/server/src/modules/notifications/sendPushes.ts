@@ -1,5 +1,6 @@
 import type { Context } from '../../context';
 import type { Push } from '../../push/pushSender';
+import { truncateText } from '../../truncateText';
 import { deleteDeliveries } from './deliveryQueries';
 import { listSendableDeliveries, type Delivery } from './deliveryService';
 import { deleteDeliveryTokens } from './pushTokenQueries';
@@ -7,19 +8,13 @@ import { deleteDeliveryTokens } from './pushTokenQueries';
 // APNs and FCM refuse a payload over 4,096 bytes.
 const MAX_BODY_LENGTH = 180;
 
-function truncateBody(body: string): string {
-  const codePoints = Array.from(body);
-  if (codePoints.length <= MAX_BODY_LENGTH) return body;
-  return `${codePoints.slice(0, MAX_BODY_LENGTH - 1).join('')}…`;
-}
-
 function buildPush(delivery: Delivery, device: Push['device']): Push {
   const { id, userId, notificationId, subject, title, body, priceText, path } = delivery;
   return {
     id,
     device,
     title,
-    body: truncateBody(priceText ? `${priceText} · ${body}` : body),
+    body: truncateText(priceText ? `${priceText} · ${body}` : body, MAX_BODY_LENGTH),
     collapseKey: subject.type === 'message' ? subject.conversationId : id,
     data: { userId, notificationId, type: subject.type, title, path },
   };

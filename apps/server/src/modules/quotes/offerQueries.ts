@@ -21,6 +21,12 @@ interface NewOffer extends CreateOfferInput {
   expiresAt: Date;
 }
 
+interface OfferReferences extends Pick<Offer, 'requestId' | 'businessId'> {
+  customerId: string;
+  /** Null once the business is unclaimed. */
+  ownerId: string | null;
+}
+
 interface OfferListOptions {
   /** Lists the offers of this owner's businesses instead of those that the customer sees. */
   ownerId: string | null;
@@ -89,7 +95,7 @@ export function listRequestOffers(
 export function findOfferReferences(
   db: Database,
   offerId: string,
-): Promise<{ requestId: string; businessId: string; ownerId: string; customerId: string } | null> {
+): Promise<OfferReferences | null> {
   return queryOptionalRow(
     db,
     `SELECT request.id AS "requestId", request.customer_id AS "customerId",

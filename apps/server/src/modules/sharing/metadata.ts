@@ -1,3 +1,4 @@
+import { truncateText } from '../../truncateText';
 import type { SharePage } from './sharePage';
 
 const MAX_SUMMARY_LENGTH = 200;
@@ -10,9 +11,7 @@ interface PageUrls {
 
 function summarizePage({ highlight, overline, description }: SharePage): string {
   const text = [highlight, overline, description].filter(Boolean).join(' · ').replace(/\s+/g, ' ');
-  const codePoints = Array.from(text);
-  if (codePoints.length <= MAX_SUMMARY_LENGTH) return text;
-  return `${codePoints.slice(0, MAX_SUMMARY_LENGTH - 1).join('')}…`;
+  return truncateText(text, MAX_SUMMARY_LENGTH);
 }
 
 export function createOpenGraph(page: SharePage, urls: PageUrls): Record<string, string> {

@@ -9,8 +9,6 @@ const MAX_CORRECTED_WORD_COUNT = 6;
 
 export interface TextSearchResult<Row> {
   rows: Row[];
-  /** The query that produced `rows`, for a count. Null when the text has no words. */
-  textQuery: TextQuery | null;
   /** The text that was searched in place of the user's, or null. */
   correctedQuery: string | null;
 }
@@ -43,20 +41,18 @@ export async function searchWithCorrection<Row>(
   text: string | undefined,
   listRows: (textQuery: TextQuery | null) => Promise<Row[]>,
 ): Promise<TextSearchResult<Row>> {
-  if (!text) return { rows: await listRows(null), textQuery: null, correctedQuery: null };
+  if (!text) return { rows: await listRows(null), correctedQuery: null };
 
   const words = splitWords(text);
-  if (words.length === 0) return { rows: [], textQuery: null, correctedQuery: null };
+  if (words.length === 0) return { rows: [], correctedQuery: null };
 
-  const textQuery = buildTextQuery(words);
-  const exactResult = { rows: await listRows(textQuery), textQuery, correctedQuery: null };
+  const exactResult = { rows: await listRows(buildTextQuery(words)), correctedQuery: null };
   if (exactResult.rows.length > 0) return exactResult;
 
   const correctedWords = await correctWords(db, scope, words);
   if (!correctedWords) return exactResult;
 
-  const correctedTextQuery = buildTextQuery(correctedWords);
-  const rows = await listRows(correctedTextQuery);
+  const rows = await listRows(buildTextQuery(correctedWords));
   if (rows.length === 0) return exactResult;
-  return { rows, textQuery: correctedTextQuery, correctedQuery: correctedWords.join(' ') };
+  return { rows, correctedQuery: correctedWords.join(' ') };
 }

@@ -51,8 +51,12 @@ export async function correctWord(
 
   const candidates = await listCandidateWords(db, scope, buildCandidateFilter(word));
   const [firstCandidate, secondCandidate] = candidates;
-  const hasRival = secondCandidate?.isFullMatch ?? false;
-  if (firstCandidate && !hasRival && (await hasVisibleSource(db, scope, firstCandidate.word))) {
+  const hasSecondFullMatch = secondCandidate?.isFullMatch ?? false;
+  if (
+    firstCandidate &&
+    !hasSecondFullMatch &&
+    (await hasVisibleSource(db, scope, firstCandidate.word))
+  ) {
     return firstCandidate.word;
   }
 

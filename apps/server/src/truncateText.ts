@@ -1,0 +1,6 @@
+/** Shortens `text` to `maxLength` code points, the last of which is then an ellipsis. */
+export function truncateText(text: string, maxLength: number): string {
+  const codePoints = Array.from(text);
+  if (codePoints.length <= maxLength) return text;
+  return `${codePoints.slice(0, maxLength - 1).join('')}…`;
+}
