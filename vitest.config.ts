@@ -13,6 +13,7 @@ export default defineConfig({
           globalSetup: 'apps/server/tests/support/globalSetup.ts',
           testTimeout: 60_000,
           hookTimeout: 120_000,
+          expect: { poll: { timeout: 30_000 } },
         },
       },
       {

@@ -4,7 +4,10 @@ import { setUpTestServer } from '../../apps/server/tests/support/setUpTestServer
 import { seedDemoData } from '../demo/seedDemoData';
 import { CHICAGO_ID } from '../testing/cityIds';
 
+const FIRST_RUN_TIME = '2027-01-11T12:00:00-06:00';
+
 const server = await setUpTestServer();
+server.clock.setTime(FIRST_RUN_TIME);
 await seedDemoData(server.dependencies);
 
 async function countPromotions() {
@@ -16,6 +19,7 @@ async function countPromotions() {
 
 describe('a later run of the demo seed', () => {
   it.each([0, 364])('after %i days leaves as many live promotions as the first', async (days) => {
+    server.clock.setTime(FIRST_RUN_TIME);
     const expectedCounts = await countPromotions();
     server.clock.advanceTime({ days });
 

@@ -20,6 +20,7 @@ async function getViewCount(business) {
 
 describe('POST /businesses/:id/views', () => {
   it('counts a user once under concurrent requests from several devices', async () => {
+    server.clock.setTime('2040-05-01T08:00:00-05:00');
     const { business } = await createTestPublisher(server);
     const user = await createTestUser(server);
 

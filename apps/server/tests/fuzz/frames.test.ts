@@ -42,9 +42,7 @@ async function exchangeFrames(frames: unknown[]) {
   const clientId = randomUUID();
   socket.sendFrame({ type: 'message.send', conversationId, clientId, text: 'Last frame' });
   await expect
-    .poll(() => socket.frames.find((frame) => frame.clientId === clientId)?.type, {
-      timeout: 30_000,
-    })
+    .poll(() => socket.frames.find((frame) => frame.clientId === clientId)?.type)
     .toBe('message.ack');
   return socket.frames;
 }

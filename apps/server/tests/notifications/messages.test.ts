@@ -120,7 +120,7 @@ describe('message pushes', () => {
     onTestFinished(() => worker.stop());
 
     await expect
-      .poll(() => gateway.notifications.flatMap((push) => push.tokens), { timeout: 10_000 })
+      .poll(() => gateway.notifications.flatMap((push) => push.tokens))
       .toContain(owner.id);
   });
 });

@@ -1,4 +1,4 @@
-import { addDaysToDate, getLocalDate, parseLocalDateTime } from '@townlane/contract';
+import { addDaysToDate, parseLocalDateTime } from '@townlane/contract';
 import { createTestListing } from '@townlane/dev/testing/factories/listings';
 import { createTestEvent, createTestPublisher } from '@townlane/dev/testing/factories/promotions';
 import { createTestUser } from '@townlane/dev/testing/factories/users';
@@ -10,7 +10,7 @@ import { setUpNotificationServer } from '../support/notifications';
 const { server, collectNotifications, createPendingOffer } = await setUpNotificationServer();
 
 const TIME_ZONE = 'America/Chicago';
-const START_DATE = getLocalDate(new Date(), TIME_ZONE);
+const START_DATE = '2020-05-04';
 
 function getCityTime(day: number, time: string) {
   return parseLocalDateTime(addDaysToDate(START_DATE, day), time, TIME_ZONE).toISOString();

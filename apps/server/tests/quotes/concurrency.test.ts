@@ -38,9 +38,7 @@ async function sendConcurrently(
     await db.query(`LOCK TABLE ${table} IN SHARE MODE`);
     for (const request of requests) {
       responses.push(Promise.resolve(request));
-      await expect
-        .poll(countBlockedTransactions, { interval: 5, timeout: 5_000 })
-        .toBe(responses.length);
+      await expect.poll(countBlockedTransactions, { interval: 5 }).toBe(responses.length);
     }
   });
   return Promise.all(responses);

@@ -5,7 +5,7 @@ import { startTestServer } from '@townlane/dev/testing/testServer';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { withTransaction } from '../../src/db/transaction';
-import { lockTable, POLL_OPTIONS } from '../support/serverProcess';
+import { lockTable } from '../support/serverProcess';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const server = await setUpTestServer();
@@ -50,7 +50,7 @@ describe.each([
 
     await proxy.restoreService();
 
-    await expect.poll(async () => (await user.get('/health')).status, POLL_OPTIONS).toBe(200);
+    await expect.poll(async () => (await user.get('/health')).status).toBe(200);
   });
 });
 

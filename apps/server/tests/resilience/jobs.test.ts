@@ -5,12 +5,7 @@ import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { enqueueJob } from '../../src/jobs/enqueueJob';
 import { recordHeartbeat, startJobRecovery, unlockAbandonedJobs } from '../../src/jobs/recovery';
-import {
-  lockTable,
-  POLL_OPTIONS,
-  startServerProcess,
-  waitForBlockedStatements,
-} from '../support/serverProcess';
+import { lockTable, startServerProcess, waitForBlockedStatements } from '../support/serverProcess';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const WORKER_ID = 'pool-1';
@@ -78,7 +73,7 @@ it('records a heartbeat while a job runs', async () => {
   vi.useRealTimers();
 
   await expect
-    .poll(async () => (await pool.query('SELECT worker_id FROM job_heartbeats')).rows, POLL_OPTIONS)
+    .poll(async () => (await pool.query('SELECT worker_id FROM job_heartbeats')).rows)
     .toEqual([{ worker_id: WORKER_ID }]);
 });
 
@@ -90,10 +85,10 @@ it('runs jobs again after an outage that interrupted one', async () => {
   await pool.query(`SELECT graphile_worker.add_job('prune_search_words')`);
   await waitForBlockedStatements(server, 'search_words');
   await proxy.refuseConnections();
-  await expect.poll(instance.getOutput, POLL_OPTIONS).toContain('A background statement failed');
+  await expect.poll(instance.getOutput).toContain('A background statement failed');
 
   await proxy.restoreService();
   await enqueueJob(pool, 'delete_media_files', { urls: [] });
 
-  await expect.poll(listLockHolders, POLL_OPTIONS).toEqual([]);
+  await expect.poll(listLockHolders).toEqual([]);
 });

@@ -4,12 +4,7 @@ import { createApiClient } from '@townlane/dev/testing/apiClient';
 import { createTestUser } from '@townlane/dev/testing/factories/users';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-import {
-  lockTable,
-  POLL_OPTIONS,
-  startServerProcess,
-  waitForBlockedStatements,
-} from '../support/serverProcess';
+import { lockTable, startServerProcess, waitForBlockedStatements } from '../support/serverProcess';
 import { setUpTestServer } from '../support/setUpTestServer';
 
 const server = await setUpTestServer();
@@ -52,7 +47,7 @@ describe('SIGTERM', () => {
     await waitForBlockedStatements(server, 'blocks');
 
     const exitCode = instance.stop();
-    await expect.poll(instance.getOutput, POLL_OPTIONS).toContain('Shutting down');
+    await expect.poll(instance.getOutput).toContain('Shutting down');
     await unlockTable();
 
     expect((await request).status).toBe(200);

@@ -5,8 +5,6 @@ import { expect, onTestFinished } from 'vitest';
 
 const SOURCE_ARGUMENTS = ['--import', 'tsx', 'apps/server/src/main.ts'];
 
-export const POLL_OPTIONS = { timeout: 30_000, interval: 100 };
-
 /** Runs the production entry point until the test ends, on the database and SMTP server of `server`. */
 export async function startServerProcess(
   { dependencies: { config } }: TestServer,
@@ -43,5 +41,5 @@ export async function waitForBlockedStatements(server: TestServer, tableName: st
     );
     return rowCount;
   }
-  await expect.poll(countBlockedStatements, POLL_OPTIONS).toBeGreaterThan(0);
+  await expect.poll(countBlockedStatements).toBeGreaterThan(0);
 }
