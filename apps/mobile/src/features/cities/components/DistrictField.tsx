@@ -26,7 +26,12 @@ export function DistrictField<Values extends FieldValues, Output>({
 
   return (
     <View>
-      <TextField {...props} placeholder="Neighbourhood" autoCapitalize="words" autoCorrect={false} />
+      <TextField
+        {...props}
+        placeholder="Neighbourhood"
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
       {districts.length > 0 && !isChosen ? (
         <View role="radiogroup" aria-label="Suggested districts" className="-mx-4">
           <ChipRow>
