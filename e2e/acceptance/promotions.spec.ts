@@ -38,6 +38,12 @@ async function openViewer(page: Page, backend: RemoteBackend) {
   await expect(page.getByText('Story 1')).toBeVisible();
 }
 
+/** Stops the timer, so that only a gesture changes the story. */
+async function openPausedViewer(page: Page, backend: RemoteBackend) {
+  await openViewer(page, backend);
+  await page.getByRole('button', { name: 'Pause' }).click();
+}
+
 test('a story posted 25 hours ago is absent from Home', async ({ page, backend }) => {
   const { owner, business, city } = await createTestPublisher(backend);
   const bakery = await createTestBusiness(owner, { cityId: city.id, name: 'Rye & Co' });
@@ -118,17 +124,17 @@ test.describe('the story viewer', () => {
   });
 
   test('goes on to the next business with taps on the right', async ({ page, backend }) => {
-    await openViewer(page, backend);
+    await openPausedViewer(page, backend);
 
     await page.mouse.click(320, 400);
-    await expect(page.getByText('Story 2')).toBeVisible({ timeout: 2_000 });
+    await expect(page.getByText('Story 2')).toBeVisible();
     await page.mouse.click(320, 400);
 
-    await expect(page.getByText('Fresh bread')).toBeVisible({ timeout: 2_000 });
+    await expect(page.getByText('Fresh bread')).toBeVisible();
   });
 
   test('goes back with a tap on the left', async ({ page, backend }) => {
-    await openViewer(page, backend);
+    await openPausedViewer(page, backend);
     await page.mouse.click(320, 400);
     await expect(page.getByText('Story 2')).toBeVisible();
 
@@ -169,21 +175,19 @@ test.describe('the story viewer', () => {
   });
 
   test('skips to the next business on a swipe left', async ({ page, backend }) => {
-    await openViewer(page, backend);
+    await openPausedViewer(page, backend);
 
     await dragPointer(page, [340, 400], [60, 400]);
 
-    await expect(page.getByText('Fresh bread')).toBeVisible({ timeout: 4_000 });
+    await expect(page.getByText('Fresh bread')).toBeVisible();
   });
 
   test('closes on a swipe down', async ({ page, backend }) => {
-    await openViewer(page, backend);
+    await openPausedViewer(page, backend);
 
     await dragPointer(page, [200, 250], [200, 550]);
 
-    await expect(page.getByRole('button', { name: 'Close stories' })).toBeHidden({
-      timeout: 4_000,
-    });
+    await expect(page.getByRole('button', { name: 'Close stories' })).toBeHidden();
   });
 
   test('marks a business as seen once all its stories have shown', async ({ page, backend }) => {
