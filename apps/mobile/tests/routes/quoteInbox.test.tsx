@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { CAFE_CATEGORY_ID } from '@townlane/dev/testing/categoryIds';
 import { createTestBusiness } from '@townlane/dev/testing/factories/businesses';
-import { acceptTestOffer } from '@townlane/dev/testing/factories/quotes';
+import { acceptTestOffer, createTestQuoteRequest } from '@townlane/dev/testing/factories/quotes';
 import { createQuoteScenario, sendTestOffer } from '@townlane/dev/testing/quoteScenarios';
 
 import { hrefs } from '@/lib';
@@ -32,6 +32,18 @@ describe('the business inbox', () => {
     await pressControl('Quotes, 1 unread', 'tab');
 
     expect(await screen.findByText('Replace kitchen faucet')).toBeOnTheScreen();
+  });
+
+  it('opens on the business with the most new requests', async () => {
+    const { city, customer, owner } = await createQuoteScenario(backend);
+    const cafeFields = { cityId: city.id, categoryId: CAFE_CATEGORY_ID };
+    await createTestBusiness(owner, { ...cafeFields, name: 'Corner Café' });
+    await createTestQuoteRequest(customer, { ...cafeFields, title: 'Coffee for a meeting' });
+    await createTestQuoteRequest(customer, { ...cafeFields, title: 'Pastries for a party' });
+
+    await renderApp({ path: hrefs.quotes, user: owner });
+
+    expect(await screen.findByText('Coffee for a meeting')).toBeOnTheScreen();
   });
 
   it('switches between an owner’s businesses', async () => {

@@ -29,7 +29,9 @@ function QuoteLists(): ReactNode {
   useRefetchOnFocus(businessesQuery);
 
   if (segment === null && summary) {
-    const waitingInbox = summary.inboxes.find((inbox) => inbox.newRequestCount > 0);
+    const [waitingInbox] = summary.inboxes
+      .filter((inbox) => inbox.newRequestCount > 0)
+      .sort((first, second) => second.newRequestCount - first.newRequestCount);
     setSegment(waitingInbox ? 'inbox' : 'requests');
     setBusinessId(waitingInbox?.businessId ?? null);
   }
