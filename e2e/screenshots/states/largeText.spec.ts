@@ -89,7 +89,7 @@ for (const [name, options] of Object.entries({
 
 const SHEETS: [screenName: ScreenName, buttonName: RegExp][] = [
   ['market-cars', /^Filters/],
-  ['business', /^(Open|Clos(ed|es))\b(?! photo)/],
+  ['business', /^(Open until|Closed|Closes soon)/],
 ];
 
 for (const [name, buttonName] of SHEETS) {

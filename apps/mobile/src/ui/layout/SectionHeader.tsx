@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { MAX_CONTROL_FONT_SCALE } from '@/theme';
+import { MAX_CONTROL_FONT_SCALE, useHasLargeText } from '@/theme';
 
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
@@ -22,9 +22,17 @@ export function SectionHeader({
   onAction,
   className = '',
 }: SectionHeaderProps): ReactNode {
+  const hasLargeText = useHasLargeText();
   return (
-    <View className={`min-h-11 flex-row items-center gap-3 ${className}`}>
-      <Text role="heading" variant={variant} numberOfLines={2} className="flex-1">
+    <View
+      className={`min-h-11 flex-row flex-wrap content-center items-center gap-x-3 ${className}`}
+    >
+      <Text
+        role="heading"
+        variant={variant}
+        numberOfLines={2}
+        className={hasLargeText ? 'grow' : 'flex-1'}
+      >
         {title}
       </Text>
       {onAction ? (
