@@ -3,6 +3,7 @@ import type { Business, Coordinates } from '@townlane/contract';
 import { JsonText, queryJsonText } from '../../db/jsonText';
 import type { TimeKeyset } from '../../db/pagination';
 import { queryRows, type Database } from '../../db/query';
+import { buildRequestedIdsSql } from '../../db/requestedIdsSql';
 import { buildBusinessColumnsSql, BUSINESS_JOINS_SQL } from './businessColumns';
 
 const FIND_BUSINESS_SQL = `
@@ -32,7 +33,7 @@ const LIST_BUSINESSES_SQL = `
     nowSql: '$2',
     originSql: 'CASE WHEN $3::float8 IS NULL THEN city.point ELSE to_unit_vector($3, $4) END',
   })}
-  FROM unnest($1::uuid[]) WITH ORDINALITY requested (id, index)
+  FROM ${buildRequestedIdsSql('$1')}
   JOIN businesses business ON business.id = requested.id ${BUSINESS_JOINS_SQL}
   WHERE business.is_visible
   ORDER BY requested.index`;

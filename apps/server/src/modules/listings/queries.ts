@@ -3,6 +3,7 @@ import type { Coordinates, Listing } from '@townlane/contract';
 import { buildIsoTimestampSql } from '../../db/isoTimestamp';
 import { JsonText, queryJsonText } from '../../db/jsonText';
 import type { Database } from '../../db/query';
+import { buildRequestedIdsSql } from '../../db/requestedIdsSql';
 import { buildActiveListingSql } from '../../db/visibilitySql';
 import { buildPublicUserSql } from '../account';
 
@@ -48,7 +49,7 @@ const SELECT_LISTINGS_SQL = `
     ${buildIsoTimestampSql('listing.created_at')} AS "createdAt",
     ${buildIsoTimestampSql('listing.published_at')} AS "publishedAt",
     ${buildIsoTimestampSql('listing.expires_at')} AS "expiresAt"
-  FROM unnest($1::uuid[]) WITH ORDINALITY AS requested (id, index)
+  FROM ${buildRequestedIdsSql('$1')}
   JOIN listings listing ON listing.id = requested.id
   JOIN users seller ON seller.id = listing.owner_id
   JOIN cities city ON city.id = listing.city_id

@@ -6,6 +6,7 @@ import type {
 } from '@townlane/contract';
 
 import { queryRows, type Database } from '../../db/query';
+import { buildRequestedIdsSql } from '../../db/requestedIdsSql';
 import { SUBJECT_JOIN_SQL, type Recipient } from './queries';
 import type { Subject } from './subjects';
 
@@ -71,10 +72,10 @@ export async function listDeliveryRows(
                SELECT topic FROM notification_opt_outs
                WHERE user_id = notification.user_id AND channel = notification.channel
              ) AS "disabledTopics"
-           FROM notification_deliveries notification
+           FROM ${buildRequestedIdsSql('$2')}
+           JOIN notification_deliveries notification ON notification.id = requested.id
            JOIN users ON users.id = notification.user_id AND users.is_active
-           ${SUBJECT_JOIN_SQL}
-           WHERE notification.id = ANY ($2)`,
+           ${SUBJECT_JOIN_SQL}`,
     values: [now, deliveryIds],
   });
   return result.rows;

@@ -12,6 +12,9 @@ const FILE_SIGNATURES = [
   { extension: 'png', bytes: Buffer.from('89504e470d0a1a0a', 'hex') },
 ] as const;
 
+// No image is processed twice, so libvips's operation cache would only hold memory.
+sharp.cache(false);
+
 export interface ProcessedImage {
   extension: 'jpg' | 'png';
   fullSize: Buffer;
