@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 
 import { fireEvent, screen } from '@testing-library/react-native';
 import { createTestChat, sendTestMessage } from '@townlane/dev/testing/factories/chat';
@@ -34,7 +34,7 @@ const THANKS = 'Thanks. A moderator will take a look.';
 
 async function createListing() {
   const seller = await createTestUser(backend);
-  return { seller, listing: await createTestListing(seller, { title: `Sofa ${randomUUID()}` }) };
+  return { seller, listing: await createTestListing(seller, { title: `Sofa ${randomInt(1e9)}` }) };
 }
 
 async function createReportedListing() {
@@ -100,7 +100,7 @@ describe('the moderation queue', () => {
   });
 
   it('adds a watched term', async () => {
-    const term = randomUUID();
+    const term = `term${randomInt(1e9)}`;
     await renderApp({ path: '/moderation', user: await createTestModerator(backend) });
 
     await pressControl('Terms', 'radio');

@@ -1,4 +1,4 @@
-import { randomUUID } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 
 import { screen, waitFor } from '@testing-library/react-native';
 import { createTestModerator } from '@townlane/dev/testing/factories/moderation';
@@ -50,7 +50,7 @@ describe('Delete my data', () => {
   });
 
   it('is completed early by a moderator', async () => {
-    const displayName = `Colleen ${randomUUID()}`;
+    const displayName = `Colleen ${randomInt(1e9)}`;
     const user = await createTestUser(backend, { displayName });
     await user.post('/me/delete-request').expect(200);
     await renderApp({ path: '/moderation', user: await createTestModerator(backend) });

@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { City } from '@townlane/contract';
 import { CAFE_CATEGORY_ID, REPAIRS_CATEGORY_ID } from '@townlane/dev/testing/categoryIds';
+import { MONTEVIDEO_ID } from '@townlane/dev/testing/cityIds';
 import { createTestBusiness } from '@townlane/dev/testing/factories/businesses';
 import { createTestUser } from '@townlane/dev/testing/factories/users';
 import { Dimensions } from 'react-native';
@@ -58,14 +59,15 @@ describe('the list', () => {
   });
 
   it('repeats the search in another city', async () => {
-    const emptyCity = await backend.allocateCity();
-    await renderApp({ city: emptyCity, path: `/search?categoryId=${CAFE_CATEGORY_ID}` });
+    const cafe = { name: 'Cortado', cityId: MONTEVIDEO_ID, categoryId: CAFE_CATEGORY_ID };
+    await createTestBusiness(await createTestUser(backend), cafe);
+    await renderApp({ city, path: `/search?categoryId=${CAFE_CATEGORY_ID}` });
 
-    await pressControl(emptyCity.name);
-    await fillInput('Search cities', city.name);
     await pressControl(city.name);
+    await fillInput('Search cities', 'Montevideo');
+    await pressControl(/Uruguay/);
 
-    await waitForNames(['Beans', 'Brew']);
+    expect(await screen.findAllByText('Cortado')).not.toHaveLength(0);
   });
 
   it('opens a suggested category', async () => {
