@@ -93,7 +93,7 @@ function SheetBody({
         {titleRow}
         {header}
         {children}
-        {footer ? <View className="flex-row gap-3 px-4 pt-5">{footer}</View> : null}
+        {footer ? <View className="flex-row items-center gap-3 px-4 pt-5">{footer}</View> : null}
       </View>
     </BottomSheetScrollView>
   );
