@@ -9,10 +9,13 @@ import type { Page } from '@townlane/contract';
 
 import type { ScopedQueryKey } from './queryKeys';
 import { createRefetchWindow } from './refetchWindow';
+import { useLoadMore } from './useLoadMore';
 
 export type PagedQuery<Item, ItemPage = Page<Item>> = UseInfiniteQueryResult<
   InfiniteData<ItemPage>
 > & {
+  /** A list's `onEndReached`. It ignores repeated calls, which Android makes. */
+  loadMore(): void;
   /** A list that calls it limits each refetch to the pages around that item. */
   reportVisibleItem(itemIndex: number): void;
 };
@@ -55,12 +58,13 @@ export function usePagedQuery<ItemPage extends Page<unknown>>({
     select: selectPage && ((data) => ({ ...data, pages: data.pages.map(selectPage) })),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
   });
+  const loadMore = useLoadMore(query, queryOptions.queryKey);
 
   function reportVisibleItem(itemIndex: number): void {
     refetchWindow.moveToPage(findPageIndex(query.data?.pages ?? [], itemIndex));
   }
 
-  return { ...query, reportVisibleItem };
+  return { ...query, loadMore, reportVisibleItem };
 }
 
 export function getPagedItems<Item>(data: InfiniteData<Page<Item>> | undefined): Item[] {

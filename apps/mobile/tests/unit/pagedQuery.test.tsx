@@ -93,3 +93,25 @@ describe('a refetch after 50 pages', () => {
     expect(fetchPage).toHaveBeenCalledTimes(3);
   });
 });
+
+describe('loadMore', () => {
+  it('loads the next page once a refetch has finished', async () => {
+    const { result, getItems } = await renderLongList();
+    result.current.reportVisibleItem(LAST_ITEM_INDEX);
+    void result.current.refetch();
+
+    result.current.loadMore();
+
+    await waitFor(() => expect(getItems()).toHaveLength((LOADED_PAGE_COUNT + 1) * PAGE_SIZE));
+  });
+
+  it('makes one request for repeated calls', async () => {
+    const { result, fetchPage, waitUntilIdle } = await renderLongList();
+
+    result.current.loadMore();
+    result.current.loadMore();
+    await waitUntilIdle();
+
+    expect(fetchPage).toHaveBeenCalledTimes(1);
+  });
+});

@@ -28,7 +28,7 @@ export function useStripGroups(homeGroups: StoryGroup[]): {
 
   function loadMore(): void {
     setHasReachedEnd(true);
-    if (isPaging && query.hasNextPage && !query.isFetching) void query.fetchNextPage();
+    if (isPaging) query.loadMore();
   }
 
   const homeBusinessIds = new Set(homeGroups.map((group) => group.business.id));

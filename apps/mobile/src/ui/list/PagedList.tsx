@@ -60,12 +60,6 @@ export function PagedList<Item extends { id: string | number }>({
     listRef.current?.scrollToTop({ animated: false });
   }, [scrollResetKey]);
 
-  function handleEndReached(): void {
-    // Android repeats this event.
-    if (query.hasNextPage && !query.isFetching && !query.isFetchNextPageError)
-      void query.fetchNextPage();
-  }
-
   return (
     <FlashList
       ref={listRef}
@@ -91,7 +85,7 @@ export function PagedList<Item extends { id: string | number }>({
       onViewableItemsChanged={({ viewableItems: [firstItem] }) => {
         if (typeof firstItem?.index === 'number') query.reportVisibleItem(firstItem.index);
       }}
-      onEndReached={handleEndReached}
+      onEndReached={query.loadMore}
       onEndReachedThreshold={1}
     />
   );

@@ -42,13 +42,6 @@ export function MessageList({ conversation, listRef }: MessageListProps): ReactN
     [haptics, openSheet],
   );
 
-  async function fetchOlderMessages(): Promise<void> {
-    if (!history.hasNextPage || history.isFetchingNextPage || history.isFetchNextPageError) return;
-    // fetchNextPage would cancel a refetch in flight, and with it the catch-up.
-    if (history.isFetching) await history.refetch({ cancelRefetch: false });
-    await history.fetchNextPage({ cancelRefetch: false });
-  }
-
   // FlashList 2.0 has no inverted mode, which keeps the newest message in place as the keyboard moves.
   return (
     <View className="flex-1 bg-page">
@@ -82,7 +75,7 @@ export function MessageList({ conversation, listRef }: MessageListProps): ReactN
         onScroll={({ nativeEvent }) =>
           setIsScrolledUp(nativeEvent.contentOffset.y > AUTOSCROLL_DISTANCE)
         }
-        onEndReached={fetchOlderMessages}
+        onEndReached={history.loadMore}
         onEndReachedThreshold={1}
       />
       {isScrolledUp ? (

@@ -77,7 +77,7 @@ export function PreviewCards({
       snapToInterval={cardWidth + CARD_GAP}
       decelerationRate="fast"
       showsHorizontalScrollIndicator={false}
-      onEndReached={() => query.hasNextPage && query.fetchNextPage({ cancelRefetch: false })}
+      onEndReached={query.loadMore}
     />
   );
 }
