@@ -49,5 +49,11 @@ export function useMapCamera(
     const framedBounds = position ? extendBounds(bounds, position) : centerBounds(bounds, city);
     if (!filters.area) setCamera(fitCamera(framedBounds, size, MAX_OVERVIEW_ZOOM));
   }
-  return [camera, setCamera];
+
+  function moveCamera(nextCamera: MapCamera): void {
+    // An overview that arrives later must not undo the move.
+    setFramedKey(searchKey);
+    setCamera(nextCamera);
+  }
+  return [camera, moveCamera];
 }
