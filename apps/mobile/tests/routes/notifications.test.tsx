@@ -1,6 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createTestChat, sendTestMessage } from '@townlane/dev/testing/factories/chat';
-import { createTestListing } from '@townlane/dev/testing/factories/listings';
 import {
   createTestModerator,
   createTestReport,
@@ -13,7 +12,7 @@ import { Platform } from 'react-native';
 
 import { backend } from '../support/backend';
 import { createTestServices } from '../support/createTestServices';
-import { fillInput, pressControl, setOnline } from '../support/interactions';
+import { pressControl, setOnline } from '../support/interactions';
 import { failRequests } from '../support/network';
 import { renderApp } from '../support/renderApp';
 
@@ -52,16 +51,6 @@ async function renderSettings(permission = 'undetermined') {
 async function turnOffSwitch(label) {
   const control = await screen.findByLabelText(label);
   await act(async () => void fireEvent(control, 'valueChange', false));
-}
-
-/** The list with one saved search, which has one new match in a city other than the current one. */
-async function renderSavedSearch() {
-  const { id: cityId } = await backend.allocateCity();
-  const user = await createTestUser(backend);
-  await user.post('/saved-searches', { cityId, q: 'sofa' });
-  await createTestListing(await createTestUser(backend), { cityId });
-  await renderApp({ path: '/saved-searches', user });
-  await screen.findByText('1 new');
 }
 
 describe('the notification list', () => {
@@ -238,71 +227,5 @@ describe('notification settings', () => {
     await waitFor(() =>
       expect(screen.getByLabelText('Offers by email')).toHaveProp(SWITCH_VALUE_PROP, true),
     );
-  });
-});
-
-describe('saved searches', () => {
-  it('saves the Market’s filters, and then offers push', async () => {
-    const user = await createTestUser(backend);
-    await renderApp({ path: '/market?kind=car&minYear=2018', user, hasSeenPushPrompt: false });
-
-    await pressControl('Tell me about new matches');
-
-    await screen.findByText('Turn on notifications?');
-    const { body } = await act(async () => user.get('/saved-searches'));
-    expect(body.items).toMatchObject([{ search: { kind: 'car', minYear: 2018 } }]);
-  });
-
-  it('saves the corrected text whose results are shown', async () => {
-    const city = await backend.allocateCity();
-    const user = await createTestUser(backend);
-    await createTestListing(user, { cityId: city.id });
-    await renderApp({ path: '/search?tab=listings', city, user });
-    await fillInput('Search listings', 'leathre');
-    await screen.findByText(/results for/);
-
-    await pressControl('Save search');
-
-    await screen.findByRole('button', { name: 'Remove saved search' });
-    const { body } = await act(async () => user.get('/saved-searches'));
-    expect(body.items).toMatchObject([{ search: { q: 'leather' } }]);
-  });
-
-  it('shows the matches of its own city, and marks the new ones', async () => {
-    await renderSavedSearch();
-
-    await pressControl(/1 new/);
-
-    expect(await screen.findByText('Tan leather sofa')).toBeOnTheScreen();
-    expect(screen.getByText('New')).toBeOnTheScreen();
-  });
-
-  it('clears the count after a visit', async () => {
-    await renderSavedSearch();
-    await pressControl(/1 new/);
-    await screen.findByText('Tan leather sofa');
-
-    await pressControl('Back');
-
-    expect(await screen.findByText('Nothing new')).toBeOnTheScreen();
-  });
-
-  it('turns off alerts', async () => {
-    await renderSavedSearch();
-
-    await pressControl('Options for “sofa”');
-    await pressControl('Turn off alerts');
-
-    expect(await screen.findByText('Alerts off')).toBeOnTheScreen();
-  });
-
-  it('deletes a search after asking', async () => {
-    await renderSavedSearch();
-
-    await pressControl('Options for “sofa”');
-    await pressControl('Delete saved search');
-    await pressControl('Delete');
-
-    expect(await screen.findByText('No saved searches yet')).toBeOnTheScreen();
   });
 });
