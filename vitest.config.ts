@@ -11,6 +11,9 @@ export default defineConfig({
           name: 'server',
           include: ['apps/server/tests/**/*.test.ts', 'dev/tests/**/*.test.ts'],
           globalSetup: 'apps/server/tests/support/globalSetup.ts',
+          // Each file has its own server and database, so a worker loads the modules only once.
+          isolate: false,
+          env: { PGOPTIONS: '-c synchronous_commit=off' },
           testTimeout: 60_000,
           hookTimeout: 120_000,
           expect: { poll: { timeout: 30_000 } },

@@ -22,7 +22,7 @@ module.exports = {
   projects: [createProject('ios'), createProject('android')],
   globalSetup: '<rootDir>/tests/support/startBackend.ts',
   globalTeardown: '<rootDir>/tests/support/stopBackend.ts',
-  // Route tests wait for the server much of the time, so this suits two cores too.
-  maxWorkers: 3,
+  // On two cores the default is one worker, which waits for the server much of the time.
+  maxWorkers: 2,
   testTimeout: 120_000,
 };

@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { beforeAll, describe, expect, it, vi } from 'vitest';
+import { beforeAll, describe, expect, it } from 'vitest';
 
 import { ROUTES } from '../../src/routes';
 import { setUpTestServer } from '../support/setUpTestServer';
@@ -9,9 +9,6 @@ import { convertToJsonSchema } from './jsonSchema';
 import { listMalformedRequests } from './malformedRequests';
 import { sendRequests, type FuzzRequest } from './sendRequests';
 import { listCandidateRequests, listQueryVariants } from './validRequests';
-
-// The write limit commits once for each of thousands of requests.
-vi.stubEnv('PGOPTIONS', '-c synchronous_commit=off');
 
 const server = await setUpTestServer();
 let fixture: Fixture;
